@@ -1,0 +1,20 @@
+"""Changes to a login that end the access it has granted so far."""
+
+from uuid import UUID
+
+from crewslate.accounts.models import User
+from crewslate.accounts.sessions import end_sessions
+from crewslate.records.transaction import Transaction
+
+
+async def replace_password(transaction: Transaction, user_id: UUID, password_hash: str) -> None:
+    user = await transaction.session.get_one(User, user_id)
+    user.password_hash = password_hash
+    await end_sessions(transaction, user_id)
+
+
+async def set_login_active(transaction: Transaction, user_id: UUID, is_active: bool) -> None:
+    user = await transaction.session.get_one(User, user_id)
+    user.is_active = is_active
+    if not is_active:
+        await end_sessions(transaction, user_id)

@@ -1,0 +1,73 @@
+"""The connection pool and its transactions."""
+
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
+from functools import partial
+
+import asyncpg
+from sqlalchemy import make_url
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+from crewslate.core.errors import DatabaseUnavailableError
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 30
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses `database_url` itself, so that libpq parameters such as `sslmode` work.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+    )
+
+
+class Database:
+    def __init__(self, engine: AsyncEngine) -> None:
+        self.engine = engine
+
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on exit and rolls back on an exception."""
+        async with _open_session(self.engine) as session:
+            yield session
+
+    @asynccontextmanager
+    async def open_snapshot(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session whose statements all read the same committed state."""
+        async with _open_session(self.engine.execution_options(isolation_level="REPEATABLE READ")) as session:
+            yield session
+
+
+@asynccontextmanager
+async def _open_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+    async with AsyncSession(engine, expire_on_commit=False) as session:
+        try:
+            await session.connection()
+        except (OSError, asyncpg.PostgresError, DBAPIError, PoolTimeoutError) as error:
+            raise DatabaseUnavailableError("database connection failed") from error
+        try:
+            yield session
+            await session.commit()
+        except DBAPIError as error:
+            if error.connection_invalidated:
+                raise DatabaseUnavailableError("database connection was lost") from error
+            raise
+
+
+@contextmanager
+def exit_on_connection_error(database_url: str) -> Iterator[None]:
+    """Replace the stack trace of a failed connection with one line, for commands that a person runs."""
+    try:
+        yield
+    except (OSError, asyncpg.PostgresError, DatabaseUnavailableError) as error:
+        address = make_url(database_url).render_as_string(hide_password=True)
+        reason = str(error.__cause__ or error).partition("\n")[0]
+        raise SystemExit(f"Cannot connect to PostgreSQL at {address} ({reason}). Check DATABASE_URL.") from None

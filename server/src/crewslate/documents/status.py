@@ -1,0 +1,34 @@
+from pydantic.alias_generators import to_camel
+
+from crewslate.core.errors import ConflictError, InvalidInputError
+from crewslate.documents.models import Document, DocumentKind, DocumentStatus
+from crewslate.documents.schemas import DocumentContent, StatusChange
+from crewslate.records.transaction import Transaction
+
+NEXT_STATUSES: dict[DocumentKind, dict[DocumentStatus, set[DocumentStatus]]] = {
+    "quote": {"draft": {"sent", "void"}, "sent": {"accepted", "void"}, "accepted": {"void"}, "void": set()},
+    "invoice": {"draft": {"sent", "void"}, "sent": {"paid", "void"}, "paid": {"sent", "void"}, "void": set()},
+}
+
+
+async def change_status(transaction: Transaction, document: Document, change: StatusChange) -> None:
+    if change.shown_content:
+        _check_shown_content(document, change.shown_content)
+    if change.status == document.status:
+        return
+    if change.status not in NEXT_STATUSES[document.kind][document.status]:
+        message = f"{document.kind} cannot change from status={document.status} to status={change.status}"
+        raise ConflictError(message, code="invalid_status_transition")
+    if (document.status, change.status) == ("draft", "sent") and change.shown_content is None:
+        raise InvalidInputError("shownContent is required to change status from draft to sent")
+
+    document.status = change.status
+    today = transaction.business.get_local_date(transaction.now)
+    document.paid_at = (change.paid_at or today) if change.status == "paid" else None
+
+
+def _check_shown_content(document: Document, shown_content: DocumentContent) -> None:
+    differing_fields = [to_camel(name) for name, value in shown_content if getattr(document, name) != value]
+    if differing_fields:
+        message = f"shownContent differs from the stored document in {', '.join(differing_fields)}"
+        raise ConflictError(message, code="document_changed")

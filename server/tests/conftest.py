@@ -1,0 +1,119 @@
+import asyncio
+from contextlib import AsyncExitStack
+from datetime import UTC, datetime
+
+import httpx
+import pytest
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import delete
+
+from crewslate.accounts.models import ThrottleCounter
+from crewslate.app import build_api
+from crewslate.businesses.models import Business
+from crewslate.core.change_notifier import PostgresChangeNotifier
+from crewslate.core.context import Adapters
+from crewslate.core.database import Database, create_engine, exit_on_connection_error
+from dev.databases import connect_to_server, create_temporary_database, get_database_url
+from dev.fake_clock import FakeClock
+from dev.settings import build_dev_settings
+from tests.support.accounts import OWNER_EMAIL, grant_pro_plan, register_owner
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+def pytest_sessionstart():
+    async def check_connection():
+        async with connect_to_server(get_database_url()):
+            pass
+
+    try:
+        with exit_on_connection_error(get_database_url()):
+            asyncio.run(check_connection())
+    except SystemExit as error:
+        pytest.exit(str(error), returncode=1)
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    async with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def engine(database_url):
+    engine = create_engine(database_url)
+    yield engine
+    await engine.dispose()
+
+
+@pytest.fixture
+async def database(engine):
+    """A database without businesses."""
+    database = Database(engine)
+    async with database.open_transaction() as session:
+        await session.execute(delete(Business))
+        await session.execute(delete(ThrottleCounter))
+    return database
+
+
+@pytest.fixture
+def clock():
+    return FakeClock(datetime(2027, 3, 15, 9, 0, tzinfo=UTC))
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return build_dev_settings(database_url).model_copy(update={"upload_directory": tmp_path})
+
+
+@pytest.fixture
+def adapters(database, database_url, clock):
+    return Adapters(database=database, clock=clock, change_notifier=PostgresChangeNotifier(database_url))
+
+
+@pytest.fixture(scope="session")
+def api():
+    """Built once, because building the routes takes longer than most tests."""
+    return build_api()
+
+
+@pytest.fixture
+def app(api, settings, adapters):
+    api.state.settings = settings
+    api.state.adapters = adapters
+    return api
+
+
+@pytest.fixture
+async def client_factory(app):
+    async with AsyncExitStack() as exit_stack:
+
+        async def create_client():
+            client = httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://localhost")
+            return await exit_stack.enter_async_context(client)
+
+        yield create_client
+
+
+@pytest.fixture
+async def anonymous_client(client_factory):
+    return await client_factory()
+
+
+@pytest.fixture
+async def owner_client(client_factory):
+    """The owner of an empty business on the free plan."""
+    return await register_owner(await client_factory(), OWNER_EMAIL)
+
+
+@pytest.fixture
+async def pro_client(owner_client, adapters):
+    """`owner_client` on the pro plan."""
+    await grant_pro_plan(adapters, OWNER_EMAIL)
+    return owner_client
+
+
+@pytest.fixture
+async def other_tenant_client(client_factory):
+    return await register_owner(await client_factory(), "other@example.com")
