@@ -1,0 +1,33 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+// A fixed zone with a clock change makes date tests independent of the machine.
+process.env.TZ = "Europe/Berlin";
+
+const UNTRANSPILED_PACKAGES =
+  "@gluestack|@legendapp|@shopify/flash-list|gifted-charts-core|nativewind|standard-navigation";
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
+
+function buildPlatformProject(platform) {
+  const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/{adapters,components,dev,features,store}/**/*.test.{js,jsx}"],
+    moduleNameMapper,
+    setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+    transformIgnorePatterns: [packagePattern.replace("(?!(", `(?!(${UNTRANSPILED_PACKAGES}|`), ...otherPatterns],
+  };
+}
+
+module.exports = {
+  // The first test of a cold run waits for Babel to transform the libraries.
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "logic",
+      testMatch: ["<rootDir>/{api,config,domain,sync,utils}/**/*.test.js"],
+      moduleNameMapper,
+    },
+    buildPlatformProject("ios"),
+    buildPlatformProject("android"),
+  ],
+};

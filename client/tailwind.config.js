@@ -1,0 +1,21 @@
+const { kebabCase, mapValues } = require("lodash");
+
+const { COLORS, FONTS, RADII, TEXT_SIZES } = require("./config/theme");
+
+module.exports = {
+  content: { relative: true, files: ["./{app,features,components,adapters,dev}/**/*.{js,jsx}"] },
+  presets: [require("nativewind/preset")],
+  // The theme is a set of variables that `ThemeProvider` switches, not a media query.
+  darkMode: "class",
+  // Android selects a bundled font's weight by family name, so `font-bold` sets the family.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: "transparent",
+      ...Object.fromEntries(Object.keys(COLORS.light).map((name) => [kebabCase(name), `var(--color-${name})`])),
+    },
+    fontFamily: mapValues(FONTS, (family) => [family]),
+    fontSize: mapValues(TEXT_SIZES, ({ fontSize, lineHeight }) => [`${fontSize}px`, `${lineHeight}px`]),
+    extend: { borderRadius: mapValues(RADII, (radius) => `${radius}px`) },
+  },
+};

@@ -1,0 +1,52 @@
+/** Locale-dependent text for numbers and dates. The interface is English, so month and weekday names are too. */
+
+import { parseISO } from "date-fns";
+import memoize from "lodash/memoize";
+
+const DATE_STYLES = {
+  time: { timeStyle: "short" },
+  day: { day: "numeric", month: "short" },
+  date: { day: "numeric", month: "short", year: "numeric" },
+  weekday: { weekday: "short", day: "numeric", month: "short" },
+  longDay: { day: "numeric", month: "long" },
+  longWeekday: { weekday: "long", day: "numeric", month: "long" },
+  month: { month: "long" },
+  monthYear: { month: "long", year: "numeric" },
+};
+
+/**
+ * @param {string} languageTag The device's locale, such as "de-DE".
+ */
+export function createFormatter(languageTag) {
+  // en-GB has English names with the day-first order and 24-hour clock of most other locales.
+  const dateLocale = languageTag.startsWith("en") ? languageTag : "en-GB";
+  // Constructing an Intl formatter costs far more than using one.
+  const getDateFormat = memoize((style) => new Intl.DateTimeFormat(dateLocale, DATE_STYLES[style]));
+  const getNumberFormat = memoize((options) => new Intl.NumberFormat(languageTag, options), JSON.stringify);
+
+  function formatCurrency(cents, currency, minimumFractionDigits, maximumFractionDigits) {
+    const options = { style: "currency", currency, minimumFractionDigits, maximumFractionDigits };
+    return getNumberFormat(options).format(cents / 100);
+  }
+
+  return {
+    /** "€1,249.50" */
+    formatMoney: (cents, currency) => formatCurrency(cents, currency, 2, 2),
+    /** "€1,250", for summaries. Rounded here, because iOS and Android round halves differently. */
+    formatWholeMoney: (cents, currency) => formatCurrency(Math.round(cents / 100) * 100 + 0, currency, 0, 0),
+    /** "€0.4025": `cents` may have two decimals. */
+    formatUnitPrice: (cents, currency) => formatCurrency(cents, currency, 2, 4),
+    /** "1,200.5" */
+    formatNumber: (value) => getNumberFormat({ maximumFractionDigits: 3 }).format(value),
+    /** "1200.50", as a field's initial text. */
+    formatInputNumber: (value, minimumFractionDigits = 0) =>
+      getNumberFormat({ useGrouping: false, minimumFractionDigits, maximumFractionDigits: 3 }).format(value),
+    /**
+     * @param {Date | string} date A Date, an ISO timestamp or a YYYY-MM-DD calendar date.
+     * @param {keyof typeof DATE_STYLES} style
+     */
+    formatDate: (date, style = "date") => getDateFormat(style).format(typeof date === "string" ? parseISO(date) : date),
+  };
+}
+
+/** @typedef {ReturnType<typeof createFormatter>} Formatter */
