@@ -1,0 +1,66 @@
+import { Contact, ContactField, requestPermissionsAsync } from "expo-contacts";
+import { Platform } from "react-native";
+
+/**
+ * @typedef {{ label: string | null, value: string }} LabeledValue
+ *
+ * @typedef {object} DeviceContact
+ * @property {string} id
+ * @property {string} name The company if the contact names no person; empty if it has neither.
+ * @property {string | null} company
+ * @property {LabeledValue[]} phones
+ * @property {LabeledValue[]} emails
+ * @property {LabeledValue[]} addresses
+ * @property {string | null} note
+ */
+
+const FIELDS = [
+  ContactField.FULL_NAME,
+  ContactField.COMPANY,
+  ContactField.PHONES,
+  ContactField.EMAILS,
+  ContactField.ADDRESSES,
+  // On iOS, reading notes requires an entitlement that Apple grants on request.
+  ...(Platform.OS === "android" ? [ContactField.NOTE] : []),
+];
+
+/** `pickContact` and `listContacts` both require the permission. */
+export const contacts = {
+  async requestPermission() {
+    return (await requestPermissionsAsync()).granted;
+  },
+
+  /** @returns {Promise<DeviceContact | null>} */
+  async pickContact() {
+    const contact = await Contact.presentPicker();
+    return contact ? convertContact(await contact.getDetails(FIELDS)) : null;
+  },
+
+  /** @returns {Promise<DeviceContact[]>} */
+  async listContacts() {
+    return (await Contact.getAllDetails(FIELDS)).map(convertContact);
+  },
+};
+
+function convertContact({ id, fullName, company, phones, emails, addresses, note }) {
+  return {
+    id,
+    name: fullName || company || "",
+    company: company || null,
+    phones: convertEntries(phones, (phone) => phone.number),
+    emails: convertEntries(emails, (email) => email.address),
+    addresses: convertEntries(addresses, formatAddress),
+    note: note || null,
+  };
+}
+
+function convertEntries(entries, getValue) {
+  return (entries ?? [])
+    .map((entry) => ({ label: entry.label || null, value: getValue(entry) }))
+    .filter((entry) => entry.value);
+}
+
+function formatAddress({ street, postcode, city, state, region, country }) {
+  const cityLine = [postcode, city].filter(Boolean).join(" ");
+  return [street, cityLine, state || region, country].filter(Boolean).join("\n");
+}
