@@ -63,6 +63,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_with_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_updated_at", sa.JSON(), nullable=False),
@@ -82,6 +83,13 @@ def upgrade() -> None:
         op.f("ix_customers_business_id_merged_into_id"), "customers", ["business_id", "merged_into_id"], unique=False
     )
     op.create_index(op.f("ix_customers_business_id_revision"), "customers", ["business_id", "revision"], unique=False)
+    op.create_index(
+        op.f("ix_customers_deleted_at"),
+        "customers",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.create_table(
         "document_counters",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -124,6 +132,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_with_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_updated_at", sa.JSON(), nullable=False),
@@ -133,6 +142,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("business_id", "id", name=op.f("pk_staff")),
     )
     op.create_index(op.f("ix_staff_business_id_revision"), "staff", ["business_id", "revision"], unique=False)
+    op.create_index(
+        op.f("ix_staff_deleted_at"),
+        "staff",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -157,6 +173,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_with_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_updated_at", sa.JSON(), nullable=False),
@@ -181,6 +198,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_customer_notes_business_id_revision"), "customer_notes", ["business_id", "revision"], unique=False
     )
+    op.create_index(
+        op.f("ix_customer_notes_deleted_at"),
+        "customer_notes",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.create_table(
         "jobs",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -198,6 +222,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_with_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_updated_at", sa.JSON(), nullable=False),
@@ -215,6 +240,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_jobs_business_id_customer_id"), "jobs", ["business_id", "customer_id"], unique=False)
     op.create_index(op.f("ix_jobs_business_id_revision"), "jobs", ["business_id", "revision"], unique=False)
+    op.create_index(
+        op.f("ix_jobs_deleted_at"),
+        "jobs",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -237,6 +269,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_with_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_updated_at", sa.JSON(), nullable=False),
@@ -257,6 +290,13 @@ def upgrade() -> None:
         op.f("ix_appointments_business_id_revision"), "appointments", ["business_id", "revision"], unique=False
     )
     op.create_index(op.f("ix_appointments_business_id_start"), "appointments", ["business_id", "start"], unique=False)
+    op.create_index(
+        op.f("ix_appointments_deleted_at"),
+        "appointments",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.create_table(
         "documents",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -288,6 +328,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_with_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_updated_at", sa.JSON(), nullable=False),
@@ -316,6 +357,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_documents_business_id_job_id"), "documents", ["business_id", "job_id"], unique=False)
     op.create_index(op.f("ix_documents_business_id_revision"), "documents", ["business_id", "revision"], unique=False)
+    op.create_index(
+        op.f("ix_documents_deleted_at"),
+        "documents",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.create_table(
         "job_assignments",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -352,6 +400,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_with_id", sa.Uuid(), nullable=True),
+        sa.Column("erased_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("field_updated_at", sa.JSON(), nullable=False),
@@ -381,36 +430,78 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_time_entries_business_id_staff_id"), "time_entries", ["business_id", "staff_id"], unique=False
     )
+    op.create_index(
+        op.f("ix_time_entries_deleted_at"),
+        "time_entries",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_time_entries_deleted_at"),
+        table_name="time_entries",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.drop_index(op.f("ix_time_entries_business_id_staff_id"), table_name="time_entries")
     op.drop_index(op.f("ix_time_entries_business_id_revision"), table_name="time_entries")
     op.drop_index(op.f("ix_time_entries_business_id_job_id"), table_name="time_entries")
     op.drop_table("time_entries")
     op.drop_table("job_assignments")
+    op.drop_index(
+        op.f("ix_documents_deleted_at"),
+        table_name="documents",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.drop_index(op.f("ix_documents_business_id_revision"), table_name="documents")
     op.drop_index(op.f("ix_documents_business_id_job_id"), table_name="documents")
     op.drop_index(op.f("ix_documents_business_id_customer_id"), table_name="documents")
     op.drop_table("documents")
+    op.drop_index(
+        op.f("ix_appointments_deleted_at"),
+        table_name="appointments",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.drop_index(op.f("ix_appointments_business_id_start"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_business_id_revision"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_business_id_job_id"), table_name="appointments")
     op.drop_table("appointments")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_index(
+        op.f("ix_jobs_deleted_at"),
+        table_name="jobs",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.drop_index(op.f("ix_jobs_business_id_revision"), table_name="jobs")
     op.drop_index(op.f("ix_jobs_business_id_customer_id"), table_name="jobs")
     op.drop_table("jobs")
+    op.drop_index(
+        op.f("ix_customer_notes_deleted_at"),
+        table_name="customer_notes",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.drop_index(op.f("ix_customer_notes_business_id_revision"), table_name="customer_notes")
     op.drop_index(op.f("ix_customer_notes_business_id_customer_id"), table_name="customer_notes")
     op.drop_table("customer_notes")
     op.drop_index(op.f("ix_users_business_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(
+        op.f("ix_staff_deleted_at"),
+        table_name="staff",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.drop_index(op.f("ix_staff_business_id_revision"), table_name="staff")
     op.drop_table("staff")
     op.drop_table("idempotency_keys")
     op.drop_table("document_counters")
+    op.drop_index(
+        op.f("ix_customers_deleted_at"),
+        table_name="customers",
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
     op.drop_index(op.f("ix_customers_business_id_revision"), table_name="customers")
     op.drop_index(op.f("ix_customers_business_id_merged_into_id"), table_name="customers")
     op.drop_table("customers")

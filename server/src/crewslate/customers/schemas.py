@@ -1,9 +1,11 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from crewslate.core.fields import AddressText, EmailText, LineText, NoteText
+from crewslate.core.schemas import RequestSchema, ResponseSchema
 from crewslate.customers.models import Contact, Site
 from crewslate.records.schemas import UNCHANGED, RecordCreate, RecordResponse, RecordUpdate
 
@@ -14,7 +16,7 @@ Contacts = Annotated[list[Contact], Field(max_length=MAX_LIST_LENGTH)]
 Sites = Annotated[list[Site], Field(max_length=MAX_LIST_LENGTH)]
 
 
-class CustomerCreate(RecordCreate):
+class CustomerContent(RequestSchema):
     name: LineText
     company: LineText | None = None
     email: EmailText | None = None
@@ -25,6 +27,10 @@ class CustomerCreate(RecordCreate):
     tags: Tags = Field(default_factory=list)
     contacts: Contacts = Field(default_factory=list)
     sites: Sites = Field(default_factory=list)
+
+
+class CustomerCreate(CustomerContent, RecordCreate):
+    pass
 
 
 class CustomerUpdate(RecordUpdate):
@@ -68,3 +74,40 @@ class CustomerNoteUpdate(RecordUpdate):
 class CustomerNoteResponse(RecordResponse):
     customer_id: UUID
     text: str
+
+
+class MergeRequest(RequestSchema):
+    other_id: UUID
+
+
+class MergeCounts(ResponseSchema):
+    """The records that move to the kept customer."""
+
+    job_count: int
+    quote_count: int
+    invoice_count: int
+    note_count: int
+
+
+class MergePreview(ResponseSchema):
+    customer: CustomerResponse
+    counts: MergeCounts
+
+
+class RestoreCounts(ResponseSchema):
+    """The records that a restore brings back with the customer."""
+
+    job_count: int
+    appointment_count: int
+    time_entry_count: int
+    quote_count: int
+    note_count: int
+
+
+class DeletedCustomer(ResponseSchema):
+    id: UUID
+    name: str
+    company: str | None
+    deleted_at: datetime
+    erases_at: datetime
+    counts: RestoreCounts

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 from sqlalchemy.schema import SchemaItem
 
@@ -22,14 +22,19 @@ class Record(Editable):
     deleted_at: Mapped[datetime | None]
     # The id of the record whose deletion removed this one; a restore selects its records by it.
     deleted_with_id: Mapped[UUID | None]
+    # Set once the content of a tombstone has been erased.
+    erased_at: Mapped[datetime | None]
 
 
 RecordT = TypeVar("RecordT", bound=Record)
 
 
 def build_table_args(**table_name_by_column: str) -> tuple[SchemaItem, ...]:
-    """Return a record table's change feed index, and an indexed tenant-scoped foreign key for each given column."""
-    table_args: list[SchemaItem] = [Index(None, "business_id", "revision")]
+    """Return a record table's indexes, and an indexed tenant-scoped foreign key for each given column."""
+    table_args: list[SchemaItem] = [
+        Index(None, "business_id", "revision"),
+        Index(None, "deleted_at", postgresql_where=text("deleted_at IS NOT NULL AND erased_at IS NULL")),
+    ]
     for column_name, table_name in table_name_by_column.items():
         table_args += [
             # Deferred, because a flush does not insert parents before their children.
