@@ -39,6 +39,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
     )
     op.create_table(
+        "market_rates",
+        sa.Column("project_type", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("median_hourly", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("project_type", name=op.f("pk_market_rates")),
+    )
+    op.create_table(
         "throttle_counters",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -506,4 +514,5 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_customers_business_id_merged_into_id"), table_name="customers")
     op.drop_table("customers")
     op.drop_table("throttle_counters")
+    op.drop_table("market_rates")
     op.drop_table("businesses")

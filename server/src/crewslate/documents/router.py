@@ -2,14 +2,36 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from crewslate.documents import status
+from crewslate.accounts.dependencies import Owner
+from crewslate.businesses.models import Business
+from crewslate.core.context import AppAdapters
+from crewslate.documents import numbering, status
 from crewslate.documents.models import Document
-from crewslate.documents.schemas import DocumentResponse, PdfGeneration, StatusChange
-from crewslate.records.dependencies import OwnerTransaction
+from crewslate.documents.schemas import (
+    DocumentNumbering,
+    DocumentNumberingUpdate,
+    DocumentResponse,
+    PdfGeneration,
+    StatusChange,
+)
+from crewslate.records.dependencies import OwnerTransaction, Snapshot
 from crewslate.records.service import get_record
 from crewslate.subscriptions.limits import get_plan
 
 router = APIRouter(prefix="/documents", tags=["documents"])
+
+
+@router.get("/numbering")
+async def get_numbering(owner: Owner, session: Snapshot, adapters: AppAdapters) -> DocumentNumbering:
+    business = await session.get_one(Business, owner.business_id)
+    return await numbering.get_numbering(session, business, adapters.clock.get_time())
+
+
+@router.put("/numbering")
+async def raise_next_number(payload: DocumentNumberingUpdate, transaction: OwnerTransaction) -> DocumentNumbering:
+    if not transaction.is_replay:
+        await numbering.raise_next_number(transaction, payload)
+    return await numbering.get_numbering(transaction.session, transaction.business, transaction.now)
 
 
 @router.post("/{document_id}/status")

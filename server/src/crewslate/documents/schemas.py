@@ -16,11 +16,13 @@ from crewslate.core.fields import (
     Timestamp,
     VatPercent,
 )
-from crewslate.core.schemas import RequestSchema
+from crewslate.core.schemas import RequestSchema, ResponseSchema
 from crewslate.documents.models import DocumentKind, DocumentStatus, Issuer, LabourLine, Recipient
 from crewslate.jobs.models import MaterialLine
 from crewslate.jobs.schemas import MaterialLines
 from crewslate.records.schemas import UNCHANGED, RecordCreate, RecordResponse, RecordUpdate
+
+MAX_NEXT_NUMBER = 999_999_999
 
 LabourLines = Annotated[list[LabourLine], Field(max_length=MAX_LINE_COUNT)]
 
@@ -79,6 +81,19 @@ class StatusChange(RequestSchema):
 
 class PdfGeneration(RequestSchema):
     generated_at: Timestamp
+
+
+class DocumentNumbering(ResponseSchema):
+    """The next numbers in the current year of the business's time zone."""
+
+    year: int
+    next_quote_number: int
+    next_invoice_number: int
+
+
+class DocumentNumberingUpdate(RequestSchema):
+    kind: DocumentKind
+    next_number: int = Field(ge=1, le=MAX_NEXT_NUMBER)
 
 
 class DocumentResponse(RecordResponse):

@@ -1,8 +1,12 @@
 from pydantic.alias_generators import to_camel
 
+from crewslate.analytics.revenue import is_revenue
+from crewslate.analytics.scores import update_scores
 from crewslate.core.errors import ConflictError, InvalidInputError
 from crewslate.documents.models import Document, DocumentKind, DocumentStatus
 from crewslate.documents.schemas import DocumentContent, StatusChange
+from crewslate.jobs.models import Job
+from crewslate.records.service import list_records
 from crewslate.records.transaction import Transaction
 
 NEXT_STATUSES: dict[DocumentKind, dict[DocumentStatus, set[DocumentStatus]]] = {
@@ -22,9 +26,16 @@ async def change_status(transaction: Transaction, document: Document, change: St
     if (document.status, change.status) == ("draft", "sent") and change.shown_content is None:
         raise InvalidInputError("shownContent is required to change status from draft to sent")
 
+    was_revenue = is_revenue(document)
     document.status = change.status
     today = transaction.business.get_local_date(transaction.now)
     document.paid_at = (change.paid_at or today) if change.status == "paid" else None
+    if is_revenue(document) != was_revenue and await _has_done_job(transaction, document):
+        await update_scores(transaction)
+
+
+async def _has_done_job(transaction: Transaction, document: Document) -> bool:
+    return bool(await list_records(transaction, Job, Job.id == document.job_id, Job.status == "done"))
 
 
 def _check_shown_content(document: Document, shown_content: DocumentContent) -> None:

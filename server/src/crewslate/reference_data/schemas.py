@@ -1,4 +1,16 @@
+from datetime import date
+
 from crewslate.core.schemas import ResponseSchema
+from crewslate.jobs.models import ProjectType
+
+
+class MarketRateResponse(ResponseSchema):
+    """An indicative estimate. It applies only to a business that uses `currency`."""
+
+    project_type: ProjectType
+    currency: str
+    median_hourly: int
+    updated_at: date
 
 
 class FreeLimits(ResponseSchema):
