@@ -1,0 +1,126 @@
+import { parsePhoneNumber } from "../phoneNumbers";
+import { listContactValues, listSecondaryTexts } from "./customerFields";
+import { buildSearchText, foldText } from "./normalization";
+
+/** @typedef {import("@/api/schema").components["schemas"]["CustomerResponse"]} Customer */
+
+/**
+ * @typedef {object} SearchIndex
+ * @property {Customer[]} customers Sorted by name.
+ * @property {string} countryCode
+ * @property {ReturnType<typeof createEntry>[]} entries In the order of `customers`.
+ * @property {number} preparedCount The number of leading `entries` known to have their search texts.
+ * @property {object} previousScans The most recent matches, which `searchCustomers` narrows as a query grows.
+ */
+
+const OTHER_SECTION_LETTER = "#";
+// Sorts after "z".
+const OTHER_SECTION_KEY_PREFIX = "~";
+
+function getNameKey(customer) {
+  const foldedName = foldText(customer.name).trim();
+  return foldedName[0] >= "a" && foldedName[0] <= "z" ? foldedName : OTHER_SECTION_KEY_PREFIX + foldedName;
+}
+
+/** @param {Customer} customer */
+export function getSectionLetter(customer) {
+  const initial = getNameKey(customer)[0];
+  return initial === OTHER_SECTION_KEY_PREFIX ? OTHER_SECTION_LETTER : initial.toUpperCase();
+}
+
+function createEntry(customer) {
+  return {
+    customer,
+    nameKey: getNameKey(customer),
+    primaryText: null,
+    fullText: null,
+    nationalNumbers: null,
+    internationalNumbers: null,
+  };
+}
+
+function compareEntries(first, second) {
+  if (first.nameKey === second.nameKey) {
+    return first.customer.id < second.customer.id ? -1 : 1;
+  }
+  return first.nameKey < second.nameKey ? -1 : 1;
+}
+
+function mergeSortedEntries(keptEntries, addedEntries) {
+  const entries = [];
+  let addedIndex = 0;
+  for (const keptEntry of keptEntries) {
+    while (addedIndex < addedEntries.length && compareEntries(addedEntries[addedIndex], keptEntry) < 0) {
+      entries.push(addedEntries[addedIndex++]);
+    }
+    entries.push(keptEntry);
+  }
+  return entries.concat(addedEntries.slice(addedIndex));
+}
+
+function createIndex(entries, countryCode) {
+  const customers = entries.map((entry) => entry.customer);
+  return { customers, countryCode, entries, preparedCount: 0, previousScans: {} };
+}
+
+/**
+ * Only sorts, so that the list can render at once. `prepareSearchIndex` computes the search texts.
+ *
+ * @param {Customer[]} customers
+ * @returns {SearchIndex}
+ */
+export function buildSearchIndex(customers, { countryCode }) {
+  return createIndex(customers.map(createEntry).sort(compareEntries), countryCode);
+}
+
+/**
+ * An index of `customers` that reuses the entry of each record whose identity is unchanged.
+ *
+ * @param {SearchIndex} searchIndex Stays valid, and is the result if no record changed.
+ * @param {Customer[]} customers All current customers, in any order.
+ * @returns {SearchIndex}
+ */
+export function updateSearchIndex(searchIndex, customers) {
+  const unindexedCustomers = new Set(customers);
+  const keptEntries = searchIndex.entries.filter((entry) => unindexedCustomers.delete(entry.customer));
+  if (unindexedCustomers.size === 0 && keptEntries.length === searchIndex.entries.length) {
+    return searchIndex;
+  }
+  const addedEntries = Array.from(unindexedCustomers, createEntry).sort(compareEntries);
+  return createIndex(mergeSortedEntries(keptEntries, addedEntries), searchIndex.countryCode);
+}
+
+function prepareEntry(entry, countryCode) {
+  const { customer } = entry;
+  entry.nationalNumbers = "";
+  entry.internationalNumbers = "";
+  for (const phone of listContactValues(customer, "phone")) {
+    const phoneNumber = parsePhoneNumber(phone, countryCode);
+    if (phoneNumber) {
+      entry.nationalNumbers += `${phoneNumber.national} `;
+      entry.internationalNumbers += phoneNumber.international;
+    }
+  }
+  entry.primaryText = buildSearchText(`${customer.name} ${customer.company ?? ""}`);
+  const secondaryText = buildSearchText(listSecondaryTexts(customer).join(" "));
+  entry.fullText = `${entry.primaryText} ${secondaryText} ${entry.nationalNumbers}`;
+}
+
+/**
+ * Computes the missing search texts of the next `batchSize` entries. The first search does whatever remains, so
+ * calling this in idle time only makes that keystroke faster.
+ *
+ * @param {SearchIndex} searchIndex
+ * @returns {boolean} Whether every entry is prepared.
+ */
+export function prepareSearchIndex(searchIndex, batchSize = Infinity) {
+  const { entries, countryCode, preparedCount } = searchIndex;
+  const batch = entries.slice(preparedCount, preparedCount + batchSize);
+  for (const entry of batch) {
+    if (entry.fullText === null) {
+      prepareEntry(entry, countryCode);
+    }
+  }
+  searchIndex.preparedCount += batch.length;
+  return searchIndex.preparedCount === entries.length;
+}
