@@ -1,4 +1,5 @@
 import { Contact, ContactField, requestPermissionsAsync } from "expo-contacts";
+import upperFirst from "lodash/upperFirst";
 import { Platform } from "react-native";
 
 /**
@@ -23,6 +24,19 @@ const FIELDS = [
   // On iOS, reading notes requires an entitlement that Apple grants on request.
   ...(Platform.OS === "android" ? [ContactField.NOTE] : []),
 ];
+
+// Built-in labels arrive as identifiers. These are the ones that an initial capital does not turn into display text.
+const LABEL_TEXTS = new Map([
+  ["appleWatch", "Apple Watch"],
+  ["companyMain", "Company"],
+  ["faxHome", "Home fax"],
+  ["faxWork", "Work fax"],
+  ["iCloud", "iCloud"],
+  ["iPhone", "iPhone"],
+  ["otherFax", "Fax"],
+  ["workMobile", "Work mobile"],
+  ["workPager", "Work pager"],
+]);
 
 /** `pickContact` and `listContacts` both require the permission. */
 export const contacts = {
@@ -56,11 +70,15 @@ function convertContact({ id, fullName, company, phones, emails, addresses, note
 
 function convertEntries(entries, getValue) {
   return (entries ?? [])
-    .map((entry) => ({ label: entry.label || null, value: getValue(entry) }))
+    .map((entry) => ({ label: formatLabel(entry.label), value: getValue(entry) }))
     .filter((entry) => entry.value);
 }
 
-function formatAddress({ street, postcode, city, state, region, country }) {
+function formatLabel(label) {
+  return label ? (LABEL_TEXTS.get(label) ?? upperFirst(label)) : null;
+}
+
+function formatAddress({ street, postcode, city, region, country }) {
   const cityLine = [postcode, city].filter(Boolean).join(" ");
-  return [street, cityLine, state || region, country].filter(Boolean).join("\n");
+  return [street, cityLine, region, country].filter(Boolean).join("\n");
 }

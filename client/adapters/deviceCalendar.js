@@ -29,7 +29,7 @@ export const deviceCalendar = {
     const existingEvent = eventId && (await findEvent(eventId));
     if (existingEvent) {
       // An update without `alarms` removes the alerts that the user has added.
-      return Calendar.updateEventAsync(eventId, { ...details, alarms: existingEvent.alarms });
+      return Calendar.updateEventAsync(eventId, { ...details, alarms: existingEvent.alarms ?? [] });
     }
     return Calendar.createEventAsync(await getWritableCalendarId(), details);
   },

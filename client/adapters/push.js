@@ -1,8 +1,9 @@
+import { isPast } from "date-fns";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 const CHANNEL_ID = "reminders";
-// Android drops a trigger in the past and iOS rejects it.
+// iOS truncates a trigger to whole seconds and rejects it unless it is still in the future.
 const MIN_DELAY_MS = 5000;
 
 export function createPush() {
@@ -21,7 +22,9 @@ export function createPush() {
 
 /** @returns {Promise<"granted" | "denied" | "undetermined">} */
 async function getPermission() {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  // Android 13 and later report "denied" before the first prompt.
+  return !granted && canAskAgain ? "undetermined" : status;
 }
 
 async function requestPermission() {
@@ -30,13 +33,16 @@ async function requestPermission() {
 }
 
 /**
- * Replaces a scheduled notification with the same `id`. If `at` has passed, it is delivered within seconds.
+ * Replaces a scheduled notification with the same `id`.
  *
  * @param {Date | string} at
  * @param {string} text
- * @returns {Promise<string>} `id`, or a generated one.
+ * @returns {Promise<string | null>} `id` or a generated one; null if `at` has passed and nothing was scheduled.
  */
 async function scheduleLocal(at, text, { id, title, url } = {}) {
+  if (isPast(at)) {
+    return null;
+  }
   await ensureChannel();
   return Notifications.scheduleNotificationAsync({
     identifier: id,

@@ -12,5 +12,6 @@ const config = cloneDeepWith(expo, rebasePath);
 module.exports = {
   ...config,
   platforms: [...config.platforms, "web"],
-  web: { output: "single", favicon: "../assets/splash-icon.png" },
+  // Expo resolves a relative favicon path from the working directory.
+  web: { output: "single", favicon: require.resolve("../assets/splash-icon.png") },
 };

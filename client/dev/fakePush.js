@@ -1,3 +1,5 @@
+import { isPast } from "date-fns";
+
 /**
  * The push adapter, in memory. It records its calls and shows nothing.
  *
@@ -22,6 +24,9 @@ export function createFakePush({ permission: initialPermission = "undetermined" 
     },
 
     async scheduleLocal(at, text, { id = `notification-${calls.length}`, title, url } = {}) {
+      if (isPast(at)) {
+        return null;
+      }
       const notification = { id, at: new Date(at).toISOString(), text, title, url };
       calls.push({ method: "scheduleLocal", ...notification });
       notificationsById.set(id, notification);
