@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import AsyncExitStack
+from dataclasses import replace
 from datetime import UTC, datetime
 
 import httpx
@@ -10,13 +11,14 @@ from sqlalchemy import delete
 from crewslate.accounts.models import ThrottleCounter
 from crewslate.app import build_api
 from crewslate.businesses.models import Business
-from crewslate.core.change_notifier import PostgresChangeNotifier
-from crewslate.core.context import Adapters
 from crewslate.core.database import Database, create_engine, exit_on_connection_error
+from dev.adapters import build_dev_adapters
 from dev.databases import connect_to_server, create_temporary_database, get_database_url
 from dev.fake_clock import FakeClock
+from dev.fake_mailer import FakeMailer
 from dev.settings import build_dev_settings
 from tests.support.accounts import OWNER_EMAIL, grant_pro_plan, register_owner
+from tests.support.mail import SmtpServer
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -64,12 +66,26 @@ def clock():
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return build_dev_settings(database_url).model_copy(update={"upload_directory": tmp_path})
+    return build_dev_settings(database_url).model_copy(
+        update={"upload_directory": tmp_path, "scheduler_enabled": False}
+    )
 
 
 @pytest.fixture
-def adapters(database, database_url, clock):
-    return Adapters(database=database, clock=clock, change_notifier=PostgresChangeNotifier(database_url))
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def smtp_server(unused_tcp_port):
+    server = SmtpServer(unused_tcp_port)
+    yield server
+    server.stop_listening()
+
+
+@pytest.fixture
+def adapters(settings, database, clock, mailer):
+    return replace(build_dev_adapters(settings), database=database, clock=clock, mailer=mailer)
 
 
 @pytest.fixture(scope="session")

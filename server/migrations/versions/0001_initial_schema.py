@@ -158,6 +158,19 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
     )
     op.create_table(
+        "store_subscriptions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("will_renew", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_store_subscriptions_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_store_subscriptions")),
+    )
+    op.create_index(op.f("ix_store_subscriptions_business_id"), "store_subscriptions", ["business_id"], unique=False)
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -254,6 +267,14 @@ def upgrade() -> None:
         ["deleted_at"],
         unique=False,
         postgresql_where=sa.text("deleted_at IS NOT NULL AND erased_at IS NULL"),
+    )
+    op.create_table(
+        "password_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_codes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_codes")),
     )
     op.create_table(
         "user_sessions",
@@ -478,6 +499,7 @@ def downgrade() -> None:
     op.drop_table("appointments")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("password_codes")
     op.drop_index(
         op.f("ix_jobs_deleted_at"),
         table_name="jobs",
@@ -496,6 +518,8 @@ def downgrade() -> None:
     op.drop_table("customer_notes")
     op.drop_index(op.f("ix_users_business_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_store_subscriptions_business_id"), table_name="store_subscriptions")
+    op.drop_table("store_subscriptions")
     op.drop_index(
         op.f("ix_staff_deleted_at"),
         table_name="staff",

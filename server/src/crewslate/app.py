@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, nullcontext
 from importlib.metadata import version
 from typing import Any
 
@@ -22,10 +22,14 @@ from crewslate.customers.collection import CUSTOMER_NOTES, CUSTOMERS
 from crewslate.customers.router import router as customers_router
 from crewslate.documents.collection import DOCUMENTS
 from crewslate.documents.router import router as documents_router
+from crewslate.invitations.router import router as invitations_router
 from crewslate.jobs.collection import JOBS
+from crewslate.pushes.router import router as pushes_router
 from crewslate.records.collection import Collection
 from crewslate.records.router import build_collection_router
+from crewslate.reference_data.market_rates import seed_market_rates
 from crewslate.reference_data.router import router as reference_data_router
+from crewslate.scheduler import run_scheduler
 from crewslate.staff.collection import STAFF
 from crewslate.staff.router import router as staff_router
 from crewslate.subscriptions.router import router as subscriptions_router
@@ -51,6 +55,8 @@ FEATURE_ROUTERS = [
     businesses_router,
     customers_router,
     documents_router,
+    invitations_router,
+    pushes_router,
     reference_data_router,
     staff_router,
     subscriptions_router,
@@ -83,8 +89,11 @@ def build_api() -> FastAPI:
 
 @asynccontextmanager
 async def _run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    settings: Settings = app.state.settings
     adapters: Adapters = app.state.adapters
+    await seed_market_rates(adapters.database)
     notifier_task = asyncio.create_task(adapters.change_notifier.receive_changes())
-    yield
+    with run_scheduler(adapters) if settings.scheduler_enabled else nullcontext():
+        yield
     notifier_task.cancel()
     await adapters.database.engine.dispose()

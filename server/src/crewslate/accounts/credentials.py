@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from crewslate.accounts.codes import revoke_code
 from crewslate.accounts.models import User
 from crewslate.accounts.sessions import end_sessions
 from crewslate.records.transaction import Transaction
@@ -10,6 +11,7 @@ from crewslate.records.transaction import Transaction
 async def replace_password(transaction: Transaction, user_id: UUID, password_hash: str) -> None:
     user = await transaction.session.get_one(User, user_id)
     user.password_hash = password_hash
+    await revoke_code(transaction, user_id)
     await end_sessions(transaction, user_id)
 
 
@@ -17,4 +19,5 @@ async def set_login_active(transaction: Transaction, user_id: UUID, is_active: b
     user = await transaction.session.get_one(User, user_id)
     user.is_active = is_active
     if not is_active:
+        await revoke_code(transaction, user_id)
         await end_sessions(transaction, user_id)

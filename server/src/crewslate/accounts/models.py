@@ -35,6 +35,16 @@ class UserSession(Base):
     expires_at: Mapped[datetime]
 
 
+class PasswordCode(Base):
+    """The one reset or invitation code that a user can redeem."""
+
+    __tablename__ = "password_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+
+
 class ThrottleCounter(Base):
     __tablename__ = "throttle_counters"
 

@@ -44,3 +44,24 @@ class SessionResponse(ResponseSchema):
     access_token: str
     refresh_token: str
     user: UserResponse
+
+
+class PasswordChangeRequest(RequestSchema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class PasswordResetRequest(RequestSchema):
+    email: Login
+
+
+class PasswordResetConfirmation(RequestSchema):
+    """`email` is the login. `code` is the 9 digits of a reset or invitation mail, with or without separators."""
+
+    email: Login
+    code: LineText
+    new_password: NewPassword
+
+
+class AccountDeletionRequest(RequestSchema):
+    password: Password

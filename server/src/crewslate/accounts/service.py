@@ -48,8 +48,12 @@ async def register_owner(settings: Settings, adapters: StorageAdapters, payload:
         return start_session(settings, session, owner, now)
 
 
+def build_login_throttle_key(email: str) -> str:
+    return f"login:{email}"
+
+
 async def log_in_user(settings: Settings, adapters: StorageAdapters, payload: LoginRequest) -> SessionResponse:
-    throttle_key = f"login:{payload.email}"
+    throttle_key = build_login_throttle_key(payload.email)
     await count_attempt(adapters, throttle_key, ATTEMPT_LIMIT_PER_LOGIN)
 
     async with adapters.database.open_snapshot() as session:

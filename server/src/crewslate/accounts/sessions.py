@@ -25,7 +25,7 @@ async def refresh_session(settings: Settings, adapters: StorageAdapters, refresh
     now = adapters.clock.get_time()
     session_id = decode_session_id(settings, "refresh", refresh_token, now)
     async with adapters.database.open_transaction() as session:
-        user = await _get_session_user(session, session_id)
+        user = await get_session_user(session, session_id)
         expires_at = now + TOKEN_LIFETIMES["refresh"]
         await session.execute(update(UserSession).where(UserSession.id == session_id).values(expires_at=expires_at))
     return _build_session_response(settings, user, session_id, now)
@@ -33,7 +33,7 @@ async def refresh_session(settings: Settings, adapters: StorageAdapters, refresh
 
 async def get_caller(adapters: StorageAdapters, session_id: UUID) -> Caller:
     async with adapters.database.open_snapshot() as session:
-        user = await _get_session_user(session, session_id)
+        user = await get_session_user(session, session_id)
     return Caller(user_id=user.id, session_id=session_id, business_id=user.business_id, staff_id=user.staff_id)
 
 
@@ -43,7 +43,7 @@ async def end_sessions(transaction: Transaction, user_id: UUID, *conditions: Col
     mark_changed(transaction.business)
 
 
-async def _get_session_user(session: AsyncSession, session_id: UUID) -> User:
+async def get_session_user(session: AsyncSession, session_id: UUID) -> User:
     user = await session.scalar(select(User).join(UserSession).where(UserSession.id == session_id))
     if user is None:
         raise AuthenticationError("session has ended")

@@ -9,6 +9,8 @@ from starlette.requests import HTTPConnection
 from crewslate.core.change_notifier import ChangeNotifier
 from crewslate.core.clock import Clock
 from crewslate.core.database import Database
+from crewslate.core.mail import Mailer
+from crewslate.core.receipts import ReceiptVerifier
 from crewslate.core.settings import Settings
 
 
@@ -24,6 +26,9 @@ class StorageAdapters:
 @dataclass(frozen=True)
 class Adapters(StorageAdapters):
     """Every interface to a system outside the process."""
+
+    mailer: Mailer
+    receipt_verifier: ReceiptVerifier
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -46,6 +46,14 @@ class InvalidInputError(ApiError):
     code = "invalid_input"
 
 
+class InvalidReceiptError(InvalidInputError):
+    code = "invalid_receipt"
+
+
+class RecipientRejectedError(InvalidInputError):
+    code = "recipient_rejected"
+
+
 class RateLimitError(ApiError):
     status_code = 429
     code = "too_many_attempts"
@@ -54,3 +62,8 @@ class RateLimitError(ApiError):
 class DatabaseUnavailableError(ApiError):
     status_code = 503
     code = "database_unavailable"
+
+
+class MailUnavailableError(ApiError):
+    status_code = 503
+    code = "mail_unavailable"

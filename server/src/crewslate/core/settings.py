@@ -1,9 +1,9 @@
 """Configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import TypeVar
+from typing import Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import EmailStr, Field, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings
 
 
@@ -21,6 +21,21 @@ class Settings(DatabaseSettings):
     contact_email: str | None = None
     bcrypt_rounds: int = Field(default=12, ge=4)
     auth_attempt_limit_per_ip: int = Field(default=100, ge=1)
+    scheduler_enabled: bool = True
+
+    smtp_host: str | None = None
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: EmailStr | None = None
+
+    @field_validator("mail_from")
+    @classmethod
+    def check_mail_from(cls, mail_from: str | None, info: ValidationInfo) -> str | None:
+        if info.data.get("smtp_host") and mail_from is None:
+            raise ValueError("required when SMTP_HOST is set")
+        return mail_from
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
