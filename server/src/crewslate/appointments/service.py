@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from crewslate.appointments.models import Appointment
 from crewslate.appointments.schemas import AppointmentCreate, AppointmentUpdate
@@ -9,8 +9,12 @@ from crewslate.records.service import add_record, apply_update, check_records_ex
 from crewslate.records.transaction import RequestTransaction, Transaction
 from crewslate.staff.models import StaffMember
 
+# After a move, an arrival further than this from the appointment was for the previous time.
+ARRIVAL_TOLERANCE = timedelta(hours=3)
+
 
 async def create_appointment(transaction: Transaction, payload: AppointmentCreate) -> Appointment:
+    """Deactivated staff are accepted, because the appointment may have been planned offline before the deactivation."""
     job = await get_record(transaction, Job, payload.job_id)
     await check_records_exist(transaction, StaffMember, set(payload.staff_ids))
     appointment = add_record(transaction, Appointment, payload)
@@ -24,6 +28,8 @@ async def update_appointment(transaction: Transaction, appointment: Appointment,
     if not previous_values:
         return
     _mark_unread(transaction, appointment)
+    if "start" in previous_values:
+        _remove_stale_arrivals(appointment)
     await check_records_exist(transaction, StaffMember, set(appointment.staff_ids))
     await update_assignments(transaction, await get_record(transaction, Job, appointment.job_id))
     if "job_id" in previous_values:
@@ -43,11 +49,27 @@ def mark_read(transaction: RequestTransaction, appointment: Appointment, shown_s
 
 
 def record_arrival(transaction: RequestTransaction, appointment: Appointment, arrived_at: datetime) -> None:
-    """The caller's first arrival counts."""
+    """The caller's first arrival counts. A stale one, queued offline for the previous time, is ignored."""
     staff_id = transaction.caller.staff_id
     if staff_id is None:
         raise ForbiddenError("arrival requires role=staff, got role=owner")
-    appointment.arrivals = {staff_id: min(arrived_at, transaction.now)} | appointment.arrivals
+    arrived_at = min(arrived_at, transaction.now)
+    if not _is_arrival_stale(appointment, arrived_at):
+        appointment.arrivals = {staff_id: arrived_at} | appointment.arrivals
+
+
+def _remove_stale_arrivals(appointment: Appointment) -> None:
+    appointment.arrivals = {
+        staff_id: arrived_at
+        for staff_id, arrived_at in appointment.arrivals.items()
+        if not _is_arrival_stale(appointment, arrived_at)
+    }
+
+
+def _is_arrival_stale(appointment: Appointment, arrived_at: datetime) -> bool:
+    has_moved = "start" in appointment.field_updated_at
+    end = appointment.start + timedelta(minutes=appointment.duration_min)
+    return has_moved and not appointment.start - ARRIVAL_TOLERANCE <= arrived_at <= end + ARRIVAL_TOLERANCE
 
 
 def _mark_unread(transaction: Transaction, appointment: Appointment) -> None:

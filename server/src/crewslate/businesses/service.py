@@ -1,9 +1,20 @@
 from crewslate.businesses.schemas import BusinessUpdate
 from crewslate.documents.copies import update_draft_copies
-from crewslate.records.service import apply_update
+from crewslate.records.service import apply_update, list_records
 from crewslate.records.transaction import Transaction
+from crewslate.time_entries.models import TimeEntry
 
 
 async def update_business(transaction: Transaction, payload: BusinessUpdate) -> None:
-    apply_update(transaction, transaction.business, payload)
+    business = transaction.business
+    previous_hourly_rate = business.default_hourly_rate
+    apply_update(transaction, business, payload)
     await update_draft_copies(transaction)
+    if previous_hourly_rate is None and business.default_hourly_rate:
+        await _backfill_owner_hourly_cost(transaction, business.default_hourly_rate)
+
+
+async def _backfill_owner_hourly_cost(transaction: Transaction, hourly_cost: int) -> None:
+    """Hours that the owner logged while `default_hourly_rate` was unset would otherwise cost nothing forever."""
+    for entry in await list_records(transaction, TimeEntry, TimeEntry.staff_id.is_(None), TimeEntry.hourly_cost == 0):
+        entry.hourly_cost = hourly_cost

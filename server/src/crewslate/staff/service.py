@@ -33,10 +33,12 @@ async def create_staff_member(
 
 
 async def update_staff_member(transaction: Transaction, member: StaffMember, payload: StaffUpdate) -> None:
-    if payload.active and not member.active:
-        await check_plan_limit(transaction, "staff")
-    if "active" in apply_update(transaction, member, payload):
-        await set_login_active(transaction, member.auth_uid, member.active)
+    if "active" not in apply_update(transaction, member, payload):
+        return
+    if member.active:
+        with transaction.session.no_autoflush:  # A flush would count `member` among the active staff already.
+            await check_plan_limit(transaction, "staff")
+    await set_login_active(transaction, member.auth_uid, member.active)
 
 
 async def deactivate_staff_member(transaction: Transaction, member: StaffMember) -> None:
