@@ -10,10 +10,13 @@ from crewslate.records.transaction import Transaction
 
 
 def copy_sources(document: Document, business: Business, job: Job, customer: Customer) -> None:
-    document.customer_id = customer.id
-    document.job_title = job.title
+    """A deleted source leaves its last copy in place, because the content of a tombstone gets erased."""
     document.issuer = Issuer.model_validate(business, from_attributes=True)
-    document.recipient = Recipient.model_validate(customer, from_attributes=True)
+    if job.deleted_at is None:
+        document.job_title = job.title
+    if customer.deleted_at is None:
+        document.customer_id = customer.id
+        document.recipient = Recipient.model_validate(customer, from_attributes=True)
 
 
 async def update_draft_copies(transaction: Transaction, *conditions: ColumnElement[bool]) -> None:
@@ -23,7 +26,7 @@ async def update_draft_copies(transaction: Transaction, *conditions: ColumnEleme
         .join(Job, and_(Job.business_id == Document.business_id, Job.id == Document.job_id))
         .join(Customer, and_(Customer.business_id == Job.business_id, Customer.id == Job.customer_id))
         .where(Document.business_id == transaction.business.id, Document.status == "draft", *conditions)
-        .where(Document.deleted_at.is_(None), Job.deleted_at.is_(None))
+        .where(Document.deleted_at.is_(None))
     )
     for document, job, customer in rows:
         copy_sources(document, transaction.business, job, customer)

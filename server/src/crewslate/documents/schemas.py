@@ -72,7 +72,10 @@ class DocumentContent(RequestSchema):
 
 
 class StatusChange(RequestSchema):
-    """A draft becomes sent only with `shownContent`. `paidAt` defaults to today in the business's time zone."""
+    """A draft becomes sent only with `shownContent`, and a paid invoice only without it.
+
+    `paidAt` defaults to today in the business's time zone.
+    """
 
     status: DocumentStatus
     shown_content: DocumentContent | None = None

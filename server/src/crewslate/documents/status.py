@@ -18,7 +18,7 @@ NEXT_STATUSES: dict[DocumentKind, dict[DocumentStatus, set[DocumentStatus]]] = {
 async def change_status(transaction: Transaction, document: Document, change: StatusChange) -> None:
     if change.shown_content:
         _check_shown_content(document, change.shown_content)
-    if change.status == document.status:
+    if change.status == document.status or _is_delayed_send(document, change):
         return
     if change.status not in NEXT_STATUSES[document.kind][document.status]:
         message = f"{document.kind} cannot change from status={document.status} to status={change.status}"
@@ -32,6 +32,11 @@ async def change_status(transaction: Transaction, document: Document, change: St
     document.paid_at = (change.paid_at or today) if change.status == "paid" else None
     if is_revenue(document) != was_revenue and await _has_done_job(transaction, document):
         await update_scores(transaction)
+
+
+def _is_delayed_send(document: Document, change: StatusChange) -> bool:
+    """A device that still showed the draft must not undo a payment. An undo carries no `shownContent`."""
+    return change.status == "sent" and change.shown_content is not None and document.status in ("accepted", "paid")
 
 
 async def _has_done_job(transaction: Transaction, document: Document) -> bool:
