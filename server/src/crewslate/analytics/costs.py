@@ -6,14 +6,15 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Select, cast, exists, func, select
+from sqlalchemy import BigInteger, Select, Text, cast, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewslate.analytics.json_columns import parse_material_lines
 from crewslate.analytics.revenue import build_revenue_filter
 from crewslate.businesses.models import Business
 from crewslate.core.money import round_to_cents
 from crewslate.documents.models import Document
-from crewslate.jobs.models import Job, MaterialLine
+from crewslate.jobs.models import Job
 from crewslate.staff.models import StaffMember
 from crewslate.time_entries.models import TimeEntry
 
@@ -34,13 +35,13 @@ async def load_logged_labour(session: AsyncSession, business: Business, job_ids:
     hour_hundredths = cast(func.round(TimeEntry.hours * 100), BigInteger)
     entry_cost = (hour_hundredths * TimeEntry.hourly_cost + 50) // 100
     rows = await session.execute(
-        select(TimeEntry.job_id, TimeEntry.staff_id, func.sum(TimeEntry.hours), func.sum(entry_cost))
+        select(TimeEntry.job_id, TimeEntry.staff_id, func.sum(TimeEntry.hours), cast(func.sum(entry_cost), BigInteger))
         .where(TimeEntry.business_id == business.id, TimeEntry.deleted_at.is_(None), TimeEntry.job_id.in_(job_ids))
         .group_by(TimeEntry.job_id, TimeEntry.staff_id)
     )
     labour_by_job = defaultdict(list)
     for job_id, staff_id, hours, cost in rows:
-        labour_by_job[job_id].append(Labour(staff_id, hours, int(cost)))
+        labour_by_job[job_id].append(Labour(staff_id, hours, cost))
     return dict(labour_by_job)
 
 
@@ -64,8 +65,8 @@ async def load_invoiced_labour(session: AsyncSession, business: Business, job_id
 
 
 async def load_job_material_costs(session: AsyncSession, business: Business, job_ids: Select[UUID]) -> Counter[UUID]:
-    query = _select_jobs_with_materials(business).add_columns(Job.material_lines).where(Job.id.in_(job_ids))
-    return _sum_material_costs(await session.execute(query))
+    query = _select_jobs_with_materials(business).where(Job.id.in_(job_ids))
+    return _sum_material_costs(await session.execute(query.add_columns(cast(Job.material_lines, Text))))
 
 
 async def load_invoiced_material_costs(
@@ -73,7 +74,7 @@ async def load_invoiced_material_costs(
 ) -> Counter[UUID]:
     """Return the invoiced materials, before the margin, of the jobs that list no materials themselves."""
     has_job_materials = _select_jobs_with_materials(business).where(Job.id == Document.job_id).exists()
-    query = select(Document.job_id, Document.material_lines).where(
+    query = select(Document.job_id, cast(Document.material_lines, Text)).where(
         build_revenue_filter(business), Document.job_id.in_(job_ids), ~has_job_materials
     )
     return _sum_material_costs(await session.execute(query))
@@ -91,8 +92,9 @@ def _select_jobs_with_materials(business: Business) -> Select[UUID]:
     )
 
 
-def _sum_material_costs(rows: Iterable[tuple[UUID, list[MaterialLine]]]) -> Counter[UUID]:
+def _sum_material_costs(rows: Iterable[tuple[UUID, str]]) -> Counter[UUID]:
     cost_by_job: Counter[UUID] = Counter()
-    for job_id, material_lines in rows:
+    for job_id, material_lines_json in rows:
+        material_lines = parse_material_lines(material_lines_json)
         cost_by_job[job_id] += sum(round_to_cents(line.qty * line.unit_price) for line in material_lines)
     return cost_by_job

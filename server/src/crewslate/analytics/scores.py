@@ -8,9 +8,10 @@ from decimal import Decimal
 from fractions import Fraction
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, Text, cast, select
 
 from crewslate.analytics.costs import LabourByJob, load_logged_labour
+from crewslate.analytics.json_columns import parse_arrivals, parse_staff_ids
 from crewslate.analytics.profit import StaffProfit, calculate_job_profits, calculate_margin, split_profit_by_staff
 from crewslate.appointments.models import Appointment
 from crewslate.jobs.models import Job, JobAssignment
@@ -90,15 +91,16 @@ async def _count_jobs(
 
 async def _calculate_on_time_shares(transaction: Transaction, job_ids: Select[UUID]) -> dict[UUID, Fraction]:
     appointments = await transaction.session.execute(
-        select(Appointment.start, Appointment.staff_ids, Appointment.arrivals).where(
+        select(Appointment.start, cast(Appointment.staff_ids, Text), cast(Appointment.arrivals, Text)).where(
             Appointment.business_id == transaction.business.id,
             Appointment.deleted_at.is_(None),
             Appointment.job_id.in_(job_ids),
         )
     )
-    outcomes_by_staff: defaultdict[UUID, Counter[str]] = defaultdict(Counter)
-    for start, staff_ids, arrivals in appointments:
-        for staff_id in staff_ids:
+    outcomes_by_staff: defaultdict[str, Counter[str]] = defaultdict(Counter)
+    for start, staff_ids_json, arrivals_json in appointments:
+        arrivals = parse_arrivals(arrivals_json)
+        for staff_id in parse_staff_ids(staff_ids_json):
             if staff_id not in arrivals:
                 outcome = "unrecorded"
             elif arrivals[staff_id] - start <= ARRIVAL_TOLERANCE:
@@ -107,7 +109,7 @@ async def _calculate_on_time_shares(transaction: Transaction, job_ids: Select[UU
                 outcome = "late"
             outcomes_by_staff[staff_id][outcome] += 1
     return {
-        staff_id: (outcomes["on_time"] + outcomes["unrecorded"] * NO_DATA_SHARE) / outcomes.total()
+        UUID(staff_id): (outcomes["on_time"] + outcomes["unrecorded"] * NO_DATA_SHARE) / outcomes.total()
         for staff_id, outcomes in outcomes_by_staff.items()
     }
 
