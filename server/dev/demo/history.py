@@ -11,7 +11,7 @@ from dev.demo.working_days import add_working_days
 DAILY_HOURS_BY_MONTH = [4, 4.75, 4.5, 5.25, 5.75, 5.25, 6, 6.75, 6.5, 7.5, 7.25, 8.5]
 # Positions, among a month's working days, on which a job ends.
 COMPLETION_INDEXES = slice(0, 20, 5)
-TEAMS = [["anna", "marek"], ["sara", "leo"], ["anna", "sara"], ["marek", "sara"], ["anna", "leo"]]
+TEAMS = [["anna", "marek"], ["sara", "leo"], ["anna", "sara"], ["marek", "sara"], ["marek", "leo"], ["anna", "marek"]]
 OVERRUN_HOURS = [0, 0.5, -0.25, 0.25, -0.5, 0, 0.75]
 LAST_PAID_DAY = -10
 # Coprime with the customer count, so that consecutive jobs go to different customers across the alphabet.
