@@ -5,9 +5,10 @@ import sumBy from "lodash/sumBy";
 
 import { joinDetails } from "@/utils/text";
 
-import { buildClosingSections } from "./closingSections";
+import { buildNoteLayout } from "./note";
 import { buildOpeningSections } from "./openingSections";
 import { paginateSections } from "./pagination";
+import { buildPaymentSections } from "./paymentSections";
 import { CONTENT_HEIGHT, PREVIEW_PAGE, STYLE_SHEET, TEXT_STYLES } from "./styles";
 import { buildTableSection } from "./tableSection";
 import { estimateTextWidth } from "./textWrapping";
@@ -44,11 +45,12 @@ function renderPage({ document, contentHtml, pageNumber, pageCount, isWatermarke
  * @param {import("@/utils/format").Formatter} options.formatter
  */
 export function buildDocumentHtml({ document, logoDataUri, isWatermarked, formatter }) {
-  const closingSections = buildClosingSections(document);
+  const noteLayout = buildNoteLayout(document.note);
+  const closingSections = [...noteLayout.sections, ...buildPaymentSections(document)];
   const closingHeight = sumBy(closingSections, (section) => section.frameHeight + sumBy(section.blocks, "height"));
   const sections = [
     ...buildOpeningSections(document, logoDataUri, formatter),
-    buildTableSection(document, formatter, closingHeight),
+    buildTableSection({ document, formatter, sideBlocks: noteLayout.sideBlocks, closingHeight }),
     ...closingSections,
   ];
   const pages = paginateSections(sections, CONTENT_HEIGHT);

@@ -16,16 +16,16 @@ export const CONTENT_WIDTH = IOS_PAGE.width - 2 * PAGE_PADDING;
 export const CONTENT_HEIGHT = Math.floor(IOS_PAGE.height * 0.9) - PAGE_PADDING;
 
 export const SIZES = {
-  sectionGap: 32,
-  paragraphGap: 20,
+  sectionGap: 26,
+  paragraphGap: 13,
   columnGap: 20,
   logoRow: 60,
   tableHeader: 28,
-  cellPadding: 7,
+  cellPadding: 6,
   border: 1,
   totalsGap: 10,
-  totalsRow: 28,
-  grossTotalRow: 46,
+  totalsRow: 24,
+  grossTotalRow: 42,
   panelPadding: 14,
 };
 

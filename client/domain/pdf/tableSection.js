@@ -44,6 +44,10 @@ function renderRow(cellsHtml) {
   return `<tr class="line">${cellsHtml.map((html) => `<td>${html}</td>`).join("")}</tr>`;
 }
 
+function renderTotalsRow(cellsHtml) {
+  return `<tr><td colspan="4"><div class="row">${cellsHtml.join("")}</div></td></tr>`;
+}
+
 function buildLineBlocks(rows, numericColumns) {
   const descriptionWidth = CONTENT_WIDTH - sum(numericColumns.map(({ width }) => width + SIZES.columnGap));
   const columns = [{ field: "description", width: descriptionWidth }, ...numericColumns];
@@ -54,19 +58,21 @@ function buildLineBlocks(rows, numericColumns) {
 }
 
 /**
- * @param {import("@/api/schema").components["schemas"]["DocumentResponse"]} document
- * @param {import("@/utils/format").Formatter} formatter
- * @param {number} closingHeight The height of everything below the table.
+ * @param {object} options
+ * @param {import("@/api/schema").components["schemas"]["DocumentResponse"]} options.document
+ * @param {import("@/utils/format").Formatter} options.formatter
+ * @param {import("./pagination").Block[]} options.sideBlocks The content beside the totals.
+ * @param {number} options.closingHeight The height of everything below the table.
  * @returns {import("./pagination").Section}
  */
-export function buildTableSection(document, formatter, closingHeight) {
+export function buildTableSection({ document, formatter, sideBlocks, closingHeight }) {
   const rows = buildPrintedLines(document).map((line) => formatLine(line, document.currency, formatter));
   const numericColumns = measureNumericColumns(rows);
   const lineBlocks = buildLineBlocks(rows, numericColumns);
-  const { html, height } = buildTotalsBlock(document, formatter);
+  const totalsBlocks = buildRowBlocks([sideBlocks, [buildTotalsBlock(document, formatter)]], renderTotalsRow);
 
   // The totals share a page with the last line, and with the closing sections unless that could waste half a page.
-  const lastBlock = joinBlocks([...lineBlocks.slice(-1), { html: `<tr><td colspan="4">${html}</td></tr>`, height }]);
+  const lastBlock = joinBlocks([...lineBlocks.slice(-1), ...totalsBlocks]);
   const reservedHeight = lastBlock.height + closingHeight < CONTENT_HEIGHT / 2 ? closingHeight : 0;
 
   return {
