@@ -7,7 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Select, Text, cast, exists, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from crewslate.analytics.json_columns import parse_material_lines
 from crewslate.analytics.revenue import build_revenue_filter
@@ -30,11 +30,11 @@ class Labour(NamedTuple):
 LabourByJob = dict[UUID, list[Labour]]
 
 
-async def load_logged_labour(session: AsyncSession, business: Business, job_ids: Select[UUID]) -> LabourByJob:
+async def load_logged_labour(connection: AsyncConnection, business: Business, job_ids: Select[UUID]) -> LabourByJob:
     # Integer arithmetic that rounds each entry half up, because SQLite computes decimals in floating point.
     hour_hundredths = cast(func.round(TimeEntry.hours * 100), BigInteger)
     entry_cost = (hour_hundredths * TimeEntry.hourly_cost + 50) // 100
-    rows = await session.execute(
+    rows = await connection.execute(
         select(TimeEntry.job_id, TimeEntry.staff_id, func.sum(TimeEntry.hours), cast(func.sum(entry_cost), BigInteger))
         .where(TimeEntry.business_id == business.id, TimeEntry.deleted_at.is_(None), TimeEntry.job_id.in_(job_ids))
         .group_by(TimeEntry.job_id, TimeEntry.staff_id)
@@ -45,13 +45,13 @@ async def load_logged_labour(session: AsyncSession, business: Business, job_ids:
     return dict(labour_by_job)
 
 
-async def load_invoiced_labour(session: AsyncSession, business: Business, job_ids: Select[UUID]) -> LabourByJob:
+async def load_invoiced_labour(connection: AsyncConnection, business: Business, job_ids: Select[UUID]) -> LabourByJob:
     """Return the invoiced hours, at the current hourly costs, of the jobs that have no logged hours."""
-    hourly_costs = await _load_hourly_costs(session, business)
+    hourly_costs = await _load_hourly_costs(connection, business)
     has_logged_hours = exists().where(
         TimeEntry.business_id == business.id, TimeEntry.job_id == Document.job_id, TimeEntry.deleted_at.is_(None)
     )
-    rows = await session.execute(
+    rows = await connection.execute(
         select(Document.job_id, Document.labour_lines).where(
             build_revenue_filter(business), Document.job_id.in_(job_ids), ~has_logged_hours
         )
@@ -64,25 +64,27 @@ async def load_invoiced_labour(session: AsyncSession, business: Business, job_id
     return dict(labour_by_job)
 
 
-async def load_job_material_costs(session: AsyncSession, business: Business, job_ids: Select[UUID]) -> Counter[UUID]:
+async def load_job_material_costs(
+    connection: AsyncConnection, business: Business, job_ids: Select[UUID]
+) -> Counter[UUID]:
     query = _select_jobs_with_materials(business).where(Job.id.in_(job_ids))
-    return _sum_material_costs(await session.execute(query.add_columns(cast(Job.material_lines, Text))))
+    return _sum_material_costs(await connection.execute(query.add_columns(cast(Job.material_lines, Text))))
 
 
 async def load_invoiced_material_costs(
-    session: AsyncSession, business: Business, job_ids: Select[UUID]
+    connection: AsyncConnection, business: Business, job_ids: Select[UUID]
 ) -> Counter[UUID]:
     """Return the invoiced materials, before the margin, of the jobs that list no materials themselves."""
     has_job_materials = _select_jobs_with_materials(business).where(Job.id == Document.job_id).exists()
     query = select(Document.job_id, cast(Document.material_lines, Text)).where(
         build_revenue_filter(business), Document.job_id.in_(job_ids), ~has_job_materials
     )
-    return _sum_material_costs(await session.execute(query))
+    return _sum_material_costs(await connection.execute(query))
 
 
-async def _load_hourly_costs(session: AsyncSession, business: Business) -> dict[UUID | None, int]:
+async def _load_hourly_costs(connection: AsyncConnection, business: Business) -> dict[UUID | None, int]:
     query = select(StaffMember.id, StaffMember.hourly_cost).where(StaffMember.business_id == business.id)
-    staff_costs = {member.id: member.hourly_cost for member in await session.execute(query)}
+    staff_costs = {member.id: member.hourly_cost for member in await connection.execute(query)}
     return {None: business.default_hourly_rate or 0, **staff_costs}
 
 

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import date, datetime
 
 from sqlalchemy import and_, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from crewslate.analytics import revenue
 from crewslate.analytics.costs import load_logged_labour
@@ -15,18 +15,18 @@ from crewslate.documents.models import Document
 TREND_MONTH_COUNT = 12
 
 
-async def build_dashboard(session: AsyncSession, business: Business, now: datetime) -> Dashboard:
+async def build_dashboard(connection: AsyncConnection, business: Business, now: datetime) -> Dashboard:
     today = business.get_local_date(now)
     month_starts = [_get_month_start(today, month_offset) for month_offset in range(1 - TREND_MONTH_COUNT, 1)]
     period_filter = and_(Document.issued_at >= month_starts[0], Document.issued_at < _get_month_start(today, 1))
 
-    daily_revenue = await revenue.list_daily_revenue(session, business, period_filter)
+    daily_revenue = await revenue.list_daily_revenue(connection, business, period_filter)
     trend = [_sum_month(daily_revenue, month_start) for month_start in month_starts]
     comparable_days = [entry for entry in daily_revenue if entry.day.day <= today.day]
 
     job_ids = select(Document.job_id).where(revenue.build_revenue_filter(business), period_filter)
-    logged_labour = await load_logged_labour(session, business, job_ids)
-    job_profits = await calculate_job_profits(session, business, job_ids, logged_labour)
+    logged_labour = await load_logged_labour(connection, business, job_ids)
+    job_profits = await calculate_job_profits(connection, business, job_ids, logged_labour)
 
     return Dashboard(
         currency=business.currency,
@@ -35,10 +35,10 @@ async def build_dashboard(session: AsyncSession, business: Business, now: dateti
         month_revenue=trend[-1].revenue,
         previous_month_revenue=_sum_month(comparable_days, _get_month_start(today, -1)).revenue,
         trend=trend,
-        staff_ranking=await rank_staff(session, business, job_profits),
-        job_ranking=await rank_jobs(session, business, job_profits),
+        staff_ranking=await rank_staff(connection, business, job_profits),
+        job_ranking=await rank_jobs(connection, business, job_profits),
         job_count=len(job_profits),
-        other_currency_invoice_count=await revenue.count_other_currency_invoices(session, business, period_filter),
+        other_currency_invoice_count=await revenue.count_other_currency_invoices(connection, business, period_filter),
     )
 
 

@@ -8,7 +8,7 @@ from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from crewslate.analytics import costs
 from crewslate.analytics.revenue import build_revenue_filter
@@ -46,13 +46,13 @@ class StaffProfit:
 
 
 async def calculate_job_profits(
-    session: AsyncSession, business: Business, job_ids: Select[UUID], logged_labour: costs.LabourByJob
+    connection: AsyncConnection, business: Business, job_ids: Select[UUID], logged_labour: costs.LabourByJob
 ) -> list[JobProfit]:
     """Return the profit of each job in `job_ids` that has a sent or paid invoice, over all its invoices."""
-    invoiced_labour = await costs.load_invoiced_labour(session, business, job_ids)
-    job_material_costs = await costs.load_job_material_costs(session, business, job_ids)
-    invoiced_material_costs = await costs.load_invoiced_material_costs(session, business, job_ids)
-    revenue_rows = await session.execute(
+    invoiced_labour = await costs.load_invoiced_labour(connection, business, job_ids)
+    job_material_costs = await costs.load_job_material_costs(connection, business, job_ids)
+    invoiced_material_costs = await costs.load_invoiced_material_costs(connection, business, job_ids)
+    revenue_rows = await connection.execute(
         select(Document.job_id, func.sum(Document.total))
         .where(build_revenue_filter(business), Document.job_id.in_(job_ids))
         .group_by(Document.job_id)

@@ -4,7 +4,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import and_, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from crewslate.analytics.profit import JobProfit, calculate_margin, split_profit_by_staff
 from crewslate.analytics.revenue import build_revenue_filter
@@ -27,10 +27,10 @@ class JobLabel(NamedTuple):
 
 
 async def rank_staff(
-    session: AsyncSession, business: Business, job_profits: Sequence[JobProfit]
+    connection: AsyncConnection, business: Business, job_profits: Sequence[JobProfit]
 ) -> list[StaffRankingEntry]:
     query = select(StaffMember.id, StaffMember.name).where(StaffMember.business_id == business.id)
-    names = {member.id: member.name for member in await session.execute(query)}
+    names = {member.id: member.name for member in await connection.execute(query)}
     entries = [
         StaffRankingEntry(
             staff_id=staff_id,
@@ -46,11 +46,11 @@ async def rank_staff(
 
 
 async def rank_jobs(
-    session: AsyncSession, business: Business, job_profits: Sequence[JobProfit]
+    connection: AsyncConnection, business: Business, job_profits: Sequence[JobProfit]
 ) -> list[JobRankingEntry]:
     ranked_jobs = list(enumerate(sorted(job_profits, key=_build_job_sort_key), start=1))
     del ranked_jobs[JOB_LIMIT_PER_END:-JOB_LIMIT_PER_END]
-    labels = await _load_job_labels(session, business, [job.job_id for _, job in ranked_jobs])
+    labels = await _load_job_labels(connection, business, [job.job_id for _, job in ranked_jobs])
     return [_build_job_entry(rank, job, labels[job.job_id]) for rank, job in ranked_jobs]
 
 
@@ -60,9 +60,11 @@ def _build_job_sort_key(job: JobProfit) -> tuple[Decimal, int, UUID]:
     return (Decimal("Infinity") if margin is None else -margin, -job.profit, job.job_id)
 
 
-async def _load_job_labels(session: AsyncSession, business: Business, job_ids: list[UUID]) -> dict[UUID, JobLabel]:
+async def _load_job_labels(
+    connection: AsyncConnection, business: Business, job_ids: list[UUID]
+) -> dict[UUID, JobLabel]:
     """A deleted job is labelled from its latest invoice, because the content of a tombstone gets erased."""
-    rows = await session.execute(
+    rows = await connection.execute(
         select(Document.job_id, Document.job_title, Document.recipient, Job.deleted_at, Job.title, Customer.name)
         .join(Job, and_(Job.business_id == Document.business_id, Job.id == Document.job_id))
         .join(Customer, and_(Customer.business_id == Job.business_id, Customer.id == Job.customer_id))

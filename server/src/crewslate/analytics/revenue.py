@@ -4,7 +4,7 @@ from datetime import date
 from typing import NamedTuple
 
 from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from crewslate.businesses.models import Business
 from crewslate.documents.models import Document
@@ -27,9 +27,9 @@ def build_revenue_filter(business: Business) -> ColumnElement[bool]:
 
 
 async def list_daily_revenue(
-    session: AsyncSession, business: Business, period_filter: ColumnElement[bool]
+    connection: AsyncConnection, business: Business, period_filter: ColumnElement[bool]
 ) -> list[DailyRevenue]:
-    rows = await session.execute(
+    rows = await connection.execute(
         select(Document.issued_at, func.sum(Document.total), func.count())
         .where(build_revenue_filter(business), period_filter)
         .group_by(Document.issued_at)
@@ -38,12 +38,12 @@ async def list_daily_revenue(
 
 
 async def count_other_currency_invoices(
-    session: AsyncSession, business: Business, period_filter: ColumnElement[bool]
+    connection: AsyncConnection, business: Business, period_filter: ColumnElement[bool]
 ) -> int:
     query = select(func.count()).where(
         _build_invoice_filter(business), Document.currency != business.currency, period_filter
     )
-    return (await session.execute(query)).scalar_one()
+    return (await connection.execute(query)).scalar_one()
 
 
 def _build_invoice_filter(business: Business) -> ColumnElement[bool]:

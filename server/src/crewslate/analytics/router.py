@@ -13,4 +13,4 @@ router = APIRouter(tags=["analytics"])
 @router.get("/dashboard")
 async def get_dashboard(owner: Owner, session: Snapshot, adapters: AppAdapters) -> Dashboard:
     business = await session.get_one(Business, owner.business_id)
-    return await build_dashboard(session, business, adapters.clock.get_time())
+    return await build_dashboard(await session.connection(), business, adapters.clock.get_time())

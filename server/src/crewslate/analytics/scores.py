@@ -9,11 +9,13 @@ from fractions import Fraction
 from uuid import UUID
 
 from sqlalchemy import Select, Text, cast, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from crewslate.analytics.costs import LabourByJob, load_logged_labour
 from crewslate.analytics.json_columns import parse_arrivals, parse_staff_ids
 from crewslate.analytics.profit import StaffProfit, calculate_job_profits, calculate_margin, split_profit_by_staff
 from crewslate.appointments.models import Appointment
+from crewslate.businesses.models import Business
 from crewslate.jobs.models import Job, JobAssignment
 from crewslate.records.service import list_records
 from crewslate.records.transaction import Transaction
@@ -28,16 +30,18 @@ NO_DATA_SHARE = Fraction(NEUTRAL_SHARE)
 
 async def update_scores(transaction: Transaction) -> None:
     """Recompute every member's score. The flush writes only the members whose values differ."""
-    session, business = transaction.session, transaction.business
     members = await list_records(transaction, StaffMember)
     if not members:
         return
+    # The connection yields rows faster than the session does, but sees only flushed changes.
+    await transaction.session.flush()
+    connection, business = await transaction.session.connection(), transaction.business
     job_ids = select(Job.id).where(Job.business_id == business.id, Job.status == "done", Job.deleted_at.is_(None))
-    logged_labour = await load_logged_labour(session, business, job_ids)
-    staff_profits = split_profit_by_staff(await calculate_job_profits(session, business, job_ids, logged_labour))
+    logged_labour = await load_logged_labour(connection, business, job_ids)
+    staff_profits = split_profit_by_staff(await calculate_job_profits(connection, business, job_ids, logged_labour))
 
-    job_counts = await _count_jobs(transaction, job_ids, logged_labour, staff_profits)
-    on_time_shares = await _calculate_on_time_shares(transaction, job_ids)
+    job_counts = await _count_jobs(connection, business, job_ids, logged_labour, staff_profits)
+    on_time_shares = await _calculate_on_time_shares(connection, business, job_ids)
     percentiles = _calculate_margin_percentiles(staff_profits, {member.id for member in members if member.active})
     hours_shares = _calculate_hours_shares(logged_labour, set(job_counts))
 
@@ -67,15 +71,16 @@ def _round_share(share: Fraction) -> float:
 
 
 async def _count_jobs(
-    transaction: Transaction,
+    connection: AsyncConnection,
+    business: Business,
     job_ids: Select[UUID],
     logged_labour: LabourByJob,
     staff_profits: Mapping[UUID | None, StaffProfit],
 ) -> dict[UUID, int]:
     """Count, by staff id, the jobs that a member is assigned to or has hours on."""
-    assignments = await transaction.session.execute(
+    assignments = await connection.execute(
         select(JobAssignment.staff_id, JobAssignment.job_id).where(
-            JobAssignment.business_id == transaction.business.id,
+            JobAssignment.business_id == business.id,
             JobAssignment.is_current,
             JobAssignment.job_id.in_(job_ids),
         )
@@ -89,10 +94,12 @@ async def _count_jobs(
     return {staff_id: len(member_job_ids) for staff_id, member_job_ids in job_ids_by_staff.items() if staff_id}
 
 
-async def _calculate_on_time_shares(transaction: Transaction, job_ids: Select[UUID]) -> dict[UUID, Fraction]:
-    appointments = await transaction.session.execute(
+async def _calculate_on_time_shares(
+    connection: AsyncConnection, business: Business, job_ids: Select[UUID]
+) -> dict[UUID, Fraction]:
+    appointments = await connection.execute(
         select(Appointment.start, cast(Appointment.staff_ids, Text), cast(Appointment.arrivals, Text)).where(
-            Appointment.business_id == transaction.business.id,
+            Appointment.business_id == business.id,
             Appointment.deleted_at.is_(None),
             Appointment.job_id.in_(job_ids),
         )
