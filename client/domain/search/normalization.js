@@ -1,9 +1,9 @@
 import deburr from "lodash/deburr";
-import memoize from "lodash/memoize";
 
 // Letters that neither Unicode nor lodash's `deburr` reduces to a base letter.
 const LETTER_REPLACEMENTS = { ς: "σ", ə: "e" };
-const UNFOLDED_CHARACTER = /[^a-z0-9 ]/gu;
+// The optional low surrogate keeps a pair together, as the slower `u` flag would.
+const UNFOLDED_CHARACTER = /[^a-z0-9 ][\udc00-\udfff]?/g;
 const WORD_CHARACTER = /[\p{L}\p{M}\p{N}]/u;
 const NON_BASE_CHARACTERS = /[^\p{Ll}\p{Lo}\p{Mc}\p{N}]/gu;
 const UMLAUT_DIGRAPH = /[aou]e+/g;
@@ -11,17 +11,29 @@ const UMLAUT_DIGRAPH = /[aou]e+/g;
 const INNER_PUNCTUATION = /['’‘`´]|(\d)[-./,]+(?=\d)/g;
 const WORD_SEPARATOR = /[^\p{L}\p{M}\p{N}]+/u;
 
-const foldCharacter = memoize((character) => {
+const foldedCharacters = new Map();
+
+function foldCharacter(character) {
   if (!WORD_CHARACTER.test(character)) {
     return character.trim() ? "" : " ";
   }
   const baseLetters = character.normalize("NFKD").toLowerCase().replace(NON_BASE_CHARACTERS, "");
   return LETTER_REPLACEMENTS[baseLetters] ?? deburr(baseLetters);
-});
+}
+
+// lodash's `memoize` costs several calls per lookup, which would dominate indexing on Hermes.
+function getFoldedCharacter(character) {
+  let foldedCharacter = foldedCharacters.get(character);
+  if (foldedCharacter === undefined) {
+    foldedCharacter = foldCharacter(character);
+    foldedCharacters.set(character, foldedCharacter);
+  }
+  return foldedCharacter;
+}
 
 /** Lower case without accents or punctuation: "Inès Köhler-Weiß" becomes "ines kohlerweiss". */
 export function foldText(text) {
-  return text.toLowerCase().replace(UNFOLDED_CHARACTER, foldCharacter);
+  return text.toLowerCase().replace(UNFOLDED_CHARACTER, getFoldedCharacter);
 }
 
 /** The folded words of `text`. */

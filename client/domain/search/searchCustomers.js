@@ -1,43 +1,61 @@
 import { parseQuery } from "./query";
 import { prepareSearchIndex } from "./searchIndex";
 
-/** Whether every match of `term` is also a match of `previousTerm`. */
-function impliesTerm(term, previousTerm) {
-  const { text, internationalPrefix } = previousTerm;
+/** Whether every match of `term` is also a match of `otherTerm`. */
+function impliesTerm(term, otherTerm) {
+  const { text, internationalPrefix } = otherTerm;
   const impliesPrefix =
     term.internationalPrefix === null ||
     (internationalPrefix !== null && term.internationalPrefix.startsWith(internationalPrefix));
   return impliesPrefix && term.text.includes(text);
 }
 
-function filterEntries(entries, field, { text, internationalPrefix }) {
-  return entries.filter(
+function impliesAllTerms(terms, otherTerms) {
+  return otherTerms.every((otherTerm) => terms.some((term) => impliesTerm(term, otherTerm)));
+}
+
+function scanPhoneNumbers(candidates, [{ text, internationalPrefix }]) {
+  const canBeNational = !text.startsWith("+");
+  const entries = candidates.filter(
     (entry) =>
-      entry[field].includes(text) ||
-      (internationalPrefix !== null && entry.internationalNumbers.includes(internationalPrefix)),
+      (internationalPrefix && entry.internationalNumbers.includes(internationalPrefix)) ||
+      (canBeNational && entry.searchText.includes(text, entry.phoneOffset)),
   );
+  return { entries, customers: entries.map((entry) => entry.customer) };
 }
 
-/** The entries whose `field` matches all `terms`. A query that extends the previous one rescans only its matches. */
-function scanEntries(searchIndex, field, terms) {
-  const previousScan = searchIndex.previousScans[field];
-  const canNarrow = previousScan?.terms.every((previousTerm) => terms.some((term) => impliesTerm(term, previousTerm)));
-  const baseScan = canNarrow ? previousScan : { terms: [], entries: searchIndex.entries };
-  const entries = terms
-    .filter((term) => !baseScan.terms.some((baseTerm) => impliesTerm(baseTerm, term)))
-    .reduce((candidates, term) => filterEntries(candidates, field, term), baseScan.entries);
-  searchIndex.previousScans[field] = { terms, entries };
-  return entries;
-}
-
-function rankCustomers(entries, terms) {
+/** Filters and ranks in one pass with one `indexOf` per term: on Hermes, calls cost more than the scanning itself. */
+function scanAllFields(candidates, terms) {
   const primaryMatches = [];
   const secondaryMatches = [];
-  for (const { customer, primaryText } of entries) {
-    const isPrimaryMatch = terms.every((term) => primaryText.includes(term.text));
-    (isPrimaryMatch ? primaryMatches : secondaryMatches).push(customer);
+  const entries = candidates.filter((entry) => {
+    let group = primaryMatches;
+    for (let termIndex = 0; termIndex < terms.length; termIndex++) {
+      const { text, internationalPrefix } = terms[termIndex];
+      const offset = entry.searchText.indexOf(text);
+      if (offset < 0 && !(internationalPrefix && entry.internationalNumbers.includes(internationalPrefix))) {
+        return false;
+      }
+      if (offset < 0 || offset >= entry.secondaryOffset) {
+        group = secondaryMatches;
+      }
+    }
+    group.push(entry.customer);
+    return true;
+  });
+  return { entries, customers: primaryMatches.concat(secondaryMatches) };
+}
+
+/** Terms that extend the previous ones rescan only their matches; equivalent terms, as after a space, scan nothing. */
+function findMatches(searchIndex, terms, scanEntries) {
+  const previousScan = searchIndex.previousScans.get(scanEntries);
+  const canNarrow = previousScan && impliesAllTerms(terms, previousScan.terms);
+  if (canNarrow && impliesAllTerms(previousScan.terms, terms)) {
+    return previousScan.customers;
   }
-  return primaryMatches.concat(secondaryMatches);
+  const { entries, customers } = scanEntries(canNarrow ? previousScan.entries : searchIndex.entries, terms);
+  searchIndex.previousScans.set(scanEntries, { terms, entries, customers });
+  return customers;
 }
 
 /**
@@ -54,9 +72,6 @@ export function searchCustomers(searchIndex, query) {
     return searchIndex.customers;
   }
   prepareSearchIndex(searchIndex);
-  const phoneMatches = phoneTerm ? scanEntries(searchIndex, "nationalNumbers", [phoneTerm]) : [];
-  if (phoneMatches.length > 0) {
-    return phoneMatches.map((entry) => entry.customer);
-  }
-  return rankCustomers(scanEntries(searchIndex, "fullText", terms), terms);
+  const phoneMatches = phoneTerm ? findMatches(searchIndex, [phoneTerm], scanPhoneNumbers) : [];
+  return phoneMatches.length > 0 ? phoneMatches : findMatches(searchIndex, terms, scanAllFields);
 }

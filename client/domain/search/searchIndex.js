@@ -5,12 +5,23 @@ import { buildSearchText, foldText } from "./normalization";
 /** @typedef {import("@/api/schema").components["schemas"]["CustomerResponse"]} Customer */
 
 /**
+ * @typedef {object} IndexEntry
+ * @property {Customer} customer
+ * @property {string} nameKey The sort key.
+ * @property {string | null} searchText Name and company, the other texts, then the phone numbers in national form.
+ *   Null until the entry is prepared.
+ * @property {number} secondaryOffset The start of the other texts in `searchText`.
+ * @property {number} phoneOffset The start of the phone numbers in `searchText`.
+ * @property {string} internationalNumbers The phone numbers, each starting with "+".
+ */
+
+/**
  * @typedef {object} SearchIndex
  * @property {Customer[]} customers Sorted by name.
  * @property {string} countryCode
- * @property {ReturnType<typeof createEntry>[]} entries In the order of `customers`.
+ * @property {IndexEntry[]} entries In the order of `customers`.
  * @property {number} preparedCount The number of leading `entries` known to have their search texts.
- * @property {object} previousScans The most recent matches, which `searchCustomers` narrows as a query grows.
+ * @property {Map<Function, object>} previousScans The latest matches, which `searchCustomers` narrows as a query grows.
  */
 
 const OTHER_SECTION_LETTER = "#";
@@ -28,15 +39,10 @@ export function getSectionLetter(customer) {
   return initial === OTHER_SECTION_KEY_PREFIX ? OTHER_SECTION_LETTER : initial.toUpperCase();
 }
 
+/** @returns {IndexEntry} */
 function createEntry(customer) {
-  return {
-    customer,
-    nameKey: getNameKey(customer),
-    primaryText: null,
-    fullText: null,
-    nationalNumbers: null,
-    internationalNumbers: null,
-  };
+  const nameKey = getNameKey(customer);
+  return { customer, nameKey, searchText: null, secondaryOffset: 0, phoneOffset: 0, internationalNumbers: "" };
 }
 
 function compareEntries(first, second) {
@@ -60,7 +66,7 @@ function mergeSortedEntries(keptEntries, addedEntries) {
 
 function createIndex(entries, countryCode) {
   const customers = entries.map((entry) => entry.customer);
-  return { customers, countryCode, entries, preparedCount: 0, previousScans: {} };
+  return { customers, countryCode, entries, preparedCount: 0, previousScans: new Map() };
 }
 
 /**
@@ -92,18 +98,18 @@ export function updateSearchIndex(searchIndex, customers) {
 
 function prepareEntry(entry, countryCode) {
   const { customer } = entry;
-  entry.nationalNumbers = "";
-  entry.internationalNumbers = "";
+  let searchText = buildSearchText(`${customer.name} ${customer.company ?? ""}`);
+  entry.secondaryOffset = searchText.length;
+  searchText += ` ${buildSearchText(listSecondaryTexts(customer).join(" "))}`;
+  entry.phoneOffset = searchText.length;
   for (const phone of listContactValues(customer, "phone")) {
     const phoneNumber = parsePhoneNumber(phone, countryCode);
     if (phoneNumber) {
-      entry.nationalNumbers += `${phoneNumber.national} `;
+      searchText += ` ${phoneNumber.national}`;
       entry.internationalNumbers += phoneNumber.international;
     }
   }
-  entry.primaryText = buildSearchText(`${customer.name} ${customer.company ?? ""}`);
-  const secondaryText = buildSearchText(listSecondaryTexts(customer).join(" "));
-  entry.fullText = `${entry.primaryText} ${secondaryText} ${entry.nationalNumbers}`;
+  entry.searchText = searchText;
 }
 
 /**
@@ -117,7 +123,7 @@ export function prepareSearchIndex(searchIndex, batchSize = Infinity) {
   const { entries, countryCode, preparedCount } = searchIndex;
   const batch = entries.slice(preparedCount, preparedCount + batchSize);
   for (const entry of batch) {
-    if (entry.fullText === null) {
+    if (entry.searchText === null) {
       prepareEntry(entry, countryCode);
     }
   }
