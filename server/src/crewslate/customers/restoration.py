@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewslate.analytics.scores import update_scores
 from crewslate.appointments.models import Appointment
 from crewslate.core.errors import ConflictError, RecordDeletedError
 from crewslate.customers.erasure import RETENTION_PERIOD
@@ -74,14 +75,17 @@ async def restore_customer(transaction: RequestTransaction, customer_id: UUID) -
     records: list[Record] = [customer]
     for model in _CHILD_MODEL_BY_COUNT_NAME.values():
         records += await session.scalars(select(model).filter_by(business_id=business_id, deleted_with_id=customer_id))
+    jobs = [record for record in records if isinstance(record, Job)]
     await check_plan_limit(transaction, "customers")
-    await check_plan_limit(transaction, "jobs", added_count=sum(isinstance(record, Job) for record in records))
+    await check_plan_limit(transaction, "jobs", added_count=len(jobs))
 
     for record in records:
         record.deleted_at = None
         record.deleted_with_id = None
     # The business profile may have changed while the draft quotes were deleted.
     await update_draft_copies(transaction, Job.customer_id == customer_id)
+    if any(job.status == "done" for job in jobs):
+        await update_scores(transaction)
     return customer
 
 

@@ -5,12 +5,16 @@ from fastapi import APIRouter
 from crewslate.accounts.dependencies import Owner
 from crewslate.core.context import AppAdapters
 from crewslate.customers import merge, restoration
+from crewslate.customers.exporting.router import router as export_router
+from crewslate.customers.importing.router import router as import_router
 from crewslate.customers.schemas import CustomerResponse, DeletedCustomer, MergePreview, MergeRequest
 from crewslate.records.dependencies import OwnerTransaction, Snapshot
 from crewslate.records.router import PageSize, PageToken
 from crewslate.records.schemas import Page
 
 router = APIRouter(prefix="/customers", tags=["customers"])
+router.include_router(import_router)
+router.include_router(export_router)
 
 
 @router.get("/deleted")

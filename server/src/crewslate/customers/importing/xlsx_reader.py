@@ -1,0 +1,54 @@
+from collections.abc import Iterator
+from contextlib import closing
+from io import BytesIO
+from zipfile import ZipFile
+
+from openpyxl import load_workbook
+from openpyxl.cell import Cell, MergedCell
+from openpyxl.utils.escape import unescape
+from openpyxl.worksheet.worksheet import Worksheet
+
+from crewslate.customers.importing.limits import MAX_UNCOMPRESSED_BYTES, ImportFileError, check_limit
+from crewslate.customers.importing.tables import Table, TableRow, build_table, iterate_table_rows, score_rows
+
+_MAX_SEARCHED_SHEET_COUNT = 10
+
+
+def read_xlsx_table(content: bytes) -> tuple[Table, list[str]]:
+    """Return the visible sheet that most resembles a table of customers, and the names of the other sheets."""
+    try:
+        _check_archive(content)
+        with closing(load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)) as workbook:
+            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+            best_sheet = max(sheets[:_MAX_SEARCHED_SHEET_COUNT], key=lambda sheet: score_rows(_iterate_rows(sheet)))
+            return build_table(_iterate_rows(best_sheet)), [sheet.title for sheet in sheets if sheet is not best_sheet]
+    except ImportFileError:
+        raise
+    except Exception as error:
+        # openpyxl has no error base class: damaged parts raise KeyError, TypeError, ParseError, zlib.error and more.
+        raise ImportFileError("file_unreadable", f"XLSX file is damaged: {type(error).__name__}") from error
+
+
+def _check_archive(content: bytes) -> None:
+    with ZipFile(BytesIO(content)) as archive:
+        entries = archive.infolist()
+    if not any(entry.filename.startswith("xl/") for entry in entries):
+        raise ImportFileError("file_type_unsupported", "file must be CSV, XLSX or vCard, got another ZIP archive")
+    # `zipfile` reads no more than an entry's declared size, so a false declaration does not evade the limit.
+    check_limit(
+        "file_too_large", "uncompressed_bytes", sum(entry.file_size for entry in entries), MAX_UNCOMPRESSED_BYTES
+    )
+
+
+def _iterate_rows(sheet: Worksheet) -> Iterator[TableRow]:
+    # Declared dimensions can be too small, which drops cells, or huge, which pads every row.
+    sheet.reset_dimensions()  # type: ignore[attr-defined]  # The read-only worksheet class is not public.
+    return iterate_table_rows(["" if cell.value is None else _format_cell(cell) for cell in row] for row in sheet.rows)
+
+
+def _format_cell(cell: Cell | MergedCell) -> str:
+    if isinstance(cell.value, bool) or not isinstance(cell.value, int | float) or cell.value % 1:
+        return unescape(str(cell.value))
+    # The number format `00000` displays the leading zeros of a postcode or phone number.
+    digit_count = len(cell.number_format) if set(cell.number_format) == {"0"} else 0
+    return str(int(cell.value)).zfill(digit_count)
