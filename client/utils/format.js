@@ -1,6 +1,7 @@
 /** Locale-dependent text for numbers and dates. The interface is English, so month and weekday names are too. */
 
 import { parseISO } from "date-fns";
+import isNil from "lodash/isNil";
 import memoize from "lodash/memoize";
 
 const DATE_STYLES = {
@@ -29,18 +30,23 @@ export function createFormatter(languageTag) {
     return getNumberFormat(options).format(cents / 100);
   }
 
+  function formatInput(value, minimumFractionDigits) {
+    return getNumberFormat({ useGrouping: false, minimumFractionDigits, maximumFractionDigits: 3 }).format(value);
+  }
+
   return {
     /** "€1,249.50" */
     formatMoney: (cents, currency) => formatCurrency(cents, currency, 2, 2),
     /** "€1,250", for summaries. Rounded here, because iOS and Android round halves differently. */
     formatWholeMoney: (cents, currency) => formatCurrency(Math.round(cents / 100) * 100 + 0, currency, 0, 0),
     /** "€0.4025": `cents` may have two decimals. */
-    formatUnitPrice: (cents, currency) => formatCurrency(cents, currency, 2, 4),
+    formatUnitPrice: (cents, currency) => formatCurrency(cents, currency, Number.isInteger(cents) ? 2 : 4, 4),
     /** "1,200.5" */
     formatNumber: (value) => getNumberFormat({ maximumFractionDigits: 3 }).format(value),
-    /** "1200.50", as a field's initial text. */
-    formatInputNumber: (value, minimumFractionDigits = 0) =>
-      getNumberFormat({ useGrouping: false, minimumFractionDigits, maximumFractionDigits: 3 }).format(value),
+    /** "1200.5", as a field's initial text. Blank for a missing value. */
+    formatInputNumber: (value) => (isNil(value) ? "" : formatInput(value, 0)),
+    /** "1200.50", as a field's initial text. Blank for a missing value. */
+    formatInputMoney: (cents) => (isNil(cents) ? "" : formatInput(cents / 100, 2)),
     /**
      * @param {Date | string} date A Date, an ISO timestamp or a YYYY-MM-DD calendar date.
      * @param {keyof typeof DATE_STYLES} style

@@ -1,0 +1,78 @@
+import isMatch from "lodash/isMatch";
+
+import { COLLECTIONS } from "./collections";
+
+/** @typedef {import("./collections").Records} Records */
+/** @typedef {{ collection: string, recordId: string, record: object | null }} RecordChange A null record is a removal. */
+
+/**
+ * Collects changes to `baseRecords`. It copies a collection once, at its first change, so the others keep their identity.
+ *
+ * @param {Records} baseRecords
+ */
+export function createRecordsDraft(baseRecords) {
+  const records = { ...baseRecords };
+
+  /** @param {RecordChange} change */
+  function applyChange({ collection, recordId, record }) {
+    if (records[collection] === baseRecords[collection]) {
+      records[collection] = { ...baseRecords[collection] };
+    }
+    if (record) {
+      records[collection][recordId] = record;
+    } else {
+      delete records[collection][recordId];
+    }
+  }
+
+  return { records, applyChange };
+}
+
+/**
+ * Lists the removals that deleting `recordIds` causes, children included.
+ *
+ * @param {Records} records
+ * @returns {RecordChange[]}
+ */
+export function listRemovals(records, collection, recordIds) {
+  const parentIds = new Set(recordIds);
+  const childRemovals = (COLLECTIONS[collection].children ?? []).flatMap((child) => {
+    const childIds = Object.values(records[child.collection])
+      .filter((record) => parentIds.has(record[child.foreignKey]) && isMatch(record, child.match))
+      .map((record) => record.id);
+    return childIds.length > 0 ? listRemovals(records, child.collection, childIds) : [];
+  });
+  return [...recordIds.map((recordId) => ({ collection, recordId, record: null })), ...childRemovals];
+}
+
+/**
+ * Returns `records` as they will be once the server has accepted `mutations`.
+ *
+ * @param {Records} records
+ * @param {import("./mutationQueue").Mutation[]} mutations
+ */
+export function applyMutations(records, mutations) {
+  const draft = createRecordsDraft(records);
+  for (const mutation of mutations) {
+    predictChanges(draft.records, mutation).forEach(draft.applyChange);
+  }
+  return draft.records;
+}
+
+function predictChanges(records, { type, collection, recordId, payload, optimisticFields }) {
+  if (type === "delete") {
+    return listRemovals(records, collection, [recordId]);
+  }
+  const currentRecord = records[collection][recordId];
+  if (type === "create") {
+    const record = {
+      ...COLLECTIONS[collection].defaults,
+      ...payload,
+      updatedAt: payload.createdAt,
+      ...optimisticFields,
+    };
+    return currentRecord ? [] : [{ collection, recordId, record }];
+  }
+  const record = { ...currentRecord, ...(type === "update" && payload), ...optimisticFields };
+  return currentRecord ? [{ collection, recordId, record }] : [];
+}
