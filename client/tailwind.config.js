@@ -8,7 +8,7 @@ module.exports = {
   // The theme is a set of variables that `ThemeProvider` switches, not a media query.
   darkMode: "class",
   // Android selects a bundled font's weight by family name, so `font-bold` sets the family.
-  corePlugins: { fontWeight: false },
+  corePlugins: { fontWeight: false, preflight: false },
   theme: {
     colors: {
       transparent: "transparent",

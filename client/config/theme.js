@@ -58,6 +58,17 @@ export const COLORS = {
   },
 };
 
+/** Pairs of colour tokens for badges, banners, avatars and icon tiles. */
+export const TONES = {
+  neutral: { background: "surfaceVariant", foreground: "textSecondary" },
+  accent: { background: "accentContainer", foreground: "accentText" },
+  solid: { background: "accent", foreground: "onAccent" },
+  success: { background: "successContainer", foreground: "success" },
+  info: { background: "infoContainer", foreground: "info" },
+  danger: { background: "dangerContainer", foreground: "danger" },
+  tertiary: { background: "tertiaryContainer", foreground: "tertiary" },
+};
+
 export const FONTS = {
   regular: "Inter_400Regular",
   medium: "Inter_500Medium",

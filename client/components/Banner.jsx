@@ -1,0 +1,39 @@
+import { Pressable, View } from "react-native";
+
+import { TONES } from "@/config/theme";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { useColors } from "./theme/useColors";
+
+/** An inline message. With `onPress` it is one button that ends in `actionLabel` or a chevron. */
+export function Banner({ message, icon = "information-circle-outline", tone = "accent", actionLabel, onPress }) {
+  const { background, foreground } = TONES[tone];
+  const content = (
+    <View
+      className="min-h-11 flex-row items-center gap-2 rounded-input px-3 py-2"
+      style={{ backgroundColor: useColors()[background] }}
+    >
+      <Icon name={icon} size={18} color={foreground} />
+      <Text variant="caption" weight="medium" color={foreground} className="flex-1">
+        {message}
+      </Text>
+      {actionLabel && (
+        <Text variant="caption" weight="bold" color={foreground}>
+          {actionLabel}
+        </Text>
+      )}
+      {onPress && !actionLabel && <Icon name="chevron-forward" size={16} color={foreground} />}
+    </View>
+  );
+
+  return onPress ? (
+    <Pressable role="button" onPress={() => onPress()} className="active:opacity-60">
+      {content}
+    </Pressable>
+  ) : (
+    <View accessible role={tone === "danger" ? "alert" : "status"} aria-live="polite">
+      {content}
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { useFormikContext } from "formik";
+
+import { Banner } from "../Banner";
+import { Button } from "../Button";
+
+/** The form's primary button, under the reason why the last save failed. */
+export function SubmitButton(buttonProps) {
+  const { submitError, isSubmitting, submitForm } = useFormikContext();
+
+  return (
+    <>
+      {submitError && <Banner tone="danger" icon="alert-circle-outline" message={submitError} />}
+      <Button {...buttonProps} isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+}

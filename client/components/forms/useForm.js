@@ -1,0 +1,52 @@
+import { useFormik } from "formik";
+import isEqual from "lodash/isEqual";
+import pickBy from "lodash/pickBy";
+import { useRef, useState } from "react";
+
+import { describeError } from "@/domain/errorMessages";
+
+/**
+ * Formik with the app's conventions. A failed save becomes `submitError` and keeps the values.
+ *
+ * @param {object} options
+ * @param {import("yup").ObjectSchema} options.schema Validates the fields' text and casts it to API values.
+ * @param {(values: object, changedValues: object) => Promise<void | false>} options.onSubmit Receives the cast values,
+ *   and those that differ from the initial ones. It returns false if the form stays open; otherwise the form is spent.
+ * @param {Record<string, string>} [options.errorMessages] The user's words for API error codes.
+ * @param {Record<string, string>} [options.errorFields] For an API error code, the field that shows its message.
+ */
+export function useForm({ initialValues: initialValuesOption, schema, onSubmit, errorMessages, errorFields = {} }) {
+  // Fixed at mount: a field that another device edits meanwhile must not count as changed here.
+  const [initialValues] = useState(initialValuesOption);
+  const [submitError, setSubmitError] = useState(null);
+  const [isSaved, setIsSaved] = useState(false);
+  // A ref, because the second tap of a double tap can arrive before the next render.
+  const isLockedRef = useRef(false);
+
+  async function submitValues(fieldValues, { setFieldError }) {
+    if (isLockedRef.current) {
+      return;
+    }
+    isLockedRef.current = true;
+    setSubmitError(null);
+    try {
+      const values = schema.cast(fieldValues, { stripUnknown: true });
+      const previousValues = schema.cast(initialValues, { stripUnknown: true, assert: false });
+      const changedValues = pickBy(values, (value, name) => !isEqual(value, previousValues[name]));
+      isLockedRef.current = (await onSubmit(values, changedValues)) !== false;
+      setIsSaved(isLockedRef.current);
+    } catch (error) {
+      isLockedRef.current = false;
+      const message = describeError(error, errorMessages);
+      if (errorFields[error.code]) {
+        setFieldError(errorFields[error.code], message);
+      } else {
+        setSubmitError(message);
+      }
+    }
+  }
+
+  // Validation on blur would erase an error from the server before the user has changed anything.
+  const formik = useFormik({ initialValues, validationSchema: schema, validateOnBlur: false, onSubmit: submitValues });
+  return { ...formik, submitError, isSaved, hasUnsavedChanges: formik.dirty && !formik.isSubmitting && !isSaved };
+}

@@ -1,0 +1,41 @@
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { EmptyState } from "../EmptyState";
+import { SearchField } from "../forms/SearchField";
+import { GroupedList } from "../lists/GroupedList";
+import { Sheet } from "./Sheet";
+
+/**
+ * A searchable list in a sheet, for choosing among many records.
+ *
+ * @param {object} props
+ * @param {(query: string) => { title?: string, items: object[] }[]} props.findSections Called only while it is open.
+ */
+export function SearchSheet({ title, isOpen, onClose, ...listProps }) {
+  return (
+    <Sheet title={title} isOpen={isOpen} onClose={onClose} isFullHeight>
+      <SearchableList {...listProps} />
+    </Sheet>
+  );
+}
+
+function SearchableList({ searchLabel, findSections, renderRow, header, emptyTitle }) {
+  const [query, setQuery] = useState("");
+  const sections = useMemo(() => findSections(query), [findSections, query]);
+  const emptyState = <EmptyState icon="search-outline" tone="neutral" title={query ? "No matches" : emptyTitle} />;
+
+  return (
+    <>
+      <View className="px-4">
+        <SearchField label={searchLabel} value={query} onChange={setQuery} />
+      </View>
+      <GroupedList
+        sections={sections}
+        renderRow={(item) => renderRow(item, query.trim())}
+        header={header}
+        emptyState={emptyState}
+      />
+    </>
+  );
+}

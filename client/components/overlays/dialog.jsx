@@ -1,0 +1,59 @@
+import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from "@gluestack-ui/themed";
+import { useEffect } from "react";
+import { ScrollView, View } from "react-native";
+import { create } from "zustand";
+
+import { Button } from "../Button";
+import { Text } from "../Text";
+
+const useDialogStore = create(() => ({ request: null }));
+
+/**
+ * Asks a question and resolves to whether the user confirmed.
+ *
+ * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean }} question
+ */
+export function confirmAction(question) {
+  answerRequest(false);
+  return new Promise((resolve) => useDialogStore.setState({ request: { ...question, resolve } }));
+}
+
+function answerRequest(isConfirmed) {
+  useDialogStore.getState().request?.resolve(isConfirmed);
+  useDialogStore.setState({ request: null });
+}
+
+export function DialogHost() {
+  const request = useDialogStore((state) => state.request);
+  useEffect(() => () => answerRequest(false), []);
+  if (!request) {
+    return null;
+  }
+  const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = request;
+
+  return (
+    <AlertDialog isOpen onClose={() => answerRequest(false)}>
+      <AlertDialogBackdrop />
+      <AlertDialogContent role="alertdialog" aria-label={title}>
+        <ScrollView alwaysBounceVertical={false}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {message && (
+            <Text color="textSecondary" className="mt-2">
+              {message}
+            </Text>
+          )}
+        </ScrollView>
+        <View className="mt-5 gap-2">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            onPress={() => answerRequest(true)}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={() => answerRequest(false)} />
+        </View>
+      </AlertDialogContent>
+    </AlertDialog>
+  );
+}

@@ -1,0 +1,73 @@
+import { Toast } from "@gluestack-ui/themed";
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
+
+import { describeError } from "@/domain/errorMessages";
+
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+
+const BASE_DURATION_MS = 1800;
+const DURATION_PER_CHARACTER_MS = 50;
+// Clears the tab bar and a footer with one button.
+const BOTTOM_OFFSET = 88;
+
+const useToastStore = create(() => ({ toast: null }));
+const hideToast = () => useToastStore.setState({ toast: null });
+
+/** Confirms that something has happened. */
+export function showToast(message) {
+  useToastStore.setState({ toast: { message, icon: "checkmark-circle" } });
+}
+
+/** Explains why something has not happened. */
+export function showErrorToast(message) {
+  useToastStore.setState({ toast: { message, icon: "alert-circle" } });
+}
+
+/** Runs an action outside a form, shows its outcome, and resolves to whether it succeeded. */
+export async function runWithFeedback(action, successMessage) {
+  try {
+    await action();
+  } catch (error) {
+    showErrorToast(describeError(error));
+    return false;
+  }
+  if (successMessage) {
+    showToast(successMessage);
+  }
+  return true;
+}
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+
+  useEffect(() => hideToast, []);
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, BASE_DURATION_MS + toast.message.length * DURATION_PER_CHARACTER_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    toast && (
+      <View className="absolute inset-x-4 items-center" style={{ bottom, pointerEvents: "none" }}>
+        <Animated.View key={toast.message} entering={FadeInDown.duration(180)} style={{ maxWidth: "100%" }}>
+          <Toast role="status">
+            <Icon name={toast.icon} color="accent" />
+            <Text weight="medium" color="onInverse" className="shrink">
+              {toast.message}
+            </Text>
+          </Toast>
+        </Animated.View>
+      </View>
+    )
+  );
+}

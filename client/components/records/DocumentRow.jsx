@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { DOCUMENT_KINDS, getStatusBadge, isUnpaid } from "@/domain/documentStatus";
+import { useToday } from "@/store/clock";
+import { joinDetails } from "@/utils/text";
+
+import { Badge } from "../Badge";
+import { IconTile } from "../IconTile";
+import { ListRow } from "../lists/ListRow";
+import { Text } from "../Text";
+import { UnsyncedMark } from "./UnsyncedMark";
+
+/**
+ * Shows the number and the dates unless `title` and `subtitle` replace them.
+ *
+ * @param {{ document: import("@/domain/documentStatus").Document }} props
+ */
+export function DocumentRow({ document, title, subtitle }) {
+  const { formatMoney, formatDate } = useFormatter();
+  const { label, icon, tone } = DOCUMENT_KINDS[document.kind];
+  const dueText = isUnpaid(document) && document.dueAt && `due ${formatDate(document.dueAt, "day")}`;
+  const summary = (
+    <>
+      <Text weight="semibold" className={document.status === "void" ? "line-through" : ""}>
+        {formatMoney(document.grossTotal, document.currency)}
+      </Text>
+      <Badge {...getStatusBadge(document, useToday())} />
+    </>
+  );
+
+  return (
+    <ListRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      title={title ?? document.number ?? `${label}, number pending`}
+      titleAccessory={<UnsyncedMark recordId={document.id} />}
+      subtitle={subtitle ?? joinDetails(formatDate(document.issuedAt, "day"), dueText)}
+      summary={summary}
+      onPress={() => router.push(`/documents/${document.id}`)}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+/** @typedef {import("@/api/schema").components["schemas"]["JobResponse"]} Job */
+
+export const PROJECT_TYPES = {
+  repair: { label: "Repair", icon: "construct-outline", tone: "info" },
+  installation: { label: "Installation", icon: "hammer-outline", tone: "accent" },
+  cleaning: { label: "Cleaning", icon: "water-outline", tone: "info" },
+  garden: { label: "Garden", icon: "leaf-outline", tone: "success" },
+  consulting: { label: "Consulting", icon: "bulb-outline", tone: "tertiary" },
+  other: { label: "Other", icon: "briefcase-outline", tone: "neutral" },
+};
+
+export const JOB_STATUSES = {
+  planned: { label: "Planned", tone: "info" },
+  active: { label: "Active", tone: "accent" },
+  done: { label: "Done", tone: "success" },
+  cancelled: { label: "Cancelled", tone: "neutral" },
+};
+
+/** @param {Job} job */
+export function isJobOpen(job) {
+  return job.status === "planned" || job.status === "active";
+}
