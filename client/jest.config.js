@@ -10,6 +10,7 @@ const moduleNameMapper = { "^@/(.*)$": "<rootDir>/$1" };
 function buildPlatformProject(platform) {
   const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/{adapters,components,dev,features,store}/**/*.test.{js,jsx}"],
     moduleNameMapper,

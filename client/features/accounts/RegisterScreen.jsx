@@ -1,0 +1,62 @@
+import { object } from "yup";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+import { registerOwner } from "@/api/auth";
+import { FormIntro } from "@/components/forms/FormIntro";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { PasswordField } from "@/components/forms/PasswordField";
+import { TextField } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { emailSchema, lineSchema, newPasswordSchema } from "@/domain/validation";
+import { useRuntime } from "@/store/runtime";
+
+const registrationSchema = object({
+  businessName: lineSchema.required("Enter your business's name."),
+  email: emailSchema.required("Enter your e-mail address."),
+  password: newPasswordSchema,
+});
+
+export function RegisterScreen() {
+  const { apiClient, startSession } = useRuntime();
+  const { timeZone, countryCode } = useAdapters().locale;
+  const form = useForm({
+    initialValues: { businessName: "", email: "", password: "" },
+    schema: registrationSchema,
+    errorMessages: {
+      email_taken: "This address already has an account. Sign in instead.",
+      email_reserved: "This is a staff login. Use your own e-mail address.",
+    },
+    errorFields: { email_taken: "email", email_reserved: "email" },
+    onSubmit: async (values) => startSession(await registerOwner(apiClient, { ...values, timeZone, countryCode })),
+  });
+
+  return (
+    <FormScreen form={form} submitLabel="Create account">
+      <FormIntro title="Set up your business" message="It's free to start, and you don't need a card." />
+      <TextField
+        name="businessName"
+        label="Business name"
+        icon="business-outline"
+        keyboard="name"
+        autoComplete="organization"
+        placeholder="As it appears on your invoices"
+      />
+      <TextField
+        name="email"
+        label="Your e-mail"
+        icon="mail-outline"
+        keyboard="email"
+        autoComplete="email"
+        placeholder="name@example.com"
+      />
+      <PasswordField
+        isNew
+        name="password"
+        label="New password"
+        placeholder="At least 8 characters"
+        returnKeyType="go"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+import { object, string } from "yup";
+
+import { logInUser } from "@/api/auth";
+import { Banner } from "@/components/Banner";
+import { BrandMark } from "@/components/BrandMark";
+import { Button } from "@/components/Button";
+import { Form } from "@/components/forms/Form";
+import { FormContent } from "@/components/forms/FormContent";
+import { PasswordField } from "@/components/forms/PasswordField";
+import { SubmitButton } from "@/components/forms/SubmitButton";
+import { TextField } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { Screen } from "@/components/layout/Screen";
+import { Text } from "@/components/Text";
+import { lineSchema } from "@/domain/validation";
+import { useRuntime } from "@/store/runtime";
+import { useSessionStore } from "@/store/sessionStore";
+
+const credentialsSchema = object({
+  email: lineSchema.required("Enter your e-mail or staff login."),
+  password: string().required("Enter your password."),
+});
+
+export function SignInScreen() {
+  const { apiClient, startSession } = useRuntime();
+  const hasSessionExpired = useSessionStore((state) => state.hasExpired);
+  const form = useForm({
+    initialValues: { email: "", password: "" },
+    schema: credentialsSchema,
+    errorMessages: { invalid_credentials: "That login and password don't match. Check both and try again." },
+    onSubmit: async (credentials) => startSession(await logInUser(apiClient, credentials)),
+  });
+
+  return (
+    <Form form={form}>
+      <Screen>
+        <FormContent>
+          <View className="pb-4 pt-14">
+            <BrandMark />
+            <Text variant="hero" role="heading" className="mt-5">
+              Crewslate
+            </Text>
+            <Text variant="figure" weight="regular" color="textSecondary" className="mt-1">
+              {"Your customers, jobs and invoices.\nWith or without signal."}
+            </Text>
+          </View>
+          {hasSessionExpired && (
+            <Banner message="You were signed out. Sign in again, and any unsent changes will sync." />
+          )}
+          <TextField
+            name="email"
+            label="E-mail or staff login"
+            icon="mail-outline"
+            keyboard="email"
+            autoComplete="username"
+            placeholder="name@example.com"
+          />
+          <PasswordField
+            name="password"
+            label="Password"
+            placeholder="Your password"
+            returnKeyType="go"
+            onSubmitEditing={form.submitForm}
+          />
+          <SubmitButton label="Sign in" />
+          <View className="grow justify-end gap-2.5 pt-6">
+            <Text variant="caption" color="textMuted" className="text-center">
+              New to Crewslate?
+            </Text>
+            <Button label="Set up your business" variant="secondary" onPress={() => router.push("/register")} />
+          </View>
+        </FormContent>
+      </Screen>
+    </Form>
+  );
+}

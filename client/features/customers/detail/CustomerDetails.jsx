@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import { Fragment, useState } from "react";
+
+import { Card } from "@/components/Card";
+import { AddRow } from "@/components/lists/AddRow";
+import { DetailRow } from "@/components/lists/DetailRow";
+import { RowDivider } from "@/components/lists/RowGroup";
+import { formatCount, formatList, joinDetails } from "@/utils/text";
+
+/** The contact details. Further contacts and sites are folded away, so that the history stays in view. */
+export function CustomerDetails({ customer }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { phone, email, address, notes, vatId, contacts, sites } = customer;
+  const hasMainDetails = Boolean(phone || email || address || notes);
+  const foldedText = formatList(
+    [
+      contacts.length > 0 && formatCount(contacts.length, "contact"),
+      sites.length > 0 && formatCount(sites.length, "site"),
+      vatId && "VAT ID",
+    ].filter(Boolean),
+  );
+
+  return (
+    <Card>
+      {!hasMainDetails && (
+        <AddRow label="Add phone, e-mail or address" onPress={() => router.push(`/customers/${customer.id}/edit`)} />
+      )}
+      <DetailRow icon="call-outline" label="Phone" value={phone} />
+      <DetailRow icon="mail-outline" label="E-mail" value={email} />
+      <DetailRow icon="location-outline" label="Address" value={address} />
+      <DetailRow icon="reader-outline" label="Note" value={notes} />
+      {foldedText !== "" && (
+        <>
+          <RowDivider />
+          {isExpanded && <FurtherDetails customer={customer} />}
+          <AddRow
+            icon={isExpanded ? "chevron-up" : "chevron-down"}
+            label={isExpanded ? "Show less" : `Show ${foldedText}`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function FurtherDetails({ customer: { contacts, sites, vatId } }) {
+  return (
+    <>
+      {contacts.map(({ label, phone, email }, index) => (
+        <Fragment key={index}>
+          <DetailRow icon="call-outline" label="Phone" value={phone} caption={label} />
+          <DetailRow icon="mail-outline" label="E-mail" value={email} caption={label} />
+          {!phone && !email && <DetailRow icon="person-outline" label="Name" value={label} />}
+        </Fragment>
+      ))}
+      {sites.map(({ label, address, accessNote }, index) => (
+        <DetailRow
+          key={index}
+          icon="home-outline"
+          label="Address"
+          value={address}
+          caption={joinDetails(label, accessNote)}
+        />
+      ))}
+      <DetailRow icon="receipt-outline" label="VAT ID" value={vatId} caption="VAT ID" />
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildCustomer } from "@/test/factories";
+import { fillField, pressButton, renderApp, settleApp } from "@/test/renderApp";
+
+const birgit = buildCustomer({ phone: "+49 171 3920045" });
+const editUrl = `/customers/${birgit.id}/edit`;
+
+test("saving opens the new customer", async () => {
+  const { server } = await renderApp("/customers/new");
+  await fillField("Name", "Ben Okafor");
+
+  await pressButton("Save customer");
+
+  expect(screen).toHavePathname(`/customers/${server.listRecords("customers")[0].id}`);
+});
+
+test("a double tap creates one customer", async () => {
+  const { server } = await renderApp("/customers/new");
+  await fillField("Name", "Ben Okafor");
+  const saveButton = screen.getByRole("button", { name: "Save customer" });
+
+  await settleApp(() => [saveButton, saveButton].forEach((button) => fireEvent.press(button)));
+
+  expect(server.listRecords("customers")).toHaveLength(1);
+});
+
+test.each([
+  ["Name", "   ", "Enter the customer's name."],
+  ["Name", "x".repeat(201), "Use up to 200 characters. This has 201."],
+  ["E-mail", "birgit@mueller", "Enter a full address, like name@example.com."],
+])("an invalid %s gets a message and stays in its field", async (label, text, expectedMessage) => {
+  await renderApp("/customers/new");
+  await fillField(label, text);
+
+  await pressButton("Save customer");
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText(label).props.value).toBe(text);
+});
+
+test("warns about a phone number that another customer has", async () => {
+  await renderApp("/customers/new", { customers: [birgit] });
+
+  await fillField("Phone", "0171 3920045");
+
+  expect(screen.getByText("Birgit Müller already has this number.")).toBeOnTheScreen();
+});
+
+test("a contact that was left empty is not saved", async () => {
+  const { server } = await renderApp("/customers/new");
+  await fillField("Name", "Ben Okafor");
+  await pressButton("Add contact");
+
+  await pressButton("Save customer");
+
+  expect(server.listRecords("customers")[0].contacts).toEqual([]);
+});
+
+test("a site with an access note needs an address", async () => {
+  await renderApp(editUrl, { customers: [birgit] });
+  await pressButton("Add site");
+  await fillField("Access note", "Code 4711");
+
+  await pressButton("Save customer");
+
+  expect(screen.getByText("Enter the site's address.")).toBeOnTheScreen();
+});
+
+test("an edit keeps what another device changed while the form was open", async () => {
+  const { server, syncApp } = await renderApp(editUrl, { customers: [birgit] });
+  await fillField("Company", "Müller Hausverwaltung");
+  server.putRecord("customers", { ...birgit, phone: "030 23125001" });
+  await syncApp();
+
+  await pressButton("Save customer");
+
+  expect(server.listRecords("customers")).toMatchObject([{ company: "Müller Hausverwaltung", phone: "030 23125001" }]);
+});
+
+test("a deletion on another device keeps the typed text", async () => {
+  const { server, syncApp } = await renderApp(editUrl, { customers: [birgit] });
+  await fillField("Notes", "Call first");
+  server.removeRecord("customers", birgit.id);
+
+  await syncApp();
+
+  expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Call first");
+});
+
+test("a failed storage write is reported in the form", async () => {
+  const { adapters } = await renderApp("/customers/new");
+  await fillField("Name", "Ben Okafor");
+  adapters.storage.setItem.mockRejectedValue(new Error("database or disk is full"));
+
+  await pressButton("Save customer");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/free storage/);
+});
+
+test.each([
+  ["Keep editing", "/customers/new"],
+  ["Discard", "/customers"],
+])("closing a changed form asks first, and %s leads to %s", async (answer, expectedPathname) => {
+  await renderApp("/customers");
+  await pressButton("New customer");
+  await fillField("Name", "Ben");
+  await pressButton("Close");
+
+  await pressButton(answer);
+
+  expect(screen).toHavePathname(expectedPathname);
+});

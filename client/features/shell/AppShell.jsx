@@ -1,0 +1,65 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { PortalProvider } from "@gorhom/portal";
+import { useFonts } from "expo-font";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { DialogHost } from "@/components/overlays/dialog";
+import { ToastHost } from "@/components/overlays/toast";
+import { ThemeProvider } from "@/components/theme/ThemeProvider";
+import { useAppConfigRefresh } from "@/store/appConfig";
+import { useClockTicks } from "@/store/clock";
+import { useRuntime } from "@/store/runtime";
+import { useSessionStore } from "@/store/sessionStore";
+
+const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+
+/** Keeps the splash screen until the fonts and the stored session are read, then provides theme and overlays. */
+export function AppShell({ children }) {
+  const isSessionRestored = useSessionRestore();
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  useClockTicks();
+  useAppConfigRefresh();
+
+  useEffect(() => {
+    if (isReady) {
+      hideSplashScreen();
+    }
+  }, [isReady]);
+
+  return (
+    isReady && (
+      <GestureHandlerRootView>
+        <ThemeProvider>
+          <PortalProvider>{children}</PortalProvider>
+          <DialogHost />
+          <ToastHost />
+        </ThemeProvider>
+      </GestureHandlerRootView>
+    )
+  );
+}
+
+function useSessionRestore() {
+  const { restoreSession, stopSync } = useRuntime();
+  const [restoreError, setRestoreError] = useState(null);
+  const isRestored = useSessionStore((state) => state.isRestored);
+
+  useEffect(() => {
+    restoreSession().catch(setRestoreError);
+    return () => {
+      stopSync();
+    };
+  }, [restoreSession, stopSync]);
+
+  if (restoreError) {
+    throw restoreError;
+  }
+  return isRestored;
+}

@@ -1,0 +1,45 @@
+import { Tabs } from "expo-router/js-tabs";
+
+import { HasTabBarContext } from "@/components/layout/Screen";
+import { TabBar } from "@/components/layout/TabBar";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { RecordsGate } from "@/components/records/RecordsGate";
+import { useIsOwner } from "@/store/sessionStore";
+
+export function TabNavigator() {
+  const isOwner = useIsOwner();
+
+  return (
+    <HasTabBarContext value>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar} screenLayout={renderScreenLayout}>
+        <Tabs.Protected guard={isOwner}>
+          <Tabs.Screen name="dashboard" options={{ title: "Dashboard", iconName: "stats-chart" }} />
+        </Tabs.Protected>
+        <Tabs.Screen name="calendar" options={{ title: "Calendar", iconName: "calendar" }} />
+        <Tabs.Protected guard={isOwner}>
+          <Tabs.Screen
+            name="customers"
+            options={{ title: "Customers", iconName: "people", collections: ["customers"] }}
+          />
+          <Tabs.Screen name="documents" options={{ title: "Documents", iconName: "document-text" }} />
+          <Tabs.Screen name="more" options={{ title: "More", iconName: "grid" }} />
+        </Tabs.Protected>
+        <Tabs.Protected guard={!isOwner}>
+          <Tabs.Screen name="my-jobs" options={{ title: "My Jobs", iconName: "construct" }} />
+        </Tabs.Protected>
+      </Tabs>
+    </HasTabBarContext>
+  );
+}
+
+function renderTabBar(tabBarProps) {
+  return <TabBar {...tabBarProps} />;
+}
+
+function renderScreenLayout({ options, children }) {
+  return (
+    <RecordsGate header={<TabHeader title={options.title} />} collections={options.collections}>
+      {children}
+    </RecordsGate>
+  );
+}
