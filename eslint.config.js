@@ -88,5 +88,7 @@ module.exports = defineConfig([
     },
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  // Playwright reads a fixture's dependencies from this pattern, and requires it even when it is empty.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] } },
   { files: ["**/*.config.js", "e2e/**", "benchmarks/**"], languageOptions: { globals: globals.node } },
 ]);

@@ -1,0 +1,41 @@
+import { logInDemoOwner } from "../support/account";
+import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
+import { expect, test } from "../support/fixtures";
+
+test("an owner registers and keeps a first customer", async ({ page }) => {
+  await page.goto("/");
+  await getButton(page, "Set up your business").click();
+  await fillFields(page, {
+    "Business name": "Vogel Gartenbau",
+    "Your e-mail": `${crypto.randomUUID()}@example.com`,
+    "New password": "correct horse",
+  });
+  await getButton(page, "Create account").click();
+  await openTab(page, "Customers");
+  await getButton(page, "New customer").click();
+  await fillFields(page, { Name: "Birgit Müller", Phone: "+49 171 3920045" });
+
+  await getButton(page, "Save customer").click();
+
+  await expect(getButton(page, "Copy phone: +49 171 3920045")).toBeVisible();
+});
+
+test("acceptance check 8: part of a phone number lists only the matching customer", async ({ page, owner }) => {
+  await owner.post("/customers", { name: "Amira Albers", phone: "030-231 25001" });
+  await owner.post("/customers", { name: "Ben Okafor", phone: "+49 171 3920011" });
+  await owner.post("/customers", { name: "Chloé Dubois", phone: "030-231 25002" });
+  await signInUser(page, owner, "/customers");
+
+  await fillFields(page, { "Search customers": "0171 392" });
+
+  await expect(getText(page, /^(Amira Albers|Ben Okafor|Chloé Dubois)$/)).toHaveText(["Ben Okafor"]);
+});
+
+test("the A–Z index jumps to a letter", async ({ page }) => {
+  await signInUser(page, await logInDemoOwner(), "/customers");
+  const letterBox = await page.getByRole("slider", { name: "Jump to letter" }).getByText("T").boundingBox();
+
+  await page.mouse.click(letterBox.x + letterBox.width / 2, letterBox.y + letterBox.height / 2);
+
+  await expect(getText(page, "Tomás Rivera")).toBeInViewport();
+});
