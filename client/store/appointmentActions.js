@@ -1,0 +1,43 @@
+import without from "lodash/without";
+import { useMemo } from "react";
+
+import { useRuntime } from "./runtime";
+import { useViewerId } from "./sessionStore";
+
+export { canRecordArrival } from "@/domain/appointmentInterval";
+
+/** @typedef {import("@/api/schema").components["schemas"]["AppointmentResponse"]} Appointment */
+
+/** The signed-in user's own markers on an appointment. Both are queued, so they work offline. */
+export function useAppointmentActions() {
+  const { runAction } = useRuntime();
+  const viewerId = useViewerId();
+
+  return useMemo(
+    () => ({
+      /** @param {Appointment} appointment */
+      async markRead({ id, start, unreadBy }) {
+        if (unreadBy.includes(viewerId)) {
+          await runAction("appointments", id, {
+            action: "read",
+            payload: { start },
+            optimisticFields: { unreadBy: without(unreadBy, viewerId) },
+            isDiscardable: true,
+          });
+        }
+      },
+
+      /** @param {Appointment} appointment */
+      async recordArrival({ id, arrivals }) {
+        const arrivedAt = new Date().toISOString();
+        await runAction("appointments", id, {
+          action: "arrival",
+          payload: { arrivedAt },
+          // The first arrival counts.
+          optimisticFields: { arrivals: { [viewerId]: arrivedAt, ...arrivals } },
+        });
+      },
+    }),
+    [runAction, viewerId],
+  );
+}
