@@ -1,6 +1,12 @@
 /** The effective plan and its limits. The server applies the same rules and has the last word. */
 
-/** @param {import("@/api/schema").components["schemas"]["BusinessResponse"] | undefined} business */
+import { differenceInCalendarDays } from "date-fns";
+
+import { formatCount } from "@/utils/text";
+
+/** @typedef {import("@/api/schema").components["schemas"]["BusinessResponse"]} Business */
+
+/** @param {Business | undefined} business */
 export function getPlan(business, now) {
   if (business?.trialEndsAt && now < new Date(business.trialEndsAt)) {
     return "trial";
@@ -17,4 +23,25 @@ export function getRemainingCapacity({ plan, freeLimit = Infinity, records }) {
     return Infinity;
   }
   return Math.max(freeLimit - records.filter((record) => record.active !== false).length, 0);
+}
+
+/**
+ * "Free plan", "Trial · 5 days left", "Pro plan" or, after a cancellation, "Pro · 12 days left".
+ *
+ * @param {Business} business
+ */
+export function describePlan(business, now) {
+  const plan = getPlan(business, now);
+  if (plan === "trial") {
+    return `Trial · ${describeRemainingDays(business.trialEndsAt, now)}`;
+  }
+  if (plan === "pro") {
+    return business.cancelAtPeriodEnd ? `Pro · ${describeRemainingDays(business.planRenewsAt, now)}` : "Pro plan";
+  }
+  return "Free plan";
+}
+
+function describeRemainingDays(endsAt, now) {
+  const dayCount = differenceInCalendarDays(endsAt, now);
+  return dayCount === 0 ? "ends today" : `${formatCount(dayCount, "day")} left`;
 }

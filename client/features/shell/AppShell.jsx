@@ -14,6 +14,7 @@ import { ToastHost } from "@/components/overlays/toast";
 import { ThemeProvider } from "@/components/theme/ThemeProvider";
 import { useAppConfigRefresh } from "@/store/appConfig";
 import { useClockTicks } from "@/store/clock";
+import { usePushPermissionRefresh } from "@/store/notificationSettings";
 import { useRuntime } from "@/store/runtime";
 import { useSessionStore } from "@/store/sessionStore";
 
@@ -26,6 +27,7 @@ export function AppShell({ children }) {
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
   useClockTicks();
   useAppConfigRefresh();
+  usePushPermissionRefresh();
 
   useEffect(() => {
     if (isReady) {

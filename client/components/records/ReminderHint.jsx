@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { getCapEffect, getReminderTime } from "@/domain/reminders";
+import { useNow } from "@/store/clock";
+import { useNotificationSettings } from "@/store/notificationSettings";
+import { openPaywall } from "@/store/plan";
+import { usePushAllocation } from "@/store/pushAllocation";
+import { useRecord } from "@/store/records";
+
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { TextButton } from "../TextButton";
+
+/**
+ * Says whether and when an appointment at `start` gets its reminder.
+ *
+ * @param {{ start: Date, hasStaff?: boolean, appointmentId?: string }} props A new appointment has no `appointmentId`.
+ */
+export function ReminderHint({ start, hasStaff = false, appointmentId }) {
+  const { formatDate } = useFormatter();
+  const { permission, areRemindersOn, setPushEnabled } = useNotificationSettings();
+  const savedAppointment = useRecord("appointments", appointmentId);
+  const { effect, cap } = getCapEffect(usePushAllocation(), { start, savedAppointment });
+  const now = useNow();
+  const reminderTime = getReminderTime(start);
+
+  if (reminderTime <= now) {
+    const reason = start <= now ? "this time has passed" : "this starts within the hour";
+    return <HintLine icon="notifications-off-outline" message={`No reminder, because ${reason}.`} />;
+  }
+  if (effect === "held") {
+    return (
+      <HintLine
+        icon="time-outline"
+        message={`The free plan sends ${cap} reminders a day, so this one waits until the next day.`}
+      >
+        <TextButton label="Upgrade" variant="caption" onPress={() => openPaywall("pushes")} />
+      </HintLine>
+    );
+  }
+
+  const time = formatDate(reminderTime, "time");
+  const capNote =
+    effect === "displacesLater" ? ` The free plan sends ${cap} a day, so a later one waits until the next day.` : "";
+  if (areRemindersOn) {
+    return <HintLine message={`${hasStaff ? "The team gets" : "You get"} a reminder at ${time}.${capNote}`} />;
+  }
+
+  const message = hasStaff ? `The team gets a reminder at ${time}. Yours are off.` : `Want a reminder at ${time}?`;
+  return (
+    <HintLine message={message + capNote}>
+      <TextButton
+        label="Turn on"
+        accessibilityLabel="Turn on reminders"
+        variant="caption"
+        onPress={() => (permission === "denied" ? router.push("/notifications") : setPushEnabled("reminder", true))}
+      />
+    </HintLine>
+  );
+}
+
+function HintLine({ icon = "notifications-outline", message, children }) {
+  return (
+    <View className="flex-row items-center gap-2 px-1">
+      <Icon name={icon} size={16} />
+      <Text variant="caption" color="textMuted" className="flex-1">
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+import { create } from "zustand";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+
+import { useIsOwner } from "./sessionStore";
+import { userValues, useUserValue } from "./storedValues";
+
+const VALUE_NAMES_BY_KIND = { reminder: "areRemindersEnabled", tip: "areTipsEnabled" };
+
+const usePermissionStore = create(() => ({ permission: null }));
+
+/** Follows the system's permission, which the user can change while the app is in the background. Mounted once. */
+export function usePushPermissionRefresh() {
+  const { push } = useAdapters();
+
+  useEffect(() => {
+    const refreshPermission = async () => usePermissionStore.setState({ permission: await push.getPermission() });
+    const subscription = AppState.addEventListener("change", refreshPermission);
+    refreshPermission();
+    return () => subscription.remove();
+  }, [push]);
+}
+
+/** A kind of push is on if the system allows notifications and the user has not switched it off. */
+export function useNotificationSettings() {
+  const { push } = useAdapters();
+  const permission = usePermissionStore((state) => state.permission);
+  const areRemindersEnabled = useUserValue(VALUE_NAMES_BY_KIND.reminder) ?? true;
+  const areTipsEnabled = useUserValue(VALUE_NAMES_BY_KIND.tip) ?? true;
+  const isOwner = useIsOwner();
+
+  /**
+   * Enabling also asks for the system's permission, unless the user has already answered.
+   *
+   * @param {"reminder" | "tip"} kind
+   */
+  async function setPushEnabled(kind, isEnabled) {
+    await userValues.setValue(VALUE_NAMES_BY_KIND[kind], isEnabled);
+    if (isEnabled && permission === "undetermined") {
+      usePermissionStore.setState({ permission: await push.requestPermission() });
+    }
+  }
+
+  return {
+    /** @type {"granted" | "denied" | "undetermined" | null} Null until it has been read. */
+    permission,
+    areRemindersOn: permission === "granted" && areRemindersEnabled,
+    areTipsOn: permission === "granted" && areTipsEnabled && isOwner,
+    setPushEnabled,
+  };
+}
+
+export function useNotificationSummary() {
+  const { areRemindersOn, areTipsOn } = useNotificationSettings();
+  return areRemindersOn || areTipsOn ? "On" : "Off";
+}

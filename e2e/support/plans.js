@@ -1,0 +1,20 @@
+import { randomUUID } from "node:crypto";
+
+const TRIAL_DAY_COUNT = 7;
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+export function expireTrial(owner) {
+  return owner.post("/dev/subscription/backdate", { days: TRIAL_DAY_COUNT });
+}
+
+/** A first purchase starts the trial, which continues as pro once it has expired. */
+export async function grantProPlan(owner) {
+  const receipt = JSON.stringify({
+    subscriptionId: randomUUID(),
+    issuedAt: new Date(),
+    expiresAt: new Date(Date.now() + YEAR_MS),
+    willRenew: true,
+  });
+  await owner.post("/subscription/receipts", { receipt });
+  await expireTrial(owner);
+}
