@@ -20,3 +20,14 @@ export const JOB_STATUSES = {
 export function isJobOpen(job) {
   return job.status === "planned" || job.status === "active";
 }
+
+/**
+ * A staff member is assigned to a job whose planned hours or appointments name them.
+ *
+ * @param {Job} job
+ * @param {import("./appointmentInterval").Appointment[]} appointments
+ */
+export function listAssignedStaffIds(job, appointments) {
+  const plannedStaffIds = job.plannedHours.flatMap(({ staffId }) => staffId ?? []);
+  return [...new Set([...plannedStaffIds, ...appointments.flatMap(({ staffIds }) => staffIds)])];
+}

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { MyJobsScreen as default } from "@/features/jobs/myJobs/MyJobsScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { JobListScreen as default } from "@/features/jobs/list/JobListScreen";

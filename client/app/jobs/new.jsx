@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { NewJobScreen as default } from "@/features/jobs/form/NewJobScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { EditJobScreen as default } from "@/features/jobs/form/EditJobScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { JobDetailScreen as default } from "@/features/jobs/detail/JobDetailScreen";

@@ -1,0 +1,43 @@
+import partition from "lodash/partition";
+import sortBy from "lodash/sortBy";
+
+import { getAppointmentInterval } from "./appointmentInterval";
+
+/**
+ * Splits `appointments` into those that have not ended, soonest first, and the others, latest first.
+ *
+ * @param {import("./appointmentInterval").Appointment[]} appointments
+ */
+export function partitionAppointments(appointments, now) {
+  const [upcomingAppointments, pastAppointments] = partition(
+    sortBy(appointments, "start"),
+    (appointment) => getAppointmentInterval(appointment).end > now,
+  );
+  return { upcomingAppointments, pastAppointments: pastAppointments.toReversed() };
+}
+
+/** @param {import("./documentStatus").Document[]} documents */
+export function findValidDocument(documents, kind) {
+  return documents.find((document) => document.kind === kind && document.status !== "void");
+}
+
+/**
+ * Returns the name of the action that most likely comes next for `job`.
+ *
+ * @param {import("./jobs").Job} job
+ */
+export function getNextActionName(job, { upcomingAppointments, pastAppointments, timeEntries, documents }) {
+  switch (job.status) {
+    case "planned":
+      if (upcomingAppointments.length + pastAppointments.length + timeEntries.length > 0) {
+        return "startJob";
+      }
+      return findValidDocument(documents, "quote") ? "planAppointment" : "createQuote";
+    case "active":
+      return timeEntries.length > 0 && upcomingAppointments.length === 0 ? "completeJob" : "logHours";
+    case "done":
+      return findValidDocument(documents, "invoice") ? "openInvoice" : "createInvoice";
+    default:
+      return "reopenJob";
+  }
+}

@@ -1,0 +1,79 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { ActionTile } from "@/components/ActionTile";
+import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
+import { Screen } from "@/components/layout/Screen";
+import { StackHeader } from "@/components/layout/StackHeader";
+import { runWithFeedback } from "@/components/overlays/toast";
+import { useSheet } from "@/components/overlays/useSheet";
+import { MaterialLines } from "@/components/records/MaterialLines";
+import { getNextActionName } from "@/domain/jobProgress";
+import { useBusiness } from "@/store/records";
+
+import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";
+import { PlannedHoursLines } from "../hours/PlannedHoursLines";
+import { PriceSuggestionSheets } from "../pricing/PriceSuggestionSheets";
+import { useJobUpdate } from "../useJobUpdate";
+import { buildJobActions } from "./jobActions";
+import { JobContactCard } from "./JobContactCard";
+import { JobFigures } from "./JobFigures";
+import { JobHeading } from "./JobHeading";
+import { JobMenu } from "./JobMenu";
+import { JobRecordList } from "./JobRecordList";
+import { useJobRecords } from "./useJobRecords";
+
+/** @param {{ job: import("@/domain/jobs").Job }} props */
+export function OwnerJobDetail({ job }) {
+  const { currency } = useBusiness();
+  const records = useJobRecords(job.id);
+  const updateJob = useJobUpdate(job.id);
+  const hoursSheet = useSheet();
+  const priceSheet = useSheet();
+
+  const changeStatus = (status) => runWithFeedback(() => updateJob({ status }), `Job marked as ${status}`);
+  // Each action appears once: the primary one in the footer, the others beside the records that they concern.
+  const { [getNextActionName(job, records)]: primaryAction, ...actions } = buildJobActions(job, records.documents, {
+    onChangeStatus: changeStatus,
+    onLogHours: hoursSheet.openSheet,
+    onSuggestPrice: priceSheet.openSheet,
+  });
+
+  const header = (
+    <StackHeader>
+      <IconButton icon="create-outline" label="Edit job" onPress={() => router.push(`/jobs/${job.id}/edit`)} />
+      <JobMenu job={job} hasInvoices={records.documents.some(({ kind }) => kind === "invoice")} />
+    </StackHeader>
+  );
+  const listHeader = (
+    <>
+      <JobHeading job={job} onChangeStatus={changeStatus} />
+      <JobContactCard job={job} onOpenCustomer={() => router.push(`/customers/${job.customerId}`)} />
+      <JobFigures job={job} timeEntries={records.timeEntries} />
+      <View className="flex-row gap-2">
+        {[actions.suggestPrice, actions.createQuote, actions.createInvoice].filter(Boolean).map((action) => (
+          <ActionTile key={action.label} {...action} />
+        ))}
+      </View>
+    </>
+  );
+  const listFooter = (
+    <>
+      <PlannedHoursLines lines={job.plannedHours} onChange={(plannedHours) => updateJob({ plannedHours })} />
+      <MaterialLines
+        lines={job.materialLines}
+        currency={currency}
+        onChange={(materialLines) => updateJob({ materialLines })}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={<Button {...primaryAction} />}>
+      <JobRecordList records={records} actions={actions} header={listHeader} footer={listFooter} />
+      <NewTimeEntrySheet {...hoursSheet.sheetProps} jobId={job.id} />
+      <PriceSuggestionSheets {...priceSheet.sheetProps} job={job} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { useLocalSearchParams, usePathname } from "expo-router";
+import { useFormikContext } from "formik";
+import { useEffect, useEffectEvent } from "react";
+
+import { PickerField } from "@/components/forms/PickerField";
+import { useFormField } from "@/components/forms/useFormField";
+import { AddRow } from "@/components/lists/AddRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { useSheet } from "@/components/overlays/useSheet";
+import { CustomerPickerSheet } from "@/components/records/CustomerPickerSheet";
+import { getDefaultSite, isCustomSite } from "@/domain/jobSites";
+import { usePlanLimit } from "@/store/plan";
+import { getRecords, useRecord } from "@/store/records";
+
+/** The job's customer, whose address also becomes the site unless the user has typed one. */
+export function CustomerField() {
+  const { values, setValues } = useFormikContext();
+  const { error } = useFormField("customerId");
+  const customer = useRecord("customers", values.customerId);
+  const { openSheet, closeSheet, sheetProps } = useSheet();
+  const { openCreateForm } = usePlanLimit("customers");
+  const pathname = usePathname();
+  const { customerId: returnedCustomerId } = useLocalSearchParams();
+
+  function selectCustomer(nextCustomer) {
+    if (nextCustomer && nextCustomer.id !== values.customerId) {
+      const site = isCustomSite(values.site, customer) ? values.site : getDefaultSite(nextCustomer);
+      setValues({ ...values, customerId: nextCustomer.id, site });
+    }
+  }
+
+  const selectReturnedCustomer = useEffectEvent((customerId) => selectCustomer(getRecords().customers[customerId]));
+  useEffect(() => selectReturnedCustomer(returnedCustomerId), [returnedCustomerId]);
+
+  function addCustomer() {
+    closeSheet();
+    openCreateForm(`/customers/new?returnTo=${encodeURIComponent(pathname)}`);
+  }
+
+  const pickerHeader = (
+    <RowGroup>
+      <AddRow label="New customer" onPress={addCustomer} />
+    </RowGroup>
+  );
+  return (
+    <>
+      <PickerField
+        label="Customer"
+        icon="person-outline"
+        placeholder="Choose a customer"
+        text={customer?.name}
+        error={error}
+        isRequired
+        onPress={openSheet}
+      />
+      <CustomerPickerSheet {...sheetProps} header={pickerHeader} onSelect={selectCustomer} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { array, object, string } from "yup";
+
+import { ChipField } from "@/components/forms/ChipField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { MaterialLines } from "@/components/records/MaterialLines";
+import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs";
+import { addressSchema, lineSchema, noteSchema } from "@/domain/validation";
+import { getRecords, useBusiness } from "@/store/records";
+
+import { PlannedHoursLines } from "../hours/PlannedHoursLines";
+import { CustomerField } from "./CustomerField";
+import { SiteFields } from "./SiteFields";
+
+const listOptions = (optionsByValue) => Object.entries(optionsByValue).map(([value, option]) => ({ ...option, value }));
+
+const jobSchema = object({
+  title: lineSchema.required("Give the job a title."),
+  // Another device can delete the chosen customer while the form is open.
+  customerId: string().test("exists", "Choose a customer.", (customerId) => customerId in getRecords().customers),
+  projectType: string(),
+  status: string(),
+  site: object({ address: addressSchema, accessNote: addressSchema }),
+  description: noteSchema,
+  plannedHours: array(),
+  materialLines: array(),
+});
+
+function buildFormValues({ title, customerId, projectType, status, site, description, plannedHours, materialLines }) {
+  return {
+    title: title ?? "",
+    customerId: customerId ?? "",
+    projectType,
+    status,
+    site: { address: site.address ?? "", accessNote: site.accessNote ?? "" },
+    description: description ?? "",
+    plannedHours: plannedHours ?? [],
+    materialLines: materialLines ?? [],
+  };
+}
+
+/** @param {{ job: Partial<import("@/domain/jobs").Job> }} props */
+export function JobForm({ title, job, notice, onSave }) {
+  const { currency } = useBusiness();
+  const form = useForm({ initialValues: buildFormValues(job), schema: jobSchema, onSubmit: onSave });
+
+  return (
+    <FormScreen form={form} title={title} submitLabel="Save job">
+      {notice}
+      <TextField name="title" label="Title" icon="construct-outline" placeholder="What needs doing?" isRequired />
+      <CustomerField />
+      <ChipField name="projectType" label="Project type" options={listOptions(PROJECT_TYPES)} />
+      <ChipField name="status" label="Status" options={listOptions(JOB_STATUSES)} />
+      <SiteFields />
+      <TextField
+        name="description"
+        label="Description"
+        icon="reader-outline"
+        lineCount={3}
+        placeholder="What your team needs to know"
+      />
+      <PlannedHoursLines
+        lines={form.values.plannedHours}
+        onChange={(lines) => form.setFieldValue("plannedHours", lines)}
+      />
+      <MaterialLines
+        lines={form.values.materialLines}
+        currency={currency}
+        onChange={(lines) => form.setFieldValue("materialLines", lines)}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useFormikContext } from "formik";
+
+import { FilterChips } from "@/components/FilterChips";
+import { TextField } from "@/components/forms/TextField";
+import { isSameSite, listSiteOptions } from "@/domain/jobSites";
+import { useRecord } from "@/store/records";
+
+/** The site's address and access note, with a chip for each of the customer's sites that fills in both. */
+export function SiteFields() {
+  const { values, setFieldValue } = useFormikContext();
+  const options = listSiteOptions(useRecord("customers", values.customerId));
+  const selectedIndex = options.findIndex(({ site }) => isSameSite(site, values.site));
+  const hasOtherOptions = options.some((_, index) => index !== selectedIndex);
+
+  return (
+    <>
+      <TextField
+        name="site.address"
+        label="Site address"
+        icon="location-outline"
+        keyboard="name"
+        lineCount={2}
+        placeholder="Street, postcode, town"
+      />
+      {hasOtherOptions && (
+        <FilterChips
+          label="Customer's sites"
+          options={options.map(({ label }, index) => ({ value: index, label }))}
+          value={selectedIndex}
+          onChange={(index) => setFieldValue("site", options[index].site)}
+        />
+      )}
+      <TextField
+        name="site.accessNote"
+        label="Access note"
+        icon="key-outline"
+        lineCount={2}
+        placeholder="Gate code, keys, parking"
+      />
+    </>
+  );
+}

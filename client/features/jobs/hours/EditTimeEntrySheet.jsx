@@ -1,0 +1,58 @@
+import { useFormatter } from "@/adapters/useFormatter";
+import { FormSheet } from "@/components/forms/FormSheet";
+import { confirmAction } from "@/components/overlays/dialog";
+import { runWithFeedback, showToast } from "@/components/overlays/toast";
+import { DeletedRecordBanner } from "@/components/records/editedRecord";
+import { Text } from "@/components/Text";
+import { TextButton } from "@/components/TextButton";
+import { useRecord } from "@/store/records";
+import { useRuntime } from "@/store/runtime";
+import { joinDetails } from "@/utils/text";
+
+import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
+import { useWorker } from "./workers";
+
+/** @param {{ entry: import("@/domain/hours").TimeEntry }} props `entry` is the record as it was when the sheet opened. */
+export function EditTimeEntrySheet({ entry, ...sheetProps }) {
+  const { updateRecord, deleteRecord } = useRuntime();
+  const { formatDate, formatInputNumber, formatNumber } = useFormatter();
+  const job = useRecord("jobs", entry.jobId);
+  const worker = useWorker(entry.staffId);
+  const isDeletedElsewhere = !useRecord("timeEntries", entry.id) && sheetProps.isOpen;
+
+  async function updateEntry(_, changedValues) {
+    await updateRecord("timeEntries", entry.id, changedValues);
+    showToast("Hours saved");
+  }
+
+  async function deleteEntry() {
+    const isConfirmed = await confirmAction({
+      title: "Delete these hours?",
+      message: `This removes ${formatNumber(entry.hours)} h on ${formatDate(entry.date, "longDay")}.`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      sheetProps.onClose();
+      await runWithFeedback(() => deleteRecord("timeEntries", entry.id), "Hours deleted");
+    }
+  }
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      title="Correct hours"
+      initialValues={{ date: entry.date, hours: formatInputNumber(entry.hours), note: entry.note ?? "" }}
+      schema={timeEntrySchema}
+      submitLabel="Save hours"
+      onSubmit={updateEntry}
+      secondaryAction={<TextButton label="Delete hours" color="danger" onPress={deleteEntry} />}
+    >
+      <Text color="textSecondary" className="-mt-2">
+        {joinDetails(worker.label, job?.title)}
+      </Text>
+      {isDeletedElsewhere && <DeletedRecordBanner />}
+      <TimeEntryFields />
+    </FormSheet>
+  );
+}

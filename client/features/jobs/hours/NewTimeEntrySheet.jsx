@@ -1,0 +1,124 @@
+import { useFormikContext } from "formik";
+import { useEffect, useEffectEvent } from "react";
+import { string } from "yup";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { ChipField } from "@/components/forms/ChipField";
+import { FormSheet } from "@/components/forms/FormSheet";
+import { PickerField } from "@/components/forms/PickerField";
+import { useFormField } from "@/components/forms/useFormField";
+import { showToast } from "@/components/overlays/toast";
+import { useSheet } from "@/components/overlays/useSheet";
+import { JobPickerSheet } from "@/components/records/JobPickerSheet";
+import { centsSchema } from "@/domain/validation";
+import { useToday } from "@/store/clock";
+import { getRecords, useBusiness, useRecord } from "@/store/records";
+import { useRuntime } from "@/store/runtime";
+import { useIsOwner, useUser } from "@/store/sessionStore";
+import { BUSINESS_RECORD_ID } from "@/sync/collections";
+import { joinDetails } from "@/utils/text";
+
+import { OwnerRateField } from "./OwnerRateField";
+import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
+import { useWorkday } from "./useWorkday";
+import { useWorkerOptions } from "./workers";
+
+const newTimeEntrySchema = timeEntrySchema.shape({
+  jobId: string().required("Choose a job."),
+  staffId: string().nullable(),
+  defaultHourlyRate: centsSchema,
+});
+
+/** Logs hours on `jobId`. With `canChangeJob`, that job is only the initial choice. */
+export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }) {
+  const { createRecord, updateRecord } = useRuntime();
+  const { formatInputNumber, formatNumber } = useFormatter();
+  const business = useBusiness();
+  const isOwner = useIsOwner();
+  const workday = { jobId, staffId: useUser()?.staffId, date: useToday() };
+  const { suggestedHours } = useWorkday(workday);
+
+  async function createEntry({ defaultHourlyRate, ...entry }) {
+    // Queued first, because the server copies the rate into the owner's entry.
+    if (defaultHourlyRate !== null) {
+      await updateRecord("businesses", BUSINESS_RECORD_ID, { defaultHourlyRate });
+    }
+    const ownerRate = defaultHourlyRate ?? business.defaultHourlyRate ?? 0;
+    const hourlyCost = entry.staffId ? getRecords().staff[entry.staffId]?.hourlyCost : ownerRate;
+    await createRecord("timeEntries", entry, { optimisticFields: { hourlyCost } });
+    showToast(`${formatNumber(entry.hours)} h logged`);
+  }
+
+  return (
+    <FormSheet
+      {...sheetProps}
+      title="Log hours"
+      initialValues={{ ...workday, hours: formatInputNumber(suggestedHours), note: "", defaultHourlyRate: "" }}
+      schema={newTimeEntrySchema}
+      submitLabel="Save hours"
+      onSubmit={createEntry}
+    >
+      {canChangeJob && <JobField />}
+      {isOwner && <WorkerFields />}
+      <WorkdayFields />
+    </FormSheet>
+  );
+}
+
+function JobField() {
+  const { value: jobId, error, setValue } = useFormField("jobId");
+  const job = useRecord("jobs", jobId);
+  const customer = useRecord("customers", job?.customerId);
+  const { openSheet, sheetProps } = useSheet();
+
+  return (
+    <>
+      <PickerField
+        label="Job"
+        icon="construct-outline"
+        placeholder="Choose a job"
+        text={joinDetails(job?.title, customer?.name)}
+        error={error}
+        onPress={openSheet}
+      />
+      <JobPickerSheet {...sheetProps} onSelect={({ id }) => setValue(id)} />
+    </>
+  );
+}
+
+function WorkerFields() {
+  const { values } = useFormikContext();
+  const options = useWorkerOptions();
+  const isRateMissing = useBusiness().defaultHourlyRate === null && values.staffId === null;
+
+  return (
+    <>
+      {options.length > 1 && <ChipField name="staffId" label="Who worked?" options={options} />}
+      {(isRateMissing || values.defaultHourlyRate !== "") && (
+        <OwnerRateField placeholder="Optional" hint="Without it, your own hours add nothing to the job's cost." />
+      )}
+    </>
+  );
+}
+
+/** Until the user sets the hours, they follow the chosen job, worker and date. */
+function WorkdayFields() {
+  const { values, touched, isSubmitting, isSaved, setFieldValue } = useFormikContext();
+  const { formatInputNumber, formatNumber } = useFormatter();
+  const { loggedHours, suggestedHours } = useWorkday(values);
+
+  const applySuggestedHours = useEffectEvent(() => {
+    if (!touched.hours) {
+      setFieldValue("hours", formatInputNumber(suggestedHours), false);
+    }
+  });
+  useEffect(() => applySuggestedHours(), [values.jobId, values.staffId, values.date]);
+
+  // Once it is being saved, the new entry would count as already logged.
+  const hasEarlierEntries = loggedHours > 0 && !isSubmitting && !isSaved;
+  return (
+    <TimeEntryFields
+      hoursHint={hasEarlierEntries && `${formatNumber(loggedHours)} h already logged on this job that day.`}
+    />
+  );
+}

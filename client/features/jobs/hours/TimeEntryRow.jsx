@@ -1,0 +1,40 @@
+import { useFormatter } from "@/adapters/useFormatter";
+import { Avatar } from "@/components/Avatar";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { UnsyncedMark } from "@/components/records/UnsyncedMark";
+import { Text } from "@/components/Text";
+import { useRecord } from "@/store/records";
+import { joinDetails } from "@/utils/text";
+
+import { useDayLabel } from "../scheduleLabels";
+import { useWorker } from "./workers";
+
+/** A time entry among those of one job, named after its worker. */
+export function WorkerTimeEntryRow({ entry, onPress }) {
+  const { label, avatarName } = useWorker(entry.staffId);
+  return (
+    <TimeEntryRow entry={entry} leading={<Avatar name={avatarName} size={40} />} title={label} onPress={onPress} />
+  );
+}
+
+/** A time entry among those of one staff member, named after its job. It outlasts their assignment to that job. */
+export function JobTimeEntryRow({ entry, onPress }) {
+  const title = useRecord("jobs", entry.jobId)?.title ?? "Job no longer assigned";
+  return <TimeEntryRow entry={entry} leading={<IconTile icon="time-outline" />} title={title} onPress={onPress} />;
+}
+
+/** @param {{ entry: import("@/domain/hours").TimeEntry }} props */
+function TimeEntryRow({ entry, ...rowProps }) {
+  const { formatNumber } = useFormatter();
+  const dayLabel = useDayLabel(entry.date);
+
+  return (
+    <ListRow
+      {...rowProps}
+      titleAccessory={<UnsyncedMark recordId={entry.id} />}
+      subtitle={joinDetails(dayLabel, entry.note)}
+      trailing={<Text weight="semibold">{`${formatNumber(entry.hours)} h`}</Text>}
+    />
+  );
+}

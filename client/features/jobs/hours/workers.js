@@ -1,0 +1,26 @@
+/** A worker is a staff member, or the owner, whose `staffId` is null. */
+
+import sortBy from "lodash/sortBy";
+
+import { useBusiness, useRecord, useRecords } from "@/store/records";
+import { useUser } from "@/store/sessionStore";
+
+const VIEWER_LABEL = "You";
+
+/** The owner's choices: themselves, the active staff, and `selectedStaffId` even if that member is deactivated. */
+export function useWorkerOptions(selectedStaffId) {
+  const members = useRecords("staff").filter(({ id, active }) => active || id === selectedStaffId);
+  return [
+    { value: null, label: VIEWER_LABEL },
+    ...sortBy(members, "name").map(({ id, name }) => ({ value: id, label: name })),
+  ];
+}
+
+/** The owner has no personal name in the app, so their avatar is that of the business. */
+export function useWorker(staffId) {
+  const isViewer = useUser()?.staffId === staffId;
+  const memberName = useRecord("staff", staffId)?.name ?? "Staff member";
+  const businessName = useBusiness().name;
+  const name = staffId ? memberName : "Owner";
+  return { label: isViewer ? VIEWER_LABEL : name, avatarName: staffId ? memberName : businessName };
+}

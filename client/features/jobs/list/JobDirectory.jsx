@@ -1,0 +1,82 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { FilterChips } from "@/components/FilterChips";
+import { SearchField } from "@/components/forms/SearchField";
+import { GroupedList } from "@/components/lists/GroupedList";
+import { JobRow } from "@/components/records/JobRow";
+import { SyncNotice } from "@/components/records/SyncNotice";
+import { JOB_STATUSES } from "@/domain/jobs";
+import { useJobSearch } from "@/store/jobSearch";
+import { useRecord } from "@/store/records";
+import { joinDetails } from "@/utils/text";
+
+import { useDayLabel } from "../scheduleLabels";
+
+const STATUS_ORDER = ["active", "planned", "done", "cancelled"];
+
+/** All jobs in sections by status, under the search field and the status filter. */
+export function JobDirectory() {
+  const listRef = useRef(null);
+  const [query, setQuery] = useState("");
+  const [statusFilter, setStatusFilter] = useState("all");
+  const searchJobs = useJobSearch();
+  const allSections = useMemo(() => groupJobsByStatus(searchJobs(query)), [searchJobs, query]);
+  const sections = useMemo(
+    () => allSections.filter(({ status }) => statusFilter === "all" || status === statusFilter),
+    [allSections, statusFilter],
+  );
+
+  useEffect(() => {
+    listRef.current.scrollToTop();
+  }, [query, statusFilter]);
+
+  const filterOptions = [
+    { value: "all", label: "All" },
+    ...allSections.map(({ status, title, items }) => ({ value: status, label: joinDetails(title, items.length) })),
+  ];
+  const emptyState = allSections.some(({ items }) => items.length > 0) ? (
+    <EmptyState icon="funnel-outline" tone="neutral" title={`No ${statusFilter} jobs${query ? " match" : ""}`}>
+      <Button label="Show all statuses" variant="secondary" onPress={() => setStatusFilter("all")} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="search-outline"
+      tone="neutral"
+      title="No matches"
+      message="Try part of a title, customer or street."
+    />
+  );
+
+  return (
+    <>
+      <View className="gap-3 px-4 pb-3">
+        <SearchField label="Search jobs" value={query} onChange={setQuery} />
+        <FilterChips label="Filter by status" options={filterOptions} value={statusFilter} onChange={setStatusFilter} />
+        <SyncNotice />
+      </View>
+      <GroupedList
+        ref={listRef}
+        sections={sections}
+        renderRow={(job) => <DirectoryRow job={job} />}
+        emptyState={emptyState}
+      />
+    </>
+  );
+}
+
+function groupJobsByStatus(jobs) {
+  return STATUS_ORDER.map((status) => ({
+    status,
+    title: JOB_STATUSES[status].label,
+    items: jobs.filter((job) => job.status === status),
+  }));
+}
+
+function DirectoryRow({ job }) {
+  const customer = useRecord("customers", job.customerId);
+  const completionLabel = useDayLabel(job.completedAt);
+  return <JobRow job={job} subtitle={joinDetails(customer?.name, completionLabel)} />;
+}

@@ -1,0 +1,119 @@
+import { useMemo } from "react";
+
+import { useAdapters } from "@/adapters/AdaptersContext";
+import { useFormatter } from "@/adapters/useFormatter";
+import { AccountButton } from "@/components/account/AccountButton";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { useSheet } from "@/components/overlays/useSheet";
+import { JobRow } from "@/components/records/JobRow";
+import { SyncNotice } from "@/components/records/SyncNotice";
+import { StatCard } from "@/components/StatCard";
+import { sortTimeEntries, sumHours } from "@/domain/hours";
+import { buildAgenda, sumRecentHours } from "@/domain/jobAgenda";
+import { useNow } from "@/store/clock";
+import { useRecord, useRecords, useRecordsById, useRecordsWhere } from "@/store/records";
+import { useViewerId } from "@/store/sessionStore";
+import { joinDetails } from "@/utils/text";
+
+import { CollapsibleList } from "../CollapsibleList";
+import { EditTimeEntrySheet } from "../hours/EditTimeEntrySheet";
+import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";
+import { JobTimeEntryRow } from "../hours/TimeEntryRow";
+import { useDayLabel } from "../scheduleLabels";
+import { NextAppointmentCard } from "./NextAppointmentCard";
+
+/** A staff member's home. Their device holds only their own jobs, appointments and time entries. */
+export function MyJobsScreen() {
+  const timeEntries = useRecords("timeEntries");
+  const { nextAppointment, isArrivalDue, nextAppointmentsByJobId, openJobs, closedJobs, suggestedJobId } = useAgenda();
+  const newEntrySheet = useSheet();
+  const editEntrySheet = useSheet();
+
+  const renderJob = (job) => <AssignedJobRow job={job} nextAppointment={nextAppointmentsByJobId[job.id]} />;
+  const renderEntry = (entry) => <JobTimeEntryRow entry={entry} onPress={() => editEntrySheet.openSheet(entry)} />;
+  const sections = [
+    { title: "Assigned to you", records: openJobs, renderRecord: renderJob, collapsedRowCount: 8 },
+    { title: "Your hours", records: sortTimeEntries(timeEntries), renderRecord: renderEntry, collapsedRowCount: 5 },
+    { title: "Finished jobs", records: closedJobs, renderRecord: renderJob },
+  ];
+
+  const header = (
+    <TabHeader title="My Jobs">
+      <AccountButton />
+    </TabHeader>
+  );
+  const footer = openJobs.length + closedJobs.length > 0 && (
+    <Button
+      label="Log hours"
+      icon="time-outline"
+      variant={isArrivalDue ? "secondary" : "primary"}
+      onPress={newEntrySheet.openSheet}
+    />
+  );
+  const listHeader = (
+    <>
+      <SyncNotice />
+      {nextAppointment && <NextAppointmentCard appointment={nextAppointment} isArrivalDue={isArrivalDue} />}
+      <WorkStats timeEntries={timeEntries} openJobCount={openJobs.length} />
+      {openJobs.length === 0 && !nextAppointment && (
+        <EmptyState
+          icon="construct-outline"
+          title="No open jobs"
+          message="Jobs show up here as soon as they are assigned to you."
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <CollapsibleList header={listHeader} sections={sections} />
+      <NewTimeEntrySheet {...newEntrySheet.sheetProps} jobId={suggestedJobId} canChangeJob />
+      {editEntrySheet.value && <EditTimeEntrySheet {...editEntrySheet.sheetProps} entry={editEntrySheet.value} />}
+    </Screen>
+  );
+}
+
+function useAgenda() {
+  const jobsById = useRecordsById("jobs");
+  const appointments = useRecords("appointments");
+  const timeEntries = useRecords("timeEntries");
+  const staffId = useViewerId();
+  const now = useNow();
+
+  return useMemo(
+    () => buildAgenda({ jobsById, appointments, timeEntries }, { staffId, now }),
+    [jobsById, appointments, timeEntries, staffId, now],
+  );
+}
+
+function WorkStats({ timeEntries, openJobCount }) {
+  const { formatNumber } = useFormatter();
+  const { firstWeekday } = useAdapters().locale;
+  const { todayHours, weekHours } = sumRecentHours(timeEntries, { now: useNow(), firstWeekday });
+
+  return (
+    <StatCard
+      stats={[
+        { label: "Today", value: `${formatNumber(todayHours)} h` },
+        { label: "This week", value: `${formatNumber(weekHours)} h` },
+        { label: "Open jobs", value: formatNumber(openJobCount) },
+      ]}
+    />
+  );
+}
+
+function AssignedJobRow({ job, nextAppointment }) {
+  const { formatDate, formatNumber } = useFormatter();
+  const customer = useRecord("customers", job.customerId);
+  const loggedHours = sumHours(useRecordsWhere("timeEntries", "jobId", job.id));
+  const dayLabel = useDayLabel(nextAppointment?.start);
+  const progressText = nextAppointment
+    ? `${dayLabel} ${formatDate(nextAppointment.start, "time")}`
+    : loggedHours > 0 && `${formatNumber(loggedHours)} h logged`;
+
+  return <JobRow job={job} subtitle={joinDetails(progressText, customer?.name)} />;
+}

@@ -1,0 +1,67 @@
+import { router } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { View } from "react-native";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { Button } from "@/components/Button";
+import { runWithFeedback } from "@/components/overlays/toast";
+import { Text } from "@/components/Text";
+import { sumHours } from "@/domain/hours";
+import { findMarketRate, NEUTRAL_SCORE, suggestPrice } from "@/domain/pricing";
+import { MAX_CENTS } from "@/domain/validation";
+import { useBusiness } from "@/store/records";
+
+import { useMarketRates } from "../MarketRatesRefresh";
+import { useJobUpdate } from "../useJobUpdate";
+import { PriceReasoning } from "./PriceReasoning";
+
+/** Shows the suggested price of `job` with its reasoning, and stores it as the job's `recommendedPrice`. */
+export function PriceSuggestion({ job, assignedStaff, onClose }) {
+  const { formatMoney, formatNumber } = useFormatter();
+  const { currency, defaultHourlyRate, defaultMarginPct: marginPct } = useBusiness();
+  const marketRate = findMarketRate(useMarketRates(), { projectType: job.projectType, currency });
+  const hours = sumHours(job.plannedHours);
+  const hasStaff = assignedStaff.length > 0;
+  const team = hasStaff ? assignedStaff : [{ hourlyRate: defaultHourlyRate, score: NEUTRAL_SCORE }];
+  const suggestion = suggestPrice({ hours, team, marketRate: marketRate?.medianHourly, marginPct });
+  useStoredPrice(job, suggestion.price);
+
+  function createQuote() {
+    onClose();
+    router.push(`/documents/new?jobId=${job.id}&kind=quote&rate=${suggestion.blendedRate}`);
+  }
+
+  return (
+    <>
+      <View className="items-center pt-1">
+        <Text variant="caption" color="textMuted">
+          Suggested price, before VAT
+        </Text>
+        <Text variant="hero" role="heading" numberOfLines={1} adjustsFontSizeToFit>
+          {formatMoney(suggestion.price, currency)}
+        </Text>
+        <Text color="textSecondary" className="text-center">
+          {`for ${formatNumber(hours)} ${hours === 1 ? "hour" : "hours"} of work. Materials come on top.`}
+        </Text>
+      </View>
+      <PriceReasoning suggestion={suggestion} hours={hours} marketRate={marketRate} hasStaff={hasStaff} />
+      <Button
+        label={`Create quote at this rate (${formatMoney(suggestion.blendedRate, currency)}/h)`}
+        onPress={createQuote}
+      />
+      <Button label="Not now" variant="secondary" onPress={onClose} />
+    </>
+  );
+}
+
+function useStoredPrice(job, price) {
+  const updateJob = useJobUpdate(job.id);
+  const storePrice = useEffectEvent((recommendedPrice) => {
+    if (recommendedPrice !== job.recommendedPrice) {
+      runWithFeedback(() => updateJob({ recommendedPrice }));
+    }
+  });
+
+  // The server would refuse a larger amount.
+  useEffect(() => storePrice(price <= MAX_CENTS ? price : null), [price]);
+}

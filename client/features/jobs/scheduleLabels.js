@@ -1,0 +1,30 @@
+import { differenceInCalendarDays, isSameYear, parseISO } from "date-fns";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { getAppointmentInterval } from "@/domain/appointmentInterval";
+import { useToday } from "@/store/clock";
+
+const LABELS_BY_DAY_OFFSET = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
+
+/**
+ * "Today", "Tue 12 Jan", or in another year "12 Jan 2026". Null without `isoText`.
+ *
+ * @param {string} [isoText] An ISO timestamp or a YYYY-MM-DD calendar date.
+ */
+export function useDayLabel(isoText) {
+  const { formatDate } = useFormatter();
+  const today = parseISO(useToday());
+  if (!isoText) {
+    return null;
+  }
+  const date = parseISO(isoText);
+  const dateStyle = isSameYear(date, today) ? "weekday" : "date";
+  return LABELS_BY_DAY_OFFSET[differenceInCalendarDays(date, today)] ?? formatDate(date, dateStyle);
+}
+
+/** "08:30–12:30" */
+export function useTimeRangeLabel(appointment) {
+  const { formatDate } = useFormatter();
+  const { start, end } = getAppointmentInterval(appointment);
+  return `${formatDate(start, "time")}–${formatDate(end, "time")}`;
+}
