@@ -13,6 +13,14 @@ async function openExternalUrl(url, appKind) {
   }
 }
 
+export async function openSystemSettings() {
+  try {
+    await Linking.openSettings();
+  } catch {
+    showErrorToast("Couldn't open your phone's settings.");
+  }
+}
+
 export const startCall = (phone) => openExternalUrl(buildCallUrl(phone), "phone");
 export const composeTextMessage = (phone) => openExternalUrl(buildTextMessageUrl(phone), "messages");
 export const composeEmail = (email) => openExternalUrl(buildEmailUrl(email), "e-mail");

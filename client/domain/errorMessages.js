@@ -14,7 +14,8 @@ const MESSAGES_BY_CODE = {
   record_deleted: "This was deleted on another device.",
   superseded: "A newer edit from another device was kept instead.",
   too_many_attempts: "Too many attempts. Wait 15 minutes and try again.",
-  total_too_large: "The total is too large.",
+  too_many_lines: "A quote or invoice has room for 500 lines.",
+  total_too_large: "The total is too large. Keep it under 1 billion.",
 };
 
 /**

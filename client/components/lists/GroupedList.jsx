@@ -17,7 +17,16 @@ import { SectionHeader } from "./SectionHeader";
  * @param {(item: object) => import("react").ReactNode} props.renderRow Rows are recycled: keep no state in them.
  * @param {import("react").Ref<{ scrollToSection(title: string): void, scrollToTop(): void }>} [props.ref]
  */
-export function GroupedList({ sections, renderRow, header, footer, emptyState, paddingRight = SCREEN_PADDING, ref }) {
+export function GroupedList({
+  sections,
+  renderRow,
+  header,
+  footer,
+  emptyState,
+  paddingRight = SCREEN_PADDING,
+  onScroll,
+  ref,
+}) {
   const listRef = useRef(null);
   const entries = useMemo(() => flattenSections(sections), [sections]);
   const paddingBottom = useContentBottomPadding();
@@ -64,6 +73,7 @@ export function GroupedList({ sections, renderRow, header, footer, emptyState, p
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
+      onScroll={onScroll}
     />
   );
 }
