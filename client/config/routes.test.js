@@ -1,0 +1,14 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
+
+import { MEMBER_ROUTES, OWNER_ROUTES } from "./routes";
+
+const UNGUARDED_PATTERN = /^(\(auth\)|\(tabs\)|_layout|\+not-found|index)/;
+
+test("every route file outside the two groups has a role", () => {
+  const routeNames = readdirSync(path.join(__dirname, "../app"), { recursive: true })
+    .filter((filePath) => filePath.endsWith(".jsx") && !UNGUARDED_PATTERN.test(filePath))
+    .map((filePath) => filePath.replace(".jsx", ""));
+
+  expect(routeNames.sort()).toEqual([...MEMBER_ROUTES, ...OWNER_ROUTES].map(({ name }) => name).sort());
+});

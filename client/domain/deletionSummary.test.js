@@ -1,0 +1,25 @@
+import keyBy from "lodash/keyBy";
+import mapValues from "lodash/mapValues";
+
+import { createEmptyRecords } from "@/sync/collections";
+import { buildDocument, buildJob } from "@/test/factories";
+
+import { describeDeletedChildren } from "./deletionSummary";
+
+function buildRecords(recordsByCollection) {
+  return { ...createEmptyRecords(), ...mapValues(recordsByCollection, (records) => keyBy(records, "id")) };
+}
+
+test("names three jobs and counts the rest", () => {
+  const jobs = [..."ABCDE"].map((title) => buildJob({ title, customerId: "customer-id" }));
+
+  expect(describeDeletedChildren(buildRecords({ jobs }), "customers", "customer-id")).toBe(
+    "5 jobs (A, B, C and 2 more)",
+  );
+});
+
+test("counts a job's quotes and not its invoices", () => {
+  const documents = ["quote", "invoice"].map((kind) => buildDocument({ kind, jobId: "job-id" }));
+
+  expect(describeDeletedChildren(buildRecords({ documents }), "jobs", "job-id")).toBe("1 quote");
+});
