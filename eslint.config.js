@@ -12,7 +12,7 @@ const LAYERS = [
   ["api"],
   ["utils", "config"],
 ];
-const TEST_FILES = ["**/*.test.{js,jsx}", "client/test/**"];
+const TEST_FILES = ["**/*.test.{js,jsx}", "client/test/**", "simulation/**"];
 
 const getClientPath = (directory) => `./client/${directory}`;
 
@@ -90,5 +90,5 @@ module.exports = defineConfig([
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   // Playwright reads a fixture's dependencies from this pattern, and requires it even when it is empty.
   { files: ["e2e/**"], rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] } },
-  { files: ["**/*.config.js", "e2e/**", "benchmarks/**"], languageOptions: { globals: globals.node } },
+  { files: ["**/*.config.js", ".ci/**", "e2e/**", "benchmarks/**"], languageOptions: { globals: globals.node } },
 ]);
