@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { nativeApplicationVersion } from "expo-application";
 
+import { billing } from "./billing";
+import { cachedFiles } from "./cachedFiles";
 import { createConnectivity } from "./connectivity";
 import { contacts } from "./contacts";
 import { DatePicker } from "./DatePicker";
@@ -22,9 +24,11 @@ export function createDeviceAdapters() {
     storage: AsyncStorage,
     connectivity: createConnectivity(),
     tokenStorage,
+    billing,
     push: createPush(),
     printer,
     sharing,
+    cachedFiles,
     filePicker,
     imagePicker,
     contacts,

@@ -1,6 +1,7 @@
-import { File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 
+import { prepareOutputFile } from "./cachedFiles";
 import { buildPdfFileName } from "./fileNames";
 
 const A4_SIZE_IN_POINTS = { width: 595, height: 842 };
@@ -13,7 +14,7 @@ export const printer = {
 
     // The recipient sees the name on disk, and expo-print generates a random one.
     const name = buildPdfFileName(fileName);
-    const outputFile = new File(Paths.cache, name);
+    const outputFile = prepareOutputFile(name);
     await new File(uri).move(outputFile, { overwrite: true });
     return { uri: outputFile.uri, name, type: "application/pdf" };
   },

@@ -21,7 +21,7 @@ test("prints A4 pages at the default text size", async () => {
 
 test("stores the PDF in the cache directory under a sanitized name", async () => {
   expect(await printer.printPdf({ html: "<p>Quote</p>", fileName: "../Q-2027-001 A/B" })).toEqual({
-    uri: `${Paths.cache.uri}Q-2027-001-A-B.pdf`,
+    uri: `${Paths.cache.uri}Output/Q-2027-001-A-B.pdf`,
     name: "Q-2027-001-A-B.pdf",
     type: "application/pdf",
   });

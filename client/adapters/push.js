@@ -17,7 +17,7 @@ export function createPush() {
     }),
   });
 
-  return { getPermission, requestPermission, scheduleLocal, cancel, listScheduledIds, onOpen };
+  return { getPermission, requestPermission, scheduleLocal, cancel, listScheduledIds, dismissDelivered, onOpen };
 }
 
 /** @returns {Promise<"granted" | "denied" | "undetermined">} */
@@ -62,6 +62,11 @@ function cancel(id) {
 async function listScheduledIds() {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.map((request) => request.identifier);
+}
+
+/** Removes the app's notifications from the lock screen and the notification centre. */
+function dismissDelivered() {
+  return Notifications.dismissAllNotificationsAsync();
 }
 
 /** Calls `listener(url)` for each tapped notification that has a URL, including the one that started the app. */

@@ -1,6 +1,6 @@
-import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { prepareOutputFile } from "./cachedFiles";
 import { sanitizeFileName } from "./fileNames";
 
 /** Resolves when the share sheet closes, whether or not anything was sent. */
@@ -10,7 +10,7 @@ function shareFile({ uri, name, type }) {
 
 /** @param {{ bytes: Uint8Array, name: string, type: string }} content */
 async function shareBytes({ bytes, name, type }) {
-  const file = new File(Paths.cache, sanitizeFileName(name));
+  const file = prepareOutputFile(sanitizeFileName(name));
   file.create({ overwrite: true });
   file.write(bytes);
   await shareFile({ uri: file.uri, name, type });

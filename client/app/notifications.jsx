@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { NotificationsScreen as default } from "@/features/pushes/NotificationsScreen";

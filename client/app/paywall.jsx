@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { PaywallScreen as default } from "@/features/subscriptions/PaywallScreen";

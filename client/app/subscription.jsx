@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { SubscriptionScreen as default } from "@/features/subscriptions/SubscriptionScreen";

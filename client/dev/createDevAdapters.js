@@ -1,10 +1,16 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
+import { createFakeBilling } from "./fakeBilling";
+import { promptForScenario } from "./FakePaymentSheet";
 import { createFakePush } from "./fakePush";
 
 export function createDevAdapters() {
-  const overrides = { appVersion: Constants.expoConfig.version, push: createFakePush() };
+  const overrides = {
+    appVersion: Constants.expoConfig.version,
+    billing: createFakeBilling({ selectScenario: promptForScenario }),
+    push: createFakePush(),
+  };
 
   // `require` evaluates only the branch that runs: several device modules throw when a browser imports them.
   if (Platform.OS !== "web") {

@@ -3,6 +3,7 @@ import { createFakeAdapters } from "@/test/fakeAdapters";
 
 import { createBrowserAdapters } from "./browser/createBrowserAdapters";
 import { createDevAdapters } from "./createDevAdapters";
+import { createFakeBilling } from "./fakeBilling";
 import { createFakePush } from "./fakePush";
 
 jest.mock("@react-native-community/datetimepicker", () => ({}));
@@ -30,7 +31,7 @@ test("records push calls on a phone", async () => {
 });
 
 test.each([
-  ["browser stand-ins", () => ({ ...createBrowserAdapters(), push: createFakePush() })],
+  ["browser stand-ins", () => ({ ...createBrowserAdapters(), billing: createFakeBilling(), push: createFakePush() })],
   ["test fakes", createFakeAdapters],
 ])("the %s have every member of the device adapters", (_name, createAdapters) => {
   expect(listMemberPaths(createAdapters())).toEqual(expect.arrayContaining(listMemberPaths(createDeviceAdapters())));

@@ -40,6 +40,10 @@ export function createFakePush({ permission: initialPermission = "undetermined" 
 
     listScheduledIds: async () => [...notificationsById.keys()],
 
+    async dismissDelivered() {
+      calls.push({ method: "dismissDelivered" });
+    },
+
     onOpen(listener) {
       openListeners.add(listener);
       return () => {

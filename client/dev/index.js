@@ -5,6 +5,7 @@ import Constants from "expo-constants";
 
 import { App } from "../App";
 import { createDevAdapters } from "./createDevAdapters";
+import { FakePaymentSheet } from "./FakePaymentSheet";
 
 const DEV_API_PORT = 8000;
 
@@ -13,4 +14,9 @@ const devServerHost = Constants.expoConfig.hostUri?.split(":")[0] ?? globalThis.
 const apiUrl = globalThis.crewslateApiUrl ?? `http://${devServerHost}:${DEV_API_PORT}`;
 const adapters = createDevAdapters();
 
-registerRootComponent(() => <App adapters={adapters} apiUrl={apiUrl} />);
+registerRootComponent(() => (
+  <>
+    <App adapters={adapters} apiUrl={apiUrl} />
+    <FakePaymentSheet />
+  </>
+));

@@ -11,18 +11,30 @@ export function getPlan(business, now) {
   if (business?.trialEndsAt && now < new Date(business.trialEndsAt)) {
     return "trial";
   }
-  if (business?.planRenewsAt && now < new Date(business.planRenewsAt)) {
-    return "pro";
-  }
-  return "free";
+  return hasPaidPeriod(business, now) ? "pro" : "free";
 }
 
-/** Returns how many more records the plan allows. Deactivated staff do not count. */
+/** @param {Business | undefined} business */
+export function hasPaidPeriod(business, now) {
+  return Boolean(business?.planRenewsAt) && now < new Date(business.planRenewsAt);
+}
+
+/** True for a bought or granted plan that has not been cancelled, also during its trial. */
+export function isSubscribed(business, now) {
+  return hasPaidPeriod(business, now) && !business.cancelAtPeriodEnd;
+}
+
+/** Deactivated staff do not count towards a limit. */
+export function countLimitedRecords(records) {
+  return records.filter((record) => record.active !== false).length;
+}
+
+/** Returns how many more records the plan allows. */
 export function getRemainingCapacity({ plan, freeLimit = Infinity, records }) {
   if (plan !== "free") {
     return Infinity;
   }
-  return Math.max(freeLimit - records.filter((record) => record.active !== false).length, 0);
+  return Math.max(freeLimit - countLimitedRecords(records), 0);
 }
 
 /**

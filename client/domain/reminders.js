@@ -29,18 +29,17 @@ export function getCapEffect(allocation, { start, savedAppointment }) {
   const date = getReminderDate(start);
   const day = allocation?.days.find((candidate) => candidate.date === date);
   const isAlreadyCounted = savedAppointment !== undefined && getReminderDate(savedAppointment.start) === date;
-  if (!day || day.cap === null || day.reminderCount - Number(isAlreadyCounted) < day.cap) {
+  const otherCount = (day?.reminderCount ?? 0) - Number(isAlreadyCounted);
+  if (otherCount < (day?.cap ?? Infinity)) {
     return { effect: "none" };
   }
 
-  const precedesAllocatedReminder = allocation.pushes.some(
+  const laterCount = allocation.pushes.filter(
     (push) =>
       push.kind === "reminder" &&
-      !push.held &&
+      push.appointmentId !== savedAppointment?.id &&
       getReminderDate(push.appointmentStart) === date &&
-      (push.appointmentId === savedAppointment?.id
-        ? start <= new Date(push.appointmentStart)
-        : start < new Date(push.appointmentStart)),
-  );
-  return { effect: precedesAllocatedReminder ? "displacesLater" : "held", cap: day.cap };
+      new Date(push.appointmentStart) > start,
+  ).length;
+  return { effect: otherCount - laterCount < day.cap ? "displacesLater" : "held", cap: day.cap };
 }

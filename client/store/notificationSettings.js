@@ -1,15 +1,24 @@
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
 import { AppState } from "react-native";
 import { create } from "zustand";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 
-import { useIsOwner } from "./sessionStore";
+import { useIsOwner, useUser } from "./sessionStore";
 import { userValues, useUserValue } from "./storedValues";
 
 const VALUE_NAMES_BY_KIND = { reminder: "areRemindersEnabled", tip: "areTipsEnabled" };
+const PROMPT_VALUE_NAME = "isPermissionPromptAnswered";
 
 const usePermissionStore = create(() => ({ permission: null }));
+
+const dismissPrompt = () => userValues.setValue(PROMPT_VALUE_NAME, true);
+
+async function requestPermission(push) {
+  // After a first refusal, Android still reports "undetermined".
+  await dismissPrompt();
+  usePermissionStore.setState({ permission: await push.requestPermission() });
+}
 
 /** Follows the system's permission, which the user can change while the app is in the background. Mounted once. */
 export function usePushPermissionRefresh() {
@@ -39,7 +48,7 @@ export function useNotificationSettings() {
   async function setPushEnabled(kind, isEnabled) {
     await userValues.setValue(VALUE_NAMES_BY_KIND[kind], isEnabled);
     if (isEnabled && permission === "undetermined") {
-      usePermissionStore.setState({ permission: await push.requestPermission() });
+      await requestPermission(push);
     }
   }
 
@@ -50,6 +59,17 @@ export function useNotificationSettings() {
     areTipsOn: permission === "granted" && areTipsEnabled && isOwner,
     setPushEnabled,
   };
+}
+
+/** The app offers notifications of its own accord only once per sign-in. */
+export function usePermissionPrompt() {
+  const { push } = useAdapters();
+  const isUndetermined = usePermissionStore((state) => state.permission === "undetermined");
+  const isAnswered = useUserValue(PROMPT_VALUE_NAME);
+  const isSignedIn = useUser() !== null;
+  const acceptPrompt = useCallback(() => requestPermission(push), [push]);
+
+  return { isPromptDue: isSignedIn && isUndetermined && !isAnswered, acceptPrompt, dismissPrompt };
 }
 
 export function useNotificationSummary() {

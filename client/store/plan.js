@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { getPlan, getRemainingCapacity } from "@/domain/plans";
+import { countLimitedRecords, getPlan, getRemainingCapacity } from "@/domain/plans";
 
 import { useAppConfig } from "./appConfig";
 import { useNow } from "./clock";
@@ -17,6 +17,15 @@ export function usePlan() {
  */
 export function openPaywall(limit, next) {
   router.push({ pathname: "/paywall", params: { limit, next } });
+}
+
+/** The counts that the free limits apply to. */
+export function useRecordCounts() {
+  return {
+    customers: countLimitedRecords(useRecords("customers")),
+    jobs: countLimitedRecords(useRecords("jobs")),
+    staff: countLimitedRecords(useRecords("staff")),
+  };
 }
 
 /** @param {"customers" | "jobs" | "staff"} collection */

@@ -2,6 +2,7 @@ import mapValues from "lodash/mapValues";
 import { View } from "react-native";
 
 import { buildPdfFileName } from "@/adapters/fileNames";
+import { createFakeBilling } from "@/dev/fakeBilling";
 import { createFakeCalendar } from "@/dev/fakeCalendar";
 import { createFakeContacts } from "@/dev/fakeContacts";
 import { createFakePush } from "@/dev/fakePush";
@@ -16,6 +17,7 @@ export function createFakeAdapters() {
     storage: spyOnMethods(createMemoryStorage()),
     connectivity: spyOnMethods(createFakeConnectivity()),
     tokenStorage: spyOnMethods(createFakeTokenStorage()),
+    billing: spyOnMethods(createFakeBilling()),
     push: spyOnMethods(createFakePush()),
     printer: {
       printPdf: jest.fn(async ({ fileName }) => {
@@ -24,6 +26,7 @@ export function createFakeAdapters() {
       }),
     },
     sharing: { shareFile: jest.fn(async () => {}), shareBytes: jest.fn(async () => {}) },
+    cachedFiles: { eraseFiles: jest.fn(async () => {}) },
     filePicker: { pickFile: jest.fn(async () => null) },
     imagePicker: { pickLogo: jest.fn(async () => null) },
     contacts: spyOnMethods(createFakeContacts()),

@@ -18,3 +18,9 @@ export async function grantProPlan(owner) {
   await owner.post("/subscription/receipts", { receipt });
   await expireTrial(owner);
 }
+
+export async function fillCustomerLimit(owner) {
+  for (const name of ["Amira Albers", "Ben Okafor", "Chloé Dubois"]) {
+    await owner.post("/customers", { name });
+  }
+}

@@ -5,7 +5,7 @@ import { readLocale } from "@/adapters/locale";
 import { createFakeCalendar } from "../fakeCalendar";
 import { createFakeContacts } from "../fakeContacts";
 import { DatePicker } from "./DatePicker";
-import { filePicker, imagePicker, printer, sharing } from "./files";
+import { cachedFiles, filePicker, imagePicker, printer, sharing } from "./files";
 import { PdfPreview } from "./PdfPreview";
 import { SAMPLE_CONTACTS } from "./sampleContacts";
 
@@ -49,6 +49,7 @@ export function createBrowserAdapters() {
     tokenStorage,
     printer,
     sharing,
+    cachedFiles,
     filePicker,
     imagePicker,
     contacts: createFakeContacts(SAMPLE_CONTACTS),

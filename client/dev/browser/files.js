@@ -3,8 +3,12 @@ import { getDocumentAsync } from "expo-document-picker";
 import { buildPdfFileName, sanitizeFileName } from "@/adapters/fileNames";
 import { imagePicker as deviceImagePicker } from "@/adapters/imagePicker";
 
+const objectUrls = [];
+
 function createFile(content, name, type) {
-  return { uri: URL.createObjectURL(new Blob([content], { type })), name, type };
+  const uri = URL.createObjectURL(new Blob([content], { type }));
+  objectUrls.push(uri);
+  return { uri, name, type };
 }
 
 async function downloadFile({ uri, name }) {
@@ -22,6 +26,10 @@ export const printer = {
 export const sharing = {
   shareFile: downloadFile,
   shareBytes: ({ bytes, name, type }) => downloadFile(createFile(bytes, sanitizeFileName(name), type)),
+};
+
+export const cachedFiles = {
+  eraseFiles: async () => objectUrls.splice(0).forEach((uri) => URL.revokeObjectURL(uri)),
 };
 
 export const filePicker = {

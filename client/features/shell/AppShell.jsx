@@ -9,6 +9,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { useAdapters } from "@/adapters/AdaptersContext";
 import { DialogHost } from "@/components/overlays/dialog";
 import { ToastHost } from "@/components/overlays/toast";
 import { ThemeProvider } from "@/components/theme/ThemeProvider";
@@ -28,6 +29,7 @@ export function AppShell({ children }) {
   useClockTicks();
   useAppConfigRefresh();
   usePushPermissionRefresh();
+  useFileCleanup();
 
   useEffect(() => {
     if (isReady) {
@@ -46,6 +48,18 @@ export function AppShell({ children }) {
       </GestureHandlerRootView>
     )
   );
+}
+
+/** PDFs and exports must not outlast the session. Each signed-out start repeats a run that failed or was interrupted. */
+function useFileCleanup() {
+  const { cachedFiles } = useAdapters();
+  const isSignedOut = useSessionStore((state) => state.isRestored && state.user === null);
+
+  useEffect(() => {
+    if (isSignedOut) {
+      cachedFiles.eraseFiles().catch(() => {});
+    }
+  }, [cachedFiles, isSignedOut]);
 }
 
 function useSessionRestore() {

@@ -1,0 +1,159 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { screen as routerScreen } from "expo-router/testing-library";
+import { AppState, Linking } from "react-native";
+
+import { buildAppointment, buildFreeBusiness, buildJob, buildStaffMember } from "@/test/factories";
+import { createFakeAdapters } from "@/test/fakeAdapters";
+import { buildErrorResponse, createFakeServer } from "@/test/fakeServer";
+import { buildAllocation, buildReminderPush, buildTipPush } from "@/test/pushFactories";
+import { buildStaffUser, pressButton, renderApp, settleApp } from "@/test/renderApp";
+
+const JOB = buildJob();
+const APPOINTMENT = buildAppointment({ id: "a1", jobId: JOB.id, start: "2027-03-16T07:30:00Z" });
+const PUSHES = [buildReminderPush(APPOINTMENT), buildTipPush("2027-03-16")];
+
+function setAllocation(server, fields) {
+  server.setHandler("GET /pushes", () => ({ data: buildAllocation(fields) }));
+}
+
+function renderWithPushes(
+  url,
+  { permission = "granted", dailyCap = null, adapters = createFakeAdapters(), business, user } = {},
+) {
+  adapters.push.setPermission(permission);
+  const server = createFakeServer({ business, jobs: [JOB], appointments: [APPOINTMENT] });
+  setAllocation(server, { pushes: PUSHES, dailyCap });
+  server.setHandler("GET /tips", () => ({
+    data: [14, 15].map((day) => ({ id: `tip-${day}`, day, text: `Tip ${day}` })),
+  }));
+  return renderApp(url, { adapters, server, user });
+}
+
+function toggleSwitch(name, isOn) {
+  return settleApp(() => fireEvent(screen.getByLabelText(name), "valueChange", isOn));
+}
+
+describe("scheduling", () => {
+  test("schedules the allocation after a sync", async () => {
+    const { adapters } = await renderWithPushes("/notifications");
+
+    expect(adapters.push.listScheduled()).toMatchObject([
+      { id: "reminder:a1", at: "2027-03-16T06:30:00.000Z", url: "/appointments/a1" },
+      { id: "tip:2027-03-16", at: "2027-03-16T07:00:00.000Z", url: "/notifications" },
+    ]);
+  });
+
+  test("cancels the reminder of a deleted appointment", async () => {
+    const { adapters, server, syncApp } = await renderWithPushes("/notifications");
+    server.removeRecord("appointments", "a1");
+
+    await syncApp();
+
+    expect(await adapters.push.listScheduledIds()).toEqual(["tip:2027-03-16"]);
+  });
+
+  test("keeps the notifications when the app starts offline", async () => {
+    const { adapters, server } = await renderWithPushes("/notifications");
+    screen.unmount();
+    server.isReachable = false;
+
+    await renderApp("/notifications", { adapters, server });
+
+    expect(adapters.push.cancel).not.toHaveBeenCalled();
+  });
+
+  test("opens the appointment of a tapped reminder", async () => {
+    const { adapters } = await renderWithPushes("/notifications");
+
+    await settleApp(() => adapters.push.simulateTap("/appointments/a1"));
+
+    expect(routerScreen).toHavePathname("/appointments/a1");
+  });
+
+  test("opens the appointment of the reminder that started the app", async () => {
+    const adapters = createFakeAdapters();
+    adapters.push.onOpen.mockImplementationOnce((listener) => listener("/appointments/a1"));
+
+    await renderWithPushes("/", { adapters });
+
+    expect(routerScreen).toHavePathname("/appointments/a1");
+  });
+});
+
+describe("a forced sign-out", () => {
+  async function expireSession() {
+    const { adapters, server, syncApp } = await renderWithPushes("/notifications");
+    server.setHandler("GET /changes", () => buildErrorResponse(401, "unauthorized"));
+    server.setHandler("POST /auth/refresh", () => buildErrorResponse(401, "unauthorized"));
+    await syncApp();
+    return adapters;
+  }
+
+  test("cancels all notifications", async () => {
+    expect((await expireSession()).push.listScheduled()).toEqual([]);
+  });
+
+  test("dismisses the delivered notifications", async () => {
+    expect((await expireSession()).push.dismissDelivered).toHaveBeenCalledTimes(1);
+  });
+
+  test("erases the cached files", async () => {
+    expect((await expireSession()).cachedFiles.eraseFiles).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("Notifications screen", () => {
+  test("requests the permission when reminders are switched on", async () => {
+    const { adapters } = await renderWithPushes("/notifications", { permission: "undetermined" });
+
+    await toggleSwitch("Reminders", true);
+
+    expect(await adapters.push.listScheduledIds()).toContain("reminder:a1");
+  });
+
+  test("cancels the tips when they are switched off", async () => {
+    const { adapters } = await renderWithPushes("/notifications");
+
+    await toggleSwitch("Daily tip", false);
+
+    expect(await adapters.push.listScheduledIds()).toEqual(["reminder:a1"]);
+  });
+
+  test("opens the system settings after a refusal", async () => {
+    await renderWithPushes("/notifications", { permission: "denied" });
+
+    await pressButton("Open Settings");
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test("reads the permission again on foreground", async () => {
+    AppState.addEventListener.mockClear();
+    const { adapters } = await renderWithPushes("/notifications", { permission: "denied" });
+    adapters.push.setPermission("granted");
+
+    await settleApp(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")));
+
+    expect(screen.getByLabelText("Reminders")).toBeChecked();
+  });
+
+  test("leads from the free cap to the Paywall", async () => {
+    await renderWithPushes("/notifications", { business: buildFreeBusiness(), dailyCap: 3 });
+
+    await pressButton(/The free plan sends 3 notifications a day/);
+
+    expect(screen.getByText("A reminder for every visit")).toBeVisible();
+  });
+
+  test("shows the tip for the day of the month", async () => {
+    await renderWithPushes("/notifications");
+
+    expect(screen.getByText("Tip 15")).toBeVisible();
+  });
+
+  test("offers staff no tips", async () => {
+    await renderWithPushes("/notifications", { user: buildStaffUser(buildStaffMember()) });
+
+    expect(screen.getAllByRole("switch")).toEqual([screen.getByLabelText("Reminders")]);
+  });
+});

@@ -1,0 +1,73 @@
+import { View } from "react-native";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { IconTile } from "@/components/IconTile";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Text } from "@/components/Text";
+import { useAppConfig } from "@/store/appConfig";
+import { usePlan, useRecordCounts } from "@/store/plan";
+
+const USAGE_ROWS = [
+  { collection: "customers", label: "Customers", icon: "people-outline" },
+  { collection: "jobs", label: "Jobs", icon: "construct-outline" },
+  { collection: "staff", label: "Staff", icon: "id-card-outline" },
+];
+
+export function UsageList() {
+  const freeLimits = useAppConfig()?.freeLimits;
+  const recordCounts = useRecordCounts();
+  const isLimited = usePlan() === "free";
+  if (!freeLimits) {
+    return null;
+  }
+
+  return (
+    <RowGroup title="What you use">
+      {USAGE_ROWS.map(({ collection, ...rowProps }) => (
+        <UsageRow
+          key={collection}
+          {...rowProps}
+          count={recordCounts[collection]}
+          freeLimit={freeLimits[collection]}
+          isLimited={isLimited}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function UsageRow({ label, icon, count, freeLimit, isLimited }) {
+  const countText = useFormatter().formatNumber(count);
+  const value = isLimited ? `${countText} of ${freeLimit}` : countText;
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      className="min-h-16 flex-row items-center gap-3 px-3.5 py-2.5"
+    >
+      <IconTile icon={icon} tone="accent" />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="heading">{label}</Text>
+          <Text weight="semibold" color={isLimited && count >= freeLimit ? "accentText" : "textSecondary"}>
+            {value}
+          </Text>
+        </View>
+        {isLimited ? (
+          <View className="mt-1.5 h-1.5 overflow-hidden rounded-full bg-border">
+            <View
+              className="h-full rounded-full bg-accent"
+              style={{ width: `${Math.min(count / freeLimit, 1) * 100}%` }}
+            />
+          </View>
+        ) : (
+          <Text variant="caption" color="textMuted">
+            Unlimited · {freeLimit} on the free plan
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
