@@ -1,3 +1,4 @@
+import { MarketRatesRefresh } from "@/features/jobs/MarketRatesRefresh";
 import { PushScheduler } from "@/features/pushes/PushScheduler";
 import { AppShell } from "@/features/shell/AppShell";
 import { RootNavigator } from "@/features/shell/RootNavigator";
@@ -17,6 +18,7 @@ export default function RootLayout() {
         <RootNavigator />
       </UpdateBannerLayout>
       <BusinessLogoRefresh />
+      <MarketRatesRefresh />
       <PushScheduler />
       {isOwner && <SubscriptionMonitor />}
     </AppShell>

@@ -1,8 +1,6 @@
-import { Linking } from "react-native";
-
 import { Button } from "@/components/Button";
+import { openSystemSettings } from "@/components/deviceActions";
 import { EmptyState } from "@/components/EmptyState";
-import { showErrorToast } from "@/components/overlays/toast";
 
 export function PermissionDeniedCard() {
   return (
@@ -14,12 +12,4 @@ export function PermissionDeniedCard() {
       <Button label="Open Settings" icon="settings-outline" onPress={openSystemSettings} />
     </EmptyState>
   );
-}
-
-async function openSystemSettings() {
-  try {
-    await Linking.openSettings();
-  } catch {
-    showErrorToast("Couldn't open Settings. Open it from your home screen.");
-  }
 }

@@ -26,6 +26,7 @@ export function AppShell({ children }) {
   const isSessionRestored = useSessionRestore();
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  const userId = useSessionStore((state) => state.user?.id);
   useClockTicks();
   useAppConfigRefresh();
   usePushPermissionRefresh();
@@ -42,7 +43,8 @@ export function AppShell({ children }) {
       <GestureHandlerRootView>
         <ThemeProvider>
           <PortalProvider>{children}</PortalProvider>
-          <DialogHost />
+          {/* The key cancels an open question when the session ends. */}
+          <DialogHost key={userId} />
           <ToastHost />
         </ThemeProvider>
       </GestureHandlerRootView>
