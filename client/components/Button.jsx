@@ -15,14 +15,15 @@ const VARIANTS = {
 export function Button({ label, icon, variant = "primary", isLoading = false, isDisabled = false, onPress }) {
   const colors = useColors();
   const { background, border, foreground } = VARIANTS[variant];
+  const isInactive = isDisabled || isLoading;
 
   return (
     <GluestackButton
       aria-label={label}
       aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      isDisabled={isInactive}
       onPress={() => onPress()}
-      style={{ backgroundColor: colors[background], borderColor: colors[border] }}
+      style={{ backgroundColor: colors[background], borderColor: colors[border], ...(isInactive && { opacity: 0.5 }) }}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} color={foreground} />}

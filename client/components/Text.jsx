@@ -26,6 +26,7 @@ const VARIANT_STYLES = {
  */
 export function Text({ variant = "body", color = "text", weight, style, ...textProps }) {
   const tokenStyle = {
+    minWidth: 0,
     ...TEXT_SIZES[variant],
     ...VARIANT_STYLES[variant],
     ...(weight && { fontFamily: FONTS[weight] }),

@@ -17,7 +17,6 @@ const buildComponentStyles = (colors) => ({
     borderWidth: 1,
     borderRadius: RADII.button,
     ":active": { opacity: 0.7 },
-    ":disabled": { opacity: 0.5 },
   },
   Input: {
     minHeight: 48,
