@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { BusinessProfileScreen as default } from "@/features/businesses/BusinessProfileScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { DocumentListScreen as default } from "@/features/documents/list/DocumentListScreen";

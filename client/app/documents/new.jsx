@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { NewDocumentScreen as default } from "@/features/documents/create/NewDocumentScreen";

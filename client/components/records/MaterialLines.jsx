@@ -1,20 +1,13 @@
+import identity from "lodash/identity";
 import { object } from "yup";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { calculateLineAmount } from "@/domain/totals";
-import { centsSchema, lineSchema, MAX_LINE_COUNT, quantitySchema } from "@/domain/validation";
+import { centsSchema, lineSchema, quantitySchema } from "@/domain/validation";
 import { isAmbiguousDecimal } from "@/utils/parseDecimal";
 
-import { Columns } from "../layout/Columns";
-import { FormSheet } from "../forms/FormSheet";
 import { TextField } from "../forms/TextField";
-import { AddRow } from "../lists/AddRow";
-import { ListRow } from "../lists/ListRow";
-import { RowGroup } from "../lists/RowGroup";
-import { runWithFeedback, showErrorToast } from "../overlays/toast";
-import { useSheet } from "../overlays/useSheet";
-import { Text } from "../Text";
-import { TextButton } from "../TextButton";
+import { Columns } from "../layout/Columns";
+import { LineGroup } from "./LineGroup";
 
 /** @typedef {import("@/api/schema").components["schemas"]["MaterialLine"]} MaterialLine */
 
@@ -30,67 +23,30 @@ const materialLineSchema = object({
  *
  * @param {{ lines: MaterialLine[], onChange?: (lines: MaterialLine[]) => unknown }} props
  */
-export function MaterialLines({ lines, currency, maxLineCount = MAX_LINE_COUNT, onChange }) {
-  const { formatMoney, formatNumber } = useFormatter();
-  const { value: editedIndex, openSheet, sheetProps } = useSheet();
-
-  function addLine() {
-    if (lines.length < maxLineCount) {
-      openSheet(lines.length);
-    } else {
-      showErrorToast(`There is room for ${MAX_LINE_COUNT} lines.`);
-    }
-  }
-
-  return (
-    <>
-      <RowGroup title="Materials">
-        {lines.map(({ name, qty, unit, unitPrice }, index) => (
-          <ListRow
-            key={index}
-            title={name}
-            subtitle={[formatNumber(qty), unit, "×", formatMoney(unitPrice, currency)].filter(Boolean).join(" ")}
-            summary={<Text weight="semibold">{formatMoney(calculateLineAmount(qty, unitPrice), currency)}</Text>}
-            onPress={onChange && (() => openSheet(index))}
-          />
-        ))}
-        {onChange && <AddRow label="Add material" onPress={addLine} />}
-      </RowGroup>
-      <MaterialLineSheet
-        {...sheetProps}
-        line={lines[editedIndex]}
-        currency={currency}
-        onSave={(line) => onChange(lines.toSpliced(editedIndex, 1, line))}
-        onRemove={() => onChange(lines.toSpliced(editedIndex, 1))}
-      />
-    </>
-  );
-}
-
-function MaterialLineSheet({ line, currency, onSave, onRemove, ...sheetProps }) {
+export function MaterialLines({ lines, currency, maxLineCount, onChange }) {
   const { formatInputNumber, formatInputMoney } = useFormatter();
-  const quantityText = formatInputNumber(line?.qty ?? 1);
-  const initialValues = {
-    name: line?.name ?? "",
-    qty: isAmbiguousDecimal(quantityText) ? `${quantityText}0` : quantityText,
-    unit: line?.unit ?? "",
-    unitPrice: formatInputMoney(line?.unitPrice),
-  };
 
-  function removeLine() {
-    sheetProps.onClose();
-    runWithFeedback(onRemove, `${line.name} removed`);
+  function buildFormValues(line) {
+    const quantityText = formatInputNumber(line?.qty ?? 1);
+    return {
+      name: line?.name ?? "",
+      qty: isAmbiguousDecimal(quantityText) ? `${quantityText}0` : quantityText,
+      unit: line?.unit ?? "",
+      unitPrice: formatInputMoney(line?.unitPrice),
+    };
   }
 
   return (
-    <FormSheet
-      {...sheetProps}
-      title="Material"
-      initialValues={initialValues}
+    <LineGroup
+      title="Materials"
+      lineLabel="Material"
+      lines={lines}
+      currency={currency}
+      maxLineCount={maxLineCount}
+      describeLine={identity}
+      buildFormValues={buildFormValues}
       schema={materialLineSchema}
-      submitLabel="Save material"
-      onSubmit={onSave}
-      secondaryAction={line && <TextButton label="Remove material" color="danger" onPress={removeLine} />}
+      onChange={onChange}
     >
       <TextField name="name" label="Material name" icon="cube-outline" placeholder="Cable, paint, fittings…" />
       <Columns>
@@ -104,6 +60,6 @@ function MaterialLineSheet({ line, currency, onSave, onRemove, ...sheetProps }) 
         suffix={currency}
         hint="What you pay, before your margin and VAT."
       />
-    </FormSheet>
+    </LineGroup>
   );
 }

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { DocumentScreen as default } from "@/features/documents/detail/DocumentScreen";

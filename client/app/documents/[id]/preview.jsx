@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { PreviewScreen as default } from "@/features/documents/preview/PreviewScreen";

@@ -1,0 +1,107 @@
+import { router } from "expo-router";
+
+import { IconButton } from "@/components/IconButton";
+import { closeScreen } from "@/components/layout/navigation";
+import { StackHeader } from "@/components/layout/StackHeader";
+import { confirmAction } from "@/components/overlays/dialog";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import { runWithFeedback, showErrorToast } from "@/components/overlays/toast";
+import { useSheet } from "@/components/overlays/useSheet";
+import { JobPickerSheet } from "@/components/records/JobPickerSheet";
+import { buildDuplicate } from "@/domain/documentDrafts";
+import { getTitle } from "@/domain/pdf/wording";
+import { useToday } from "@/store/clock";
+import { useRecord } from "@/store/records";
+import { useRuntime } from "@/store/runtime";
+import { joinDetails } from "@/utils/text";
+
+import { checkHasLines, confirmMarkSent } from "../sendConfirmation";
+import { useDocumentWrites } from "../useDocumentWrites";
+
+/**
+ * The title, and the menu of the actions that the document's kind and status allow.
+ *
+ * @param {{ document: import("@/domain/documentStatus").Document }} props
+ */
+export function DocumentHeader({ document }) {
+  const { id, kind, status, number, jobId, customerId } = document;
+  const { createDraft, changeStatus } = useDocumentWrites();
+  const { deleteRecord } = useRuntime();
+  const job = useRecord("jobs", jobId);
+  const customer = useRecord("customers", customerId);
+  const today = useToday();
+  const menuSheet = useSheet();
+  const jobSheet = useSheet();
+  const documentName = number ?? `this ${kind}`;
+
+  async function markSent() {
+    if (!number) {
+      showErrorToast(`This ${kind} needs its number first. It gets one as soon as you're online.`);
+    } else if (checkHasLines(document) && (await confirmMarkSent(document))) {
+      await runWithFeedback(() => changeStatus(document, "sent"), "Marked as sent");
+    }
+  }
+
+  function duplicateDocument(targetJob) {
+    async function openDuplicate() {
+      const duplicateId = await createDraft(buildDuplicate(document, { jobId: targetJob.id, today }));
+      router.push(`/documents/${duplicateId}`);
+    }
+    runWithFeedback(openDuplicate, "Duplicated as a new draft");
+  }
+
+  async function markVoid() {
+    const isConfirmed = await confirmAction({
+      title: `Mark ${documentName} as void?`,
+      message: "It stays in your list with its number, but no longer counts in any sum. This can't be undone.",
+      confirmLabel: "Mark as void",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await runWithFeedback(() => changeStatus(document, "void"), "Marked as void");
+    }
+  }
+
+  async function deleteQuote() {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${documentName}?`,
+      message: "The quote and its lines are deleted for good. The job stays.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      closeScreen();
+      await runWithFeedback(() => deleteRecord("documents", id), "Quote deleted");
+    }
+  }
+
+  const items = [
+    status === "draft" && { label: "Mark as sent", icon: "paper-plane-outline", onPress: markSent },
+    status === "paid" && {
+      label: "Mark as unpaid",
+      icon: "arrow-undo-outline",
+      onPress: () => runWithFeedback(() => changeStatus(document, "sent"), "Marked as unpaid"),
+    },
+    {
+      label: "Duplicate",
+      subtitle: job ? "A new draft with the same lines" : "The job was deleted, so choose another",
+      icon: "copy-outline",
+      onPress: job ? () => duplicateDocument(job) : jobSheet.openSheet,
+    },
+    customer && {
+      label: "Open customer",
+      icon: "person-outline",
+      onPress: () => router.push(`/customers/${customerId}`),
+    },
+    status !== "void" && { label: "Mark as void", icon: "ban-outline", tone: "danger", onPress: markVoid },
+    kind === "quote" && { label: "Delete quote", icon: "trash-outline", tone: "danger", onPress: deleteQuote },
+  ];
+
+  return (
+    <StackHeader title={joinDetails(getTitle(document), !number && "number pending")}>
+      <IconButton icon="ellipsis-horizontal" label="More actions" onPress={menuSheet.openSheet} />
+      <MenuSheet {...menuSheet.sheetProps} title={getTitle(document)} items={items} />
+      <JobPickerSheet {...jobSheet.sheetProps} onSelect={duplicateDocument} />
+    </StackHeader>
+  );
+}

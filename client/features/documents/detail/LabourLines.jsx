@@ -1,0 +1,112 @@
+import { useFormikContext } from "formik";
+import sortBy from "lodash/sortBy";
+import { object, string } from "yup";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { FilterChips } from "@/components/FilterChips";
+import { Field } from "@/components/forms/Field";
+import { TextField } from "@/components/forms/TextField";
+import { Columns } from "@/components/layout/Columns";
+import { LineGroup } from "@/components/records/LineGroup";
+import { getDefaultLabourDescription } from "@/domain/documentDrafts";
+import { centsSchema, hoursSchema, lineSchema } from "@/domain/validation";
+import { useBusiness, useRecordsById } from "@/store/records";
+import { useRuntime } from "@/store/runtime";
+import { BUSINESS_RECORD_ID } from "@/sync/collections";
+
+/** @typedef {import("@/api/schema").components["schemas"]["LabourLine"]} LabourLine */
+
+const labourLineSchema = object({
+  staffId: string().nullable(),
+  description: lineSchema.required("Describe the work."),
+  hours: hoursSchema.required("Enter the hours."),
+  rate: centsSchema.required("Enter a rate."),
+});
+
+/**
+ * Read-only without `onChange`, which receives all lines.
+ *
+ * @param {{ lines: LabourLine[], onChange?: (lines: LabourLine[]) => Promise<void> }} props
+ */
+export function LabourLines({ lines, currency, maxLineCount, onChange }) {
+  const { formatInputNumber, formatInputMoney } = useFormatter();
+  const { defaultHourlyRate } = useBusiness();
+  const staffById = useRecordsById("staff");
+  const { updateRecord } = useRuntime();
+
+  function describeLine({ staffId, description, hours, rate }) {
+    const member = staffById[staffId];
+    const name = member && description === getDefaultLabourDescription(member) ? member.name : description;
+    return { name, qty: hours, unit: "h", unitPrice: rate };
+  }
+
+  function buildFormValues(line) {
+    return {
+      staffId: line?.staffId ?? null,
+      description: line?.description ?? getDefaultLabourDescription(),
+      hours: formatInputNumber(line?.hours),
+      rate: formatInputMoney(line?.rate ?? defaultHourlyRate),
+    };
+  }
+
+  /** The first rate that the owner enters for their own hours becomes `defaultHourlyRate`. */
+  async function saveLines(nextLines) {
+    await onChange(nextLines);
+    const enteredOwnerLine = nextLines.find((line) => line.staffId === null && !lines.includes(line));
+    if (defaultHourlyRate === null && enteredOwnerLine) {
+      await updateRecord("businesses", BUSINESS_RECORD_ID, { defaultHourlyRate: enteredOwnerLine.rate });
+    }
+  }
+
+  return (
+    <LineGroup
+      title="Labour"
+      lineLabel="Labour"
+      lines={lines}
+      currency={currency}
+      maxLineCount={maxLineCount}
+      describeLine={describeLine}
+      buildFormValues={buildFormValues}
+      schema={labourLineSchema}
+      onChange={onChange && saveLines}
+    >
+      <WorkerField />
+      <Columns>
+        <TextField name="hours" label="Hours" keyboard="decimal" suffix="h" />
+        <TextField name="rate" label="Hourly rate" keyboard="decimal" suffix={currency} />
+      </Columns>
+      <TextField name="description" label="Description" icon="reader-outline" hint="Printed on the PDF." />
+    </LineGroup>
+  );
+}
+
+/** Choosing a person brings in their rate, and their description unless the user has written one. */
+function WorkerField() {
+  const { formatInputMoney } = useFormatter();
+  const { defaultHourlyRate } = useBusiness();
+  const staffById = useRecordsById("staff");
+  const { values, initialValues, setValues } = useFormikContext();
+  const members = sortBy(staffById, "name").filter(({ id, active }) => active || id === initialValues.staffId);
+
+  function selectWorker(staffId) {
+    if (staffId === values.staffId) {
+      return;
+    }
+    const hasDefaultDescription = values.description === getDefaultLabourDescription(staffById[values.staffId]);
+    setValues({
+      ...values,
+      staffId,
+      description: hasDefaultDescription ? getDefaultLabourDescription(staffById[staffId]) : values.description,
+      rate: formatInputMoney(staffById[staffId]?.hourlyRate ?? defaultHourlyRate),
+    });
+  }
+
+  const options = [{ value: null, label: "You" }, ...members.map(({ id, name }) => ({ value: id, label: name }))];
+  return (
+    members.length > 0 && (
+      <Field label="Who">
+        <FilterChips label="Who" options={options} value={values.staffId} onChange={selectWorker} />
+      </Field>
+    )
+  );
+}

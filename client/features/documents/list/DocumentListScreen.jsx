@@ -1,0 +1,143 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { IconButton } from "@/components/IconButton";
+import { Screen } from "@/components/layout/Screen";
+import { SearchBar } from "@/components/layout/SearchBar";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { GroupedList } from "@/components/lists/GroupedList";
+import { useSheet } from "@/components/overlays/useSheet";
+import { DocumentRow } from "@/components/records/DocumentRow";
+import { SyncNotice } from "@/components/records/SyncNotice";
+import { filterDocuments, groupByMonth, sortNewestFirst } from "@/domain/documentList";
+import { DOCUMENT_KINDS } from "@/domain/documentStatus";
+import { filterByQuery } from "@/domain/search";
+import { useToday } from "@/store/clock";
+import { useRecords } from "@/store/records";
+import { joinDetails } from "@/utils/text";
+
+import { useDocument } from "../useDocument";
+import { DocumentFilter } from "./DocumentFilter";
+import { DocumentSums } from "./DocumentSums";
+import { NewDocumentSheets } from "./NewDocumentSheets";
+
+const MONTH_PATTERN = /^\d{4}-(0[1-9]|1[0-2])$/;
+
+const selectFilter = (filter) => router.setParams({ filter, month: undefined });
+const getSearchText = ({ kind, number, recipient, jobTitle }) =>
+  joinDetails(kind, number, recipient.name, recipient.company, jobTitle);
+
+/** The URL holds the selection: `filter` is a status or a key of `SUM_FILTERS`, and `month` is YYYY-MM. */
+export function DocumentListScreen() {
+  const { filter = "all", month: monthParameter } = useLocalSearchParams();
+  const month = MONTH_PATTERN.test(monthParameter) ? monthParameter : undefined;
+  const [searchText, setSearchText] = useState(null);
+  const query = searchText?.trim() ?? "";
+  const documents = useRecords("documents");
+  const { listedDocuments, sections } = useDocumentSections(documents, { filter, month, query });
+  const { openSheet, sheetProps } = useSheet();
+
+  const header =
+    searchText === null ? (
+      <TabHeader title="Documents">
+        {documents.length > 0 && <IconButton icon="search-outline" label="Search" onPress={() => setSearchText("")} />}
+        <IconButton variant="primary" icon="add" label="New document" onPress={openSheet} />
+      </TabHeader>
+    ) : (
+      <View className="px-4 pb-3">
+        <SearchBar
+          label="Search documents"
+          placeholder="Number, customer or job"
+          value={searchText}
+          onChange={setSearchText}
+          autoFocus
+        />
+      </View>
+    );
+  const listHeader = documents.length > 0 && (
+    <>
+      <SyncNotice />
+      {searchText === null && <DocumentSums documents={documents} onSelectFilter={selectFilter} />}
+      <DocumentFilter filter={filter} month={month} listedDocuments={listedDocuments} onChange={selectFilter} />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <GroupedList
+        header={listHeader}
+        sections={sections}
+        renderRow={({ id }) => <DocumentListRow documentId={id} />}
+        emptyState={
+          documents.length === 0 ? (
+            <FirstUse onCreate={openSheet} />
+          ) : (
+            <NoMatches query={query} isFiltered={filter !== "all" || month !== undefined} />
+          )
+        }
+      />
+      <NewDocumentSheets {...sheetProps} />
+    </Screen>
+  );
+}
+
+function useDocumentSections(documents, { filter, month, query }) {
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const sortedDocuments = useMemo(() => sortNewestFirst(documents), [documents]);
+
+  return useMemo(() => {
+    const matchingDocuments = filterByQuery(sortedDocuments, query, getSearchText);
+    const listedDocuments = filterDocuments(matchingDocuments, { filter, month, today });
+    const sections = groupByMonth(listedDocuments).map(([sectionMonth, items]) => ({
+      title: formatDate(sectionMonth, "monthYear"),
+      items,
+    }));
+    return { listedDocuments, sections };
+  }, [sortedDocuments, filter, month, query, today, formatDate]);
+}
+
+function DocumentListRow({ documentId }) {
+  const { formatDate } = useFormatter();
+  const document = useDocument(documentId);
+  if (!document) {
+    return null;
+  }
+  const subtitle = document.number
+    ? joinDetails(document.number, formatDate(document.issuedAt, "day"))
+    : joinDetails(DOCUMENT_KINDS[document.kind].label, "number pending");
+
+  return <DocumentRow document={document} title={document.recipient.name} subtitle={subtitle} />;
+}
+
+function FirstUse({ onCreate }) {
+  return (
+    <View className="gap-3">
+      <SyncNotice />
+      <EmptyState
+        icon="document-text-outline"
+        title="No documents yet"
+        message="Turn a job's hours and materials into a quote or invoice, and share it as a PDF."
+      >
+        <Button label="New quote or invoice" icon="add" onPress={onCreate} />
+      </EmptyState>
+    </View>
+  );
+}
+
+function NoMatches({ query, isFiltered }) {
+  return (
+    <EmptyState
+      icon={query ? "search-outline" : "file-tray-outline"}
+      tone="neutral"
+      title={query ? "No matches" : "Nothing here"}
+      message={query ? "Try a number, a customer or a job title." : "No quote or invoice fits this filter."}
+    >
+      {isFiltered && <Button label="Show all documents" variant="secondary" onPress={() => selectFilter("all")} />}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,61 @@
+import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
+import { useCallback } from "react";
+
+import { Card } from "@/components/Card";
+import { AddRow } from "@/components/lists/AddRow";
+import { MenuSheet } from "@/components/overlays/MenuSheet";
+import { useSheet } from "@/components/overlays/useSheet";
+import { JobPickerSheet } from "@/components/records/JobPickerSheet";
+import { DOCUMENT_KINDS } from "@/domain/documentStatus";
+import { usePlanLimit } from "@/store/plan";
+
+const KIND_DESCRIPTIONS = { quote: "Offer a price before the work", invoice: "Ask for payment after the work" };
+
+function openNewDocument(jobId, kind) {
+  router.push({ pathname: "/documents/new", params: { jobId, kind } });
+}
+
+/** Asks for the kind of a new document, then for its job. */
+export function NewDocumentSheets(kindSheetProps) {
+  const { value: kind, openSheet, closeSheet, sheetProps } = useSheet();
+  const { openCreateForm } = usePlanLimit("jobs");
+  const { jobId: createdJobId } = useLocalSearchParams();
+
+  // The job form returns to this tab with the new job's id.
+  useFocusEffect(
+    useCallback(() => {
+      if (createdJobId && kind) {
+        router.setParams({ jobId: undefined });
+        openNewDocument(createdJobId, kind);
+      }
+    }, [createdJobId, kind]),
+  );
+
+  function createJob() {
+    closeSheet();
+    openCreateForm("/jobs/new?returnTo=/documents");
+  }
+
+  const kindItems = Object.entries(DOCUMENT_KINDS).map(([value, appearance]) => ({
+    ...appearance,
+    subtitle: KIND_DESCRIPTIONS[value],
+    onPress: () => openSheet(value),
+  }));
+  const newJobRow = (
+    <Card>
+      <AddRow label="New job" onPress={createJob} />
+    </Card>
+  );
+
+  return (
+    <>
+      <MenuSheet {...kindSheetProps} title="New document" items={kindItems} />
+      <JobPickerSheet
+        {...sheetProps}
+        title={`Job for this ${kind}`}
+        header={newJobRow}
+        onSelect={(job) => openNewDocument(job.id, kind)}
+      />
+    </>
+  );
+}

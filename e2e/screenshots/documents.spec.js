@@ -1,0 +1,117 @@
+import { logInDemoOwner } from "../support/account";
+import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
+import { captureScreen } from "../support/captureScreen";
+import { completeBusinessProfile, createCustomerJob, createDraft, getPreview } from "../support/documents";
+import { expect, test } from "../support/fixtures";
+
+const LONG_NAME = "Wohnungseigentümergemeinschaft Am Alten Wasserturm 112 bis 118";
+
+test("document list", async ({ page }) => {
+  await signInUser(page, await logInDemoOwner());
+  await openTab(page, "Documents");
+  await expect(getButton(page, /^Unpaid/)).toBeVisible();
+  await captureScreen(page, "documents-list");
+
+  await getButton(page, /^Overdue/).click();
+  await captureScreen(page, "documents-list-overdue");
+
+  await getButton(page, /days? overdue/)
+    .first()
+    .click();
+  await captureScreen(page, "documents-invoice-overdue");
+
+  await getButton(page, "Mark as paid").click();
+  await captureScreen(page, "documents-payment-sheet");
+  await getButton(page, "Close sheet").click();
+
+  await getButton(page, "Back").click();
+  await getButton(page, "Clear filter").click();
+  await getButton(page, "Search").click();
+  await fillFields(page, { "Search documents": "zander" });
+  await captureScreen(page, "documents-search-no-matches");
+});
+
+test("first document", async ({ page, context, owner }) => {
+  await createCustomerJob(owner, { plannedHours: [{ hours: 10 }] });
+  await signInUser(page, owner, "/documents");
+  await expect(getText(page, "No documents yet")).toBeVisible();
+  await captureScreen(page, "documents-first-use");
+
+  await getButton(page, "New document").click();
+  await captureScreen(page, "documents-kind-sheet");
+
+  await getButton(page, /^Invoice/).click();
+  await captureScreen(page, "documents-job-sheet");
+
+  await getButton(page, /^Door entry repair/).click();
+  await fillFields(page, { "Your hourly rate": "40" });
+  await captureScreen(page, "documents-hourly-rate");
+
+  await context.setOffline(true);
+  await getButton(page, "Create invoice").click();
+  await getButton(page, "Generate PDF").click();
+  await captureScreen(page, "documents-business-details-sheet");
+
+  await page.getByRole("checkbox", { name: "No VAT" }).click();
+  await getButton(page, "Save and continue").click();
+  await expect(getPreview(page).getByText("FREE VERSION")).toBeVisible();
+  await captureScreen(page, "documents-preview-number-pending");
+});
+
+test("document editor", async ({ page, owner }) => {
+  await completeBusinessProfile(owner);
+  await owner.post("/staff", {
+    name: "Anna Becker",
+    loginName: `anna.${owner.session.user.id.slice(0, 8)}`,
+    hourlyCost: 2500,
+    hourlyRate: 4000,
+  });
+  const job = await createCustomerJob(owner);
+  const { id } = await createDraft(owner, job, { issuedAt: "2026-12-18", dueAt: "2027-01-01" });
+  await signInUser(page, owner, `/documents/${id}`);
+  await expect(getButton(page, "Generate PDF")).toBeVisible();
+  await captureScreen(page, "documents-editor");
+
+  await getButton(page, "Add labour").click();
+  await getButton(page, "Save labour").click();
+  await captureScreen(page, "documents-labour-sheet");
+  await getButton(page, "Close sheet").click();
+
+  await getButton(page, /^Note/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "documents-editor-details");
+
+  await getButton(page, "Generate PDF").click();
+  await captureScreen(page, "documents-date-dialog");
+
+  await getButton(page, "Date it today").click();
+  await expect(getPreview(page).getByText("FREE VERSION")).toBeVisible();
+  await captureScreen(page, "documents-preview");
+
+  await getButton(page, "Share PDF").click();
+  await expect(getButton(page, "Mark as sent")).toBeVisible();
+  await captureScreen(page, "documents-sent-dialog");
+});
+
+test("document with long names and large amounts", async ({ page, owner }) => {
+  const materialLines = [{ name: LONG_NAME, qty: 1, unitPrice: 123456789 }];
+  const job = await createCustomerJob(owner, { title: LONG_NAME, materialLines }, { name: LONG_NAME, address: null });
+  const { id } = await createDraft(owner, job, { labourLines: [], materialLines, marginPct: 0, vatPct: 0 });
+  await signInUser(page, owner, `/documents/${id}`);
+  await expect(getButton(page, "Generate PDF")).toBeVisible();
+  await captureScreen(page, "documents-editor-long");
+
+  await getButton(page, "More actions").click();
+  await captureScreen(page, "documents-menu");
+
+  await getButton(page, "Mark as sent").click();
+  await getButton(page.getByRole("alertdialog"), "Mark as sent").click();
+  await captureScreen(page, "documents-invoice-long");
+
+  await page.goto("/documents?filter=revenue&month=2099-03");
+  await expect(getText(page, "Revenue in March 2099")).toBeVisible();
+  await captureScreen(page, "documents-list-revenue");
+
+  await page.goto(`/documents/new?jobId=${job.id}&kind=invoice`);
+  await expect(getText(page, "Start another from")).toBeVisible();
+  await captureScreen(page, "documents-invoice-source");
+});
