@@ -1,0 +1,25 @@
+import orderBy from "lodash/orderBy";
+import partition from "lodash/partition";
+
+/** @typedef {import("@/api/schema").components["schemas"]["StaffResponse"]} StaffMember */
+/** @typedef {import("./appointmentInterval").Appointment} Appointment */
+/** @typedef {{ member: StaffMember, hasSkill: boolean, conflicts: Appointment[] }} Candidate */
+
+/**
+ * Ranks the active staff: those with the skill for `projectType` first, then by score.
+ *
+ * @param {{ staff: StaffMember[], projectType?: string, overlappingAppointments: Appointment[] }} options
+ * @returns {{ freeCandidates: Candidate[], busyCandidates: Candidate[] }}
+ */
+export function rankTeam({ staff, projectType, overlappingAppointments }) {
+  const candidates = staff
+    .filter((member) => member.active)
+    .map((member) => ({
+      member,
+      hasSkill: member.skills.includes(projectType),
+      conflicts: overlappingAppointments.filter(({ staffIds }) => staffIds.includes(member.id)),
+    }));
+  const rankedCandidates = orderBy(candidates, ["hasSkill", "member.score", "member.name"], ["desc", "desc", "asc"]);
+  const [freeCandidates, busyCandidates] = partition(rankedCandidates, ({ conflicts }) => conflicts.length === 0);
+  return { freeCandidates, busyCandidates };
+}
