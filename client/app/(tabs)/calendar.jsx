@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { CalendarScreen as default } from "@/features/calendar/month/CalendarScreen";

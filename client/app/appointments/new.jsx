@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { NewAppointmentScreen as default } from "@/features/calendar/form/NewAppointmentScreen";

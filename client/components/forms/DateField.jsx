@@ -8,6 +8,8 @@ import { DatePickerSheet } from "./DatePickerSheet";
 import { PickerField } from "./PickerField";
 import { useFormField } from "./useFormField";
 
+// A time is parsed on a fixed day, because today may be the one on which the clocks skip it.
+const REFERENCE_DATE = new Date(2027, 0, 15);
 const MODES = {
   date: { pattern: "yyyy-MM-dd", icon: "calendar-outline", dateStyle: "weekday", placeholder: "Choose a date" },
   time: { pattern: "HH:mm", icon: "time-outline", dateStyle: "time", placeholder: "Choose a time" },
@@ -20,7 +22,7 @@ export function DateField({ name, mode = "date", dateStyle = MODES[mode].dateSty
   const { openSheet, sheetProps } = useSheet();
   const now = useNow();
   const { pattern, icon, placeholder } = MODES[mode];
-  const date = value ? parse(value, pattern, now) : null;
+  const date = value ? parse(value, pattern, REFERENCE_DATE) : null;
 
   return (
     <>

@@ -4,10 +4,14 @@ import { HasTabBarContext } from "@/components/layout/Screen";
 import { TabBar } from "@/components/layout/TabBar";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { RecordsGate } from "@/components/records/RecordsGate";
+import { useUnreadAppointments } from "@/store/appointmentIndex";
+import { useDeviceEventSync } from "@/store/deviceEvents";
 import { useIsOwner } from "@/store/sessionStore";
 
 export function TabNavigator() {
   const isOwner = useIsOwner();
+  const unreadCount = useUnreadAppointments().length;
+  useDeviceEventSync();
 
   return (
     <HasTabBarContext value>
@@ -15,7 +19,7 @@ export function TabNavigator() {
         <Tabs.Protected guard={isOwner}>
           <Tabs.Screen name="dashboard" options={{ title: "Dashboard", iconName: "stats-chart" }} />
         </Tabs.Protected>
-        <Tabs.Screen name="calendar" options={{ title: "Calendar", iconName: "calendar" }} />
+        <Tabs.Screen name="calendar" options={{ title: "Calendar", iconName: "calendar", tabBarBadge: unreadCount }} />
         <Tabs.Protected guard={isOwner}>
           <Tabs.Screen
             name="customers"

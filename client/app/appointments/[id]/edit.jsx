@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { EditAppointmentScreen as default } from "@/features/calendar/form/EditAppointmentScreen";

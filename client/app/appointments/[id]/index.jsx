@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { AppointmentDetailScreen as default } from "@/features/calendar/detail/AppointmentDetailScreen";

@@ -1,0 +1,57 @@
+import { differenceInCalendarDays, isSameDay, isSameYear } from "date-fns";
+import { View } from "react-native";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { Badge } from "@/components/Badge";
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { UnsyncedBadge } from "@/components/records/UnsyncedMark";
+import { Text } from "@/components/Text";
+import { formatDuration, formatTimeRange, getAppointmentInterval } from "@/domain/appointmentInterval";
+import { useNow } from "@/store/clock";
+import { joinDetails } from "@/utils/text";
+
+const LABELS_BY_DAY_OFFSET = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
+
+export function AppointmentSummary({ appointment, job, customer }) {
+  const { formatDate } = useFormatter();
+  const now = useNow();
+  const { start, end } = getAppointmentInterval(appointment);
+  const relativeLabel = start <= now && now < end ? "Now" : LABELS_BY_DAY_OFFSET[differenceInCalendarDays(start, now)];
+  const yearText = isSameYear(start, now) ? "" : ` ${start.getFullYear()}`;
+  const endText = !isSameDay(start, end) && `ends ${formatDate(end, "weekday")}`;
+
+  return (
+    <>
+      {job?.status === "cancelled" && (
+        <Banner tone="danger" icon="close-circle-outline" message="This job was cancelled." />
+      )}
+      <Card isInverse className="gap-1 p-4">
+        <View className="flex-row flex-wrap items-center gap-1.5">
+          <Text color="onInverseMuted" weight="medium" className="grow">
+            {formatDate(start, "longWeekday") + yearText}
+          </Text>
+          {relativeLabel && <Badge tone="solid" label={relativeLabel} />}
+        </View>
+        <View className="flex-row flex-wrap items-baseline gap-x-2.5">
+          <Text variant="display" color="onInverse">
+            {formatTimeRange(appointment, formatDate)}
+          </Text>
+          <Text color="onInverseMuted">{joinDetails(formatDuration(appointment.durationMin), endText)}</Text>
+        </View>
+        <View className="my-2 h-px bg-inverse-control" />
+        <View className="items-start gap-1">
+          <Text variant="figure" color="onInverse" role="heading">
+            {job?.title ?? "Appointment"}
+          </Text>
+          {customer && (
+            <Text color="onInverseMuted">
+              {joinDetails(customer.name, customer.company !== customer.name && customer.company)}
+            </Text>
+          )}
+          <UnsyncedBadge recordId={appointment.id} />
+        </View>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,230 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+
+import { buildAppointment, buildJob, buildStaffMember } from "@/test/factories";
+import { createFakeAdapters } from "@/test/fakeAdapters";
+import { fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
+
+const anna = buildStaffMember({ name: "Anna Becker", score: 71, skills: ["installation"] });
+const sara = buildStaffMember({ name: "Sara Kaya", score: 78 });
+const lighting = buildJob({ title: "Stairwell lighting", plannedHours: [{ staffId: anna.id, hours: 8 }] });
+const oven = buildJob({ title: "Oven circuit fault", projectType: "repair" });
+// 08:30 to 12:30 in Berlin.
+const ovenVisit = buildAppointment({ jobId: oven.id, staffIds: [sara.id], start: "2027-03-16T07:30:00Z" });
+const records = { staff: [anna, sara], jobs: [lighting, oven] };
+const newUrl = `/appointments/new?jobId=${lighting.id}&date=2027-03-16`;
+const editUrl = `/appointments/${ovenVisit.id}/edit`;
+
+const getStaffRow = (name) => screen.getByRole("checkbox", { name });
+const sendPickerEvent = (...event) => settleApp(() => fireEvent(screen.getByTestId("date-picker"), ...event));
+
+async function pickValue(fieldName, localTime) {
+  await pressButton(fieldName);
+  await sendPickerEvent("change", new Date(localTime));
+  await pressButton("Done");
+}
+
+test("saves the job, its planned staff, the start and the duration", async () => {
+  const { server } = await renderApp(newUrl, records);
+  await pickValue(/^Start/, "2027-03-15T13:30");
+  await pressControl("radio", "4 h");
+
+  await pressButton("Save appointment");
+
+  expect(server.listRecords("appointments")).toMatchObject([
+    { jobId: lighting.id, staffIds: [anna.id], start: "2027-03-16T12:30:00.000Z", durationMin: 240 },
+  ]);
+});
+
+test("an owner without staff saves an appointment", async () => {
+  const { server } = await renderApp(`/appointments/new?jobId=${oven.id}`, { jobs: [oven] });
+
+  await pressButton("Save appointment");
+
+  expect(server.listRecords("appointments")).toMatchObject([{ staffIds: [] }]);
+});
+
+test("an appointment for today starts at the next full hour", async () => {
+  await renderApp("/appointments/new");
+
+  expect(screen.getByRole("button", { name: "Start: 11:00" })).toBeOnTheScreen();
+});
+
+test("08:00, booked before the clock change for a day after it, starts at 06:00 UTC", async () => {
+  const now = new Date("2027-03-26T05:00:00Z");
+  const { server } = await renderApp(`/appointments/new?jobId=${oven.id}`, { ...records, now });
+  await pickValue(/^Date/, "2027-03-29T00:00");
+
+  await pressButton("Save appointment");
+
+  expect(server.listRecords("appointments")[0].start).toBe("2027-03-29T06:00:00.000Z");
+});
+
+test("the reminder after the clock change is at 07:00 local time", async () => {
+  await renderApp("/appointments/new?date=2027-03-29", { now: new Date("2027-03-26T09:00:00Z") });
+
+  expect(screen.getByText(/reminder at 07:00/)).toBeOnTheScreen();
+});
+
+test("refuses a time that the clock change skips", async () => {
+  await renderApp("/appointments/new?date=2027-03-28");
+  await pickValue(/^Start/, "2027-03-15T02:30");
+
+  await pressButton("Save appointment");
+
+  expect(screen.getByText("The clocks go forward that night. Choose another time.")).toBeOnTheScreen();
+});
+
+test("on the day of the clock change, 02:30 of another day is shown as 02:30", async () => {
+  const appointments = [{ ...ovenVisit, start: "2027-03-30T00:30:00Z" }];
+  await renderApp(editUrl, { ...records, appointments, now: new Date("2027-03-28T09:00:00Z") });
+
+  expect(screen.getByRole("button", { name: "Start: 02:30" })).toBeOnTheScreen();
+});
+
+test("requires a job of this business", async () => {
+  await renderApp("/appointments/new?jobId=unknown", records);
+
+  await pressButton("Save appointment");
+
+  expect(screen.getByText("Choose the job.")).toBeOnTheScreen();
+});
+
+test.each([
+  ["0", "Enter 1 minute to 24 hours."],
+  ["", "Enter 1 minute to 24 hours."],
+  ["25", "Enter 1 minute to 24 hours."],
+  ["1.5", "Enter a whole number."],
+])("refuses a duration of '%s' hours and keeps the text", async (hours, expectedMessage) => {
+  await renderApp(newUrl, records);
+  await pressControl("radio", "Other");
+  await fillField("Hours", hours);
+
+  await pressButton("Save appointment");
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Hours").props.value).toBe(hours);
+});
+
+test("saves a typed duration", async () => {
+  const { server } = await renderApp(newUrl, records);
+  await pressControl("radio", "Other");
+  await fillField("Minutes", "45");
+
+  await pressButton("Save appointment");
+
+  expect(server.listRecords("appointments")[0].durationMin).toBe(105);
+});
+
+test("the calendar shows the day of the saved appointment", async () => {
+  await renderApp("/calendar", records);
+  await pressButton("New appointment");
+  await pressButton("Job: Choose a job");
+  await pressButton(/Oven circuit fault/);
+  await pickValue(/^Date/, "2027-04-07T00:00");
+
+  await pressButton("Save appointment");
+
+  expect(screen.getByText("Wednesday 7 April · 1 appointment")).toBeOnTheScreen();
+});
+
+test("coming back from the job form selects its job and keeps the date", async () => {
+  const { server } = await renderApp("/appointments/new?date=2027-03-23", records);
+  await pressButton("Job: Choose a job");
+  await pressButton("New job");
+  await settleApp(() => router.dismissTo({ pathname: "/appointments/new", params: { jobId: oven.id } }));
+
+  await pressButton("Save appointment");
+
+  expect(server.listRecords("appointments")).toMatchObject([{ jobId: oven.id, start: "2027-03-23T07:00:00.000Z" }]);
+});
+
+test("an edit sends only the changed field", async () => {
+  const { server } = await renderApp(editUrl, { ...records, appointments: [ovenVisit] });
+  await pressControl("radio", "2 h");
+
+  await pressButton("Save appointment");
+
+  expect(server.listRequestBodies(`PATCH /appointments/${ovenVisit.id}`)).toEqual([
+    { durationMin: 120, updatedAt: expect.any(String) },
+  ]);
+});
+
+describe("team panel", () => {
+  test("gives the reason for the first rank", async () => {
+    await renderApp(newUrl, records);
+
+    expect(screen.getAllByRole("checkbox")[0]).toHaveTextContent(/Anna Becker.*Free · Installation skill · Score 71/);
+  });
+
+  test("names a busy member's conflict", async () => {
+    await renderApp(newUrl, { ...records, appointments: [ovenVisit] });
+
+    expect(getStaffRow(/Sara Kaya/)).toHaveTextContent(/08:30–12:30 · Oven circuit fault/);
+  });
+
+  test("a busy member can be chosen", async () => {
+    await renderApp(newUrl, { ...records, appointments: [ovenVisit] });
+
+    await pressControl("checkbox", /Sara Kaya/);
+
+    expect(getStaffRow(/Sara Kaya/)).toBeChecked();
+  });
+
+  test("a cancelled job causes no conflict", async () => {
+    const jobs = [lighting, { ...oven, status: "cancelled" }];
+    await renderApp(newUrl, { ...records, jobs, appointments: [ovenVisit] });
+
+    expect(getStaffRow(/Sara Kaya/)).toHaveTextContent(/Free/);
+  });
+
+  test("the edited appointment does not conflict with itself", async () => {
+    await renderApp(editUrl, { ...records, appointments: [ovenVisit] });
+
+    expect(getStaffRow(/Sara Kaya/)).toHaveTextContent(/Free/);
+  });
+
+  test("a deactivated member can be taken off the appointment", async () => {
+    await renderApp(editUrl, { ...records, staff: [{ ...sara, active: false }], appointments: [ovenVisit] });
+
+    await pressControl("checkbox", /Sara Kaya/);
+
+    expect(getStaffRow(/Sara Kaya/)).not.toBeChecked();
+  });
+
+  test("choosing a job keeps a team that the owner has chosen", async () => {
+    await renderApp("/appointments/new", records);
+    await pressControl("checkbox", /Sara Kaya/);
+
+    await pressButton("Job: Choose a job");
+    await pressButton(/Stairwell lighting/);
+
+    expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent(/Sara Kaya/);
+  });
+});
+
+describe("a picker that is a system dialog", () => {
+  async function openDateDialog() {
+    const { DatePicker, ...adapters } = createFakeAdapters();
+    const DialogPicker = (props) => <DatePicker {...props} />;
+    DialogPicker.isDialog = true;
+    await renderApp(newUrl, { ...records, adapters: { ...adapters, DatePicker: DialogPicker } });
+    await pressButton(/^Date/);
+  }
+
+  test("applies its date without a further confirmation", async () => {
+    await openDateDialog();
+
+    await sendPickerEvent("change", new Date("2027-03-19T00:00"));
+
+    expect(screen.getByRole("button", { name: "Date: Fri 19 Mar" })).toBeOnTheScreen();
+  });
+
+  test("unmounts when it is dismissed", async () => {
+    await openDateDialog();
+
+    await sendPickerEvent("dismiss");
+
+    expect(screen.queryByTestId("date-picker")).toBeNull();
+  });
+});

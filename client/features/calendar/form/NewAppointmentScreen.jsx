@@ -1,0 +1,41 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
+import { closeScreen } from "@/components/layout/navigation";
+import { showToast } from "@/components/overlays/toast";
+import { useNow } from "@/store/clock";
+import { useRecord, useRecordsById } from "@/store/records";
+import { useRuntime } from "@/store/runtime";
+import { useViewerId } from "@/store/sessionStore";
+import { toCalendarDate } from "@/utils/dates";
+
+import { useDateParameter } from "../useDateParameter";
+import { AppointmentForm } from "./AppointmentForm";
+import { DEFAULT_DURATION_MIN, getDefaultStart, listPlannedStaffIds } from "./appointmentSchema";
+
+/** With the `returnTo` parameter, it goes back to that path with the new appointment's `date`. */
+export function NewAppointmentScreen() {
+  // Fixed at mount, because coming back from the job form replaces the parameters.
+  const [{ jobId, returnTo }] = useState(useLocalSearchParams());
+  const { createRecord } = useRuntime();
+  const ownerId = useViewerId();
+  const job = useRecord("jobs", jobId);
+  const appointment = {
+    jobId: job?.id ?? null,
+    start: getDefaultStart(useDateParameter(), useNow()),
+    durationMin: DEFAULT_DURATION_MIN,
+    staffIds: listPlannedStaffIds(job, useRecordsById("staff")),
+  };
+
+  async function createAppointment(fields) {
+    await createRecord("appointments", fields, { optimisticFields: { unreadBy: [ownerId, ...fields.staffIds] } });
+    showToast("Appointment saved");
+    if (returnTo) {
+      router.dismissTo({ pathname: returnTo, params: { date: toCalendarDate(fields.start) } });
+    } else {
+      closeScreen();
+    }
+  }
+
+  return <AppointmentForm title="New appointment" appointment={appointment} onSave={createAppointment} />;
+}

@@ -1,0 +1,98 @@
+import { useFormikContext } from "formik";
+import xor from "lodash/xor";
+import { useState } from "react";
+
+import { Avatar } from "@/components/Avatar";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { SelectableRow } from "@/components/lists/SelectableRow";
+import { useFormField } from "@/components/forms/useFormField";
+import { listOverlappingAppointments } from "@/domain/appointmentIndex";
+import { rankTeam } from "@/domain/teamRanking";
+import { useAppointmentIndex } from "@/store/appointmentIndex";
+import { useRecords, useRecordsById } from "@/store/records";
+
+import { BusyCandidateRow, FreeCandidateRow } from "./CandidateRows";
+
+/** Edits the form value `staffIds`. Busy staff can still be chosen. */
+export function TeamPanel({ jobId, appointmentId, slot }) {
+  const { value: staffIds, setValue: setStaffIds } = useFormField("staffIds");
+  const { initialValues } = useFormikContext();
+  const staff = useRecords("staff");
+  const jobsById = useRecordsById("jobs");
+  const projectType = jobsById[jobId]?.projectType;
+  const overlappingAppointments = listOverlappingAppointments(useIndexBeforeSave(), slot).filter(
+    (appointment) => appointment.id !== appointmentId && jobsById[appointment.jobId]?.status !== "cancelled",
+  );
+  const { freeCandidates, busyCandidates } = rankTeam({ staff, projectType, overlappingAppointments });
+  const deactivatedMembers = staff.filter(({ id, active }) => !active && initialValues.staffIds.includes(id));
+
+  const getSelectionProps = ({ id }) => ({
+    isSelected: staffIds.includes(id),
+    onPress: () => setStaffIds(xor(staffIds, [id])),
+  });
+
+  return (
+    <>
+      {!staff.some(({ active }) => active) && (
+        <RowGroup title="Team">
+          <ListRow
+            leading={<IconTile icon="person-outline" tone="accent" isRound />}
+            title="Just you"
+            subtitle="Once you add staff, the best people for each job are suggested here."
+            subtitleLineCount={3}
+          />
+        </RowGroup>
+      )}
+      {freeCandidates.length > 0 && (
+        <RowGroup title={projectType ? "Best team for this job" : "Free at this time"}>
+          {freeCandidates.map((candidate, index) => (
+            <FreeCandidateRow
+              key={candidate.member.id}
+              candidate={candidate}
+              projectType={projectType}
+              isBestMatch={index === 0 && freeCandidates.length > 1 && Boolean(projectType)}
+              {...getSelectionProps(candidate.member)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {busyCandidates.length > 0 && (
+        <RowGroup title="Busy at this time">
+          {busyCandidates.map((candidate) => (
+            <BusyCandidateRow
+              key={candidate.member.id}
+              candidate={candidate}
+              {...getSelectionProps(candidate.member)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {deactivatedMembers.length > 0 && (
+        <RowGroup title="Deactivated">
+          {deactivatedMembers.map((member) => (
+            <SelectableRow
+              key={member.id}
+              leading={<Avatar name={member.name} tone="neutral" />}
+              title={member.name}
+              subtitle="Can't see this appointment"
+              {...getSelectionProps(member)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+/** Once it is being saved, a new appointment would be reported as a conflict with itself. */
+function useIndexBeforeSave() {
+  const { isSubmitting, isSaved } = useFormikContext();
+  const currentIndex = useAppointmentIndex();
+  const [index, setIndex] = useState(currentIndex);
+  if (index !== currentIndex && !isSubmitting && !isSaved) {
+    setIndex(currentIndex);
+  }
+  return index;
+}

@@ -1,0 +1,70 @@
+import { subMilliseconds } from "date-fns";
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { Badge } from "@/components/Badge";
+import { ListRow } from "@/components/lists/ListRow";
+import { useTeamNames } from "@/components/records/AppointmentRow";
+import { UnsyncedMark } from "@/components/records/UnsyncedMark";
+import { Text } from "@/components/Text";
+import { getAppointmentInterval } from "@/domain/appointmentInterval";
+import { JOB_STATUSES } from "@/domain/jobs";
+import { useRecord } from "@/store/records";
+import { useViewerId } from "@/store/sessionStore";
+import { toCalendarDate } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
+
+// Digits of equal width keep the rows' titles aligned.
+const TIME_STYLE = { fontVariant: ["tabular-nums"] };
+
+/**
+ * An appointment in the list of the day `date`, which is YYYY-MM-DD.
+ *
+ * @param {{ appointment: import("@/domain/appointmentInterval").Appointment, date?: string }} props
+ */
+export function AgendaRow({ appointment, date = toCalendarDate(appointment.start) }) {
+  const { formatDate } = useFormatter();
+  const job = useRecord("jobs", appointment.jobId);
+  const customer = useRecord("customers", job?.customerId);
+  const teamNames = useTeamNames(appointment.staffIds);
+  const isUnread = appointment.unreadBy.includes(useViewerId());
+  const isCancelled = job?.status === "cancelled";
+  const { start, end } = getAppointmentInterval(appointment);
+  const overnightText = joinDetails(
+    toCalendarDate(start) < date && `From ${formatDate(start, "weekday")}`,
+    toCalendarDate(subMilliseconds(end, 1)) > date && `Until ${formatDate(end, "weekday")}`,
+  );
+
+  const timeColumn = (
+    <View className="flex-row items-center gap-2.5 self-stretch">
+      <View>
+        <Text weight="semibold" style={TIME_STYLE}>
+          {formatDate(start, "time")}
+        </Text>
+        <Text variant="caption" color="textMuted" style={TIME_STYLE}>
+          {formatDate(end, "time")}
+        </Text>
+      </View>
+      <View className={`my-0.5 w-[3px] self-stretch rounded-full ${isCancelled ? "bg-outline" : "bg-accent"}`} />
+    </View>
+  );
+  const badges = (isUnread || isCancelled) && (
+    <>
+      {isUnread && <Badge tone="solid" label="New" />}
+      {isCancelled && <Badge {...JOB_STATUSES.cancelled} />}
+    </>
+  );
+
+  return (
+    <ListRow
+      leading={timeColumn}
+      title={job?.title ?? "Appointment"}
+      titleAccessory={<UnsyncedMark recordId={appointment.id} />}
+      subtitle={joinDetails(overnightText, customer?.name, teamNames)}
+      subtitleLineCount={2}
+      summary={badges}
+      onPress={() => router.push(`/appointments/${appointment.id}`)}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { router, useNavigation } from "expo-router";
+import keyBy from "lodash/keyBy";
+import { useCallback, useMemo, useState } from "react";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { AccountButton } from "@/components/account/AccountButton";
+import { Banner } from "@/components/Banner";
+import { IconButton } from "@/components/IconButton";
+import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { GroupedList } from "@/components/lists/GroupedList";
+import { SyncNotice } from "@/components/records/SyncNotice";
+import {
+  EMPTY_APPOINTMENT_INDEX,
+  getDayAppointments,
+  sortByStart,
+  updateAppointmentIndex,
+} from "@/domain/appointmentIndex";
+import { useAppointmentIndex } from "@/store/appointmentIndex";
+import { useRecord } from "@/store/records";
+import { useIsOwner } from "@/store/sessionStore";
+import { formatCount, joinDetails } from "@/utils/text";
+
+import { useDateParameter } from "../useDateParameter";
+import { AgendaRow } from "./AgendaRow";
+import { chooseNearestDate } from "./dateSelection";
+import { EmptyDay } from "./EmptyDay";
+import { MonthCard } from "./MonthCard";
+import { ProjectFilter } from "./ProjectFilter";
+import { UnreadNotice } from "./UnreadNotice";
+
+export function CalendarScreen() {
+  const { formatDate } = useFormatter();
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const selectedDate = useDateParameter();
+  const [filterJobId, setFilterJobId] = useState(null);
+  const filterJob = useRecord("jobs", filterJobId);
+  const fullIndex = useAppointmentIndex();
+  const index = useMemo(() => (filterJob ? buildJobIndex(fullIndex, filterJob) : fullIndex), [fullIndex, filterJob]);
+
+  const dayTitle = formatDate(selectedDate, "longWeekday");
+  const appointments = sortByStart(getDayAppointments(index, selectedDate));
+  const sections = useMemo(
+    () => [{ title: joinDetails(dayTitle, formatCount(appointments.length, "appointment")), items: appointments }],
+    [dayTitle, appointments],
+  );
+
+  const selectDate = useCallback((date) => navigation.setParams({ date }), [navigation]);
+
+  function applyFilter(job) {
+    setFilterJobId(job?.id);
+    if (job) {
+      selectDate(chooseNearestDate(listJobAppointments(fullIndex, job), selectedDate));
+    }
+  }
+
+  function addAppointment() {
+    const params = { date: selectedDate, returnTo: "/calendar", ...(filterJob && { jobId: filterJob.id }) };
+    router.push({ pathname: "/appointments/new", params });
+  }
+
+  const header = (
+    <TabHeader title="Calendar">
+      <ProjectFilter job={filterJob} onChange={applyFilter} />
+      {isOwner ? (
+        <IconButton variant="primary" icon="add" label="New appointment" onPress={addAppointment} />
+      ) : (
+        <AccountButton />
+      )}
+    </TabHeader>
+  );
+  const listHeader = (
+    <>
+      <SyncNotice />
+      {filterJob ? (
+        <Banner
+          tone="neutral"
+          icon="funnel-outline"
+          message={`Only ${filterJob.title}`}
+          actionLabel="Show all"
+          onPress={() => applyFilter(null)}
+        />
+      ) : (
+        <UnreadNotice />
+      )}
+      <MonthCard index={index} selectedDate={selectedDate} onSelectDate={selectDate} />
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <GroupedList
+        header={listHeader}
+        sections={sections}
+        renderRow={(appointment) => <AgendaRow appointment={appointment} date={selectedDate} />}
+        emptyState={<EmptyDay title={dayTitle} isFiltered={Boolean(filterJob)} onAddAppointment={addAppointment} />}
+      />
+    </Screen>
+  );
+}
+
+function listJobAppointments(index, job) {
+  return Object.values(index.appointmentsById).filter(({ jobId }) => jobId === job.id);
+}
+
+function buildJobIndex(index, job) {
+  return updateAppointmentIndex(EMPTY_APPOINTMENT_INDEX, keyBy(listJobAppointments(index, job), "id"));
+}
