@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { StaffListScreen as default } from "@/features/staff/StaffListScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { NewStaffScreen as default } from "@/features/staff/form/NewStaffScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { EditStaffScreen as default } from "@/features/staff/form/EditStaffScreen";

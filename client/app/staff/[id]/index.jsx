@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { StaffDetailScreen as default } from "@/features/staff/detail/StaffDetailScreen";

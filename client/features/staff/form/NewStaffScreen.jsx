@@ -1,0 +1,100 @@
+import { randomUUID } from "expo-crypto";
+import isEqual from "lodash/isEqual";
+import pickBy from "lodash/pickBy";
+import { useState } from "react";
+
+import { useFormatter } from "@/adapters/useFormatter";
+import { createStaffMember, regeneratePassword } from "@/api/staff";
+import { Banner } from "@/components/Banner";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { useForm } from "@/components/forms/useForm";
+import { closeScreen } from "@/components/layout/navigation";
+import { useSheet } from "@/components/overlays/useSheet";
+import { useAppConfig } from "@/store/appConfig";
+import { openPaywall } from "@/store/plan";
+import { useBusiness } from "@/store/records";
+import { useRuntime } from "@/store/runtime";
+import { useIsOffline } from "@/store/syncStore";
+
+import { CredentialsSheet } from "../CredentialsSheet";
+import { EmploymentFields, NameField } from "./StaffFields";
+import { newStaffSchema, suggestLoginName } from "./staffSchema";
+
+export function NewStaffScreen() {
+  const hourlyRate = useFormatter().formatInputMoney(useBusiness().defaultHourlyRate);
+  const loginDomain = useAppConfig()?.staffLoginDomain;
+  const isOffline = useIsOffline();
+  const credentialsSheet = useSheet();
+  const form = useForm({
+    initialValues: { name: "", loginName: "", email: "", hourlyCost: "", hourlyRate, skills: [] },
+    schema: newStaffSchema,
+    onSubmit: useStaffCreation(credentialsSheet.openSheet),
+    errorMessages: { login_taken: "Login already taken. Try adding a number." },
+    errorFields: { login_taken: "loginName" },
+  });
+  const { name, loginName } = form.values;
+
+  /** The login name follows the name until the owner edits it. */
+  function changeName(nextName) {
+    const isSuggested = loginName === suggestLoginName(name);
+    form.setValues({ ...form.values, name: nextName, loginName: isSuggested ? suggestLoginName(nextName) : loginName });
+  }
+
+  function closeForm() {
+    credentialsSheet.closeSheet();
+    closeScreen();
+  }
+
+  return (
+    <FormScreen form={form} title="New staff member" submitLabel="Create login">
+      {isOffline && (
+        <Banner
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message="You're offline. Adding a staff member needs a connection."
+        />
+      )}
+      <NameField onChangeText={changeName} />
+      <TextField
+        name="loginName"
+        label="Login name"
+        icon="at-outline"
+        keyboard="login"
+        placeholder="first.last"
+        hint={loginDomain && `Signs in as ${loginName.trim() || "first.last"}@${loginDomain}`}
+        isRequired
+      />
+      <EmploymentFields />
+      <CredentialsSheet {...credentialsSheet.sheetProps} credentials={credentialsSheet.value} onClose={closeForm} />
+    </FormScreen>
+  );
+}
+
+/** Returns the form's submit handler. All of its attempts use one id, so that a retry creates no second member. */
+function useStaffCreation(onCreated) {
+  const { apiClient, requestSync, updateRecord } = useRuntime();
+  const [staffId] = useState(() => randomUUID());
+
+  /** An earlier attempt was stored, and its response, with the password, was lost. `fields` may have changed since. */
+  async function completeEarlierAttempt(member, fields) {
+    const changedFields = pickBy(fields, (value, name) => !isEqual(value, member[name]));
+    await updateRecord("staff", staffId, changedFields);
+    return regeneratePassword(apiClient, staffId);
+  }
+
+  return async function createMember({ loginName, ...fields }) {
+    try {
+      const member = await createStaffMember(apiClient, { id: staffId, loginName, ...fields });
+      onCreated(member.password === null ? await completeEarlierAttempt(member, fields) : member);
+    } catch (error) {
+      if (error.code !== "plan_limit_reached") {
+        throw error;
+      }
+      openPaywall("staff");
+      return false;
+    }
+    await requestSync();
+    return true;
+  };
+}
