@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { DashboardScreen as default } from "@/features/dashboard/DashboardScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { JobReportScreen as default } from "@/features/dashboard/rankings/JobReportScreen";

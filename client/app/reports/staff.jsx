@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { StaffReportScreen as default } from "@/features/dashboard/rankings/StaffReportScreen";

@@ -1,0 +1,102 @@
+import { AccountButton } from "@/components/account/AccountButton";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { TabHeader } from "@/components/layout/TabHeader";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { AllJobsRow } from "@/components/records/AllJobsRow";
+import { SyncNotice } from "@/components/records/SyncNotice";
+import { isInvoiced } from "@/domain/documentStatus";
+import { useRecords } from "@/store/records";
+
+import { MissingFigures, OtherCurrencyNote, StaleFiguresNotice } from "./figureStates";
+import { NoCustomersState, NoInvoicesState, SetupSteps } from "./firstUse";
+import { renderDocumentRow, renderVisitRow } from "./openWorkRows";
+import { OpenWorkStats } from "./OpenWorkStats";
+import { RankingCards } from "./rankings/RankingCards";
+import { RevenueCard, RevenueSkeleton } from "./revenue/RevenueCard";
+import { PREVIEW_ROW_COUNT, SectionCard } from "./SectionCard";
+import { useDashboard } from "./useDashboard";
+import { useOpenWork } from "./useOpenWork";
+
+const MAX_VISIT_ROW_COUNT = 6;
+
+export function DashboardScreen() {
+  const hasInvoices = useRecords("documents").some(isInvoiced);
+  const header = (
+    <TabHeader title="Dashboard">
+      <AccountButton />
+    </TabHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <ScrollContent isRefreshable>
+        <SyncNotice />
+        {hasInvoices ? <Overview /> : <Onboarding />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function Overview() {
+  const resource = useDashboard();
+  const openWork = useOpenWork();
+  const dashboard = resource.data;
+
+  return (
+    <>
+      {dashboard ? (
+        <>
+          <StaleFiguresNotice resource={resource} />
+          <RevenueCard dashboard={dashboard} />
+          <OtherCurrencyNote dashboard={dashboard} />
+        </>
+      ) : (
+        <MissingFigures resource={resource} skeleton={<RevenueSkeleton />} />
+      )}
+      <OpenWorkStats openWork={openWork} />
+      {dashboard && <RankingCards dashboard={dashboard} />}
+      <OpenWorkLists openWork={openWork} />
+    </>
+  );
+}
+
+function Onboarding() {
+  const hasCustomers = useRecords("customers").length > 0;
+  const openWork = useOpenWork();
+
+  return (
+    <>
+      {hasCustomers ? (
+        <>
+          <NoInvoicesState />
+          <OpenWorkStats openWork={openWork} />
+          <OpenWorkLists openWork={openWork} />
+        </>
+      ) : (
+        <NoCustomersState />
+      )}
+      <SetupSteps />
+    </>
+  );
+}
+
+function OpenWorkLists({ openWork: { visits, overdue } }) {
+  return (
+    <>
+      {visits.records.length > 0 && (
+        <SectionCard title="Today's appointments" url={visits.url}>
+          {visits.records.slice(0, MAX_VISIT_ROW_COUNT).map(renderVisitRow)}
+        </SectionCard>
+      )}
+      {overdue.records.length > 0 && (
+        <SectionCard title="Overdue invoices" url={overdue.url}>
+          {overdue.records.slice(0, PREVIEW_ROW_COUNT).map(renderDocumentRow)}
+        </SectionCard>
+      )}
+      <RowGroup>
+        <AllJobsRow />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,275 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { buildDashboard, buildJobRankingEntry, buildStaffRankingEntry, buildTrend } from "@/test/dashboardFactories";
+import { buildAppointment, buildBusiness, buildCustomer, buildDocument, buildJob } from "@/test/factories";
+import { buildErrorResponse, createFakeServer } from "@/test/fakeServer";
+import { pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
+
+const customer = buildCustomer();
+const job = buildJob({ customerId: customer.id });
+const paidInvoice = buildDocument({ status: "paid" });
+
+function renderFigures(dashboardFields, { url = "/dashboard", ...records } = {}) {
+  const server = createFakeServer({ customers: [customer], jobs: [job], documents: [paidInvoice], ...records });
+  const dashboard = buildDashboard(dashboardFields);
+  server.setHandler("GET /dashboard", () => ({ data: dashboard }));
+  return renderApp(url, { server });
+}
+
+function selectPreviousMonth() {
+  const chart = screen.getByRole("slider", { name: "Revenue by month" });
+  return settleApp(() => fireEvent(chart, "accessibilityAction", { nativeEvent: { actionName: "decrement" } }));
+}
+
+describe("first use", () => {
+  const draft = buildDocument({ jobId: job.id, customerId: customer.id });
+
+  test.each([
+    ["nothing", {}, "Add customer", "/customers/new"],
+    ["a customer", { customers: [customer] }, "Add a job", "/jobs/new"],
+    ["a job", { customers: [customer], jobs: [job] }, "Create invoice", "/documents/new"],
+    ["a draft", { customers: [customer], documents: [draft] }, "Open draft invoice", `/documents/${draft.id}`],
+    [
+      "no address",
+      { business: buildBusiness({ address: null }) },
+      /Complete your business profile/,
+      "/business-profile",
+    ],
+  ])("a business with %s is offered its next step", async (_, records, buttonName, expectedPathname) => {
+    await renderApp("/dashboard", records);
+
+    await pressButton(buttonName);
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
+  test("a completed step is no longer offered", async () => {
+    await renderApp("/dashboard");
+
+    expect(screen.queryByText("Complete your business profile")).toBeNull();
+  });
+});
+
+describe("revenue", () => {
+  test.each([
+    [200_000, "+12% on February"],
+    [448_000, "-50% on February"],
+    [224_000, "Level with February"],
+    [0, "2 invoices"],
+  ])("after %i cents in the same days of last month, the badge says %s", async (previousMonthRevenue, expectedText) => {
+    await renderFigures({ previousMonthRevenue });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("the chart has a text summary", async () => {
+    await renderFigures();
+
+    expect(screen.getByText("€7,240 in 12 months, most in February")).toBeOnTheScreen();
+  });
+
+  test("a screen reader steps through the months", async () => {
+    await renderFigures();
+
+    await selectPreviousMonth();
+
+    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: "Revenue in February: €4,000" });
+  });
+
+  test("the selected month leads to its invoices", async () => {
+    await renderFigures();
+    await selectPreviousMonth();
+
+    await pressButton(/Revenue in February/);
+    await pressButton("See invoices");
+
+    expect(screen).toHavePathnameWithParams("/documents?filter=revenue&month=2027-02");
+  });
+
+  test("the explanation names the days that are compared", async () => {
+    await renderFigures();
+
+    await pressButton(/Revenue in March/);
+
+    expect(screen.getByLabelText("Last month, to 15 Feb: €2,000.00")).toBeOnTheScreen();
+  });
+
+  test("a year without revenue has a message in place of the chart", async () => {
+    await renderFigures({ trend: buildTrend([]), staffRanking: [], jobRanking: [] });
+
+    expect(screen.getByText(/No revenue in the last 12 months/)).toBeOnTheScreen();
+    expect(screen.queryByRole("slider")).toBeNull();
+  });
+
+  test("invoices in another currency are mentioned", async () => {
+    await renderFigures({ otherCurrencyInvoiceCount: 2 });
+
+    expect(screen.getByText("Figures in EUR leave out 2 invoices in another currency.")).toBeOnTheScreen();
+  });
+});
+
+describe("figures from the device", () => {
+  const documents = [
+    buildDocument({ kind: "quote", status: "sent", grossTotal: 731_000 }),
+    buildDocument({ status: "sent", dueAt: "2027-03-14", grossTotal: 48_000 }),
+    buildDocument({ status: "sent", dueAt: "2027-03-14", currency: "CHF" }),
+    buildDocument({ status: "sent", dueAt: "2027-03-15" }),
+    buildDocument({ status: "void", dueAt: "2027-03-01" }),
+  ];
+  const appointments = ["2027-03-14T23:30:00Z", "2027-03-15T23:30:00Z"].map((start) =>
+    buildAppointment({ jobId: job.id, start }),
+  );
+
+  test.each([
+    ["Visits today: 1", "Open calendar", "/calendar"],
+    ["Open quotes: €7,310", "Open in Documents", "/documents"],
+    ["Overdue: €480", "Open in Documents", "/documents"],
+  ])("%s leads to its records", async (figureName, linkName, expectedPathname) => {
+    await renderFigures({}, { documents, appointments });
+
+    await pressButton(figureName);
+    await pressButton(linkName);
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
+  test("today's appointment opens from its row", async () => {
+    await renderFigures({}, { appointments });
+
+    await pressButton(/Stairwell lighting/);
+
+    expect(screen).toHavePathname(`/appointments/${appointments[0].id}`);
+  });
+
+  test("the overdue invoices lead to the filtered list", async () => {
+    await renderFigures({}, { documents });
+
+    await pressButton("See all: Overdue invoices");
+
+    expect(screen).toHavePathnameWithParams("/documents?filter=overdue");
+  });
+});
+
+describe("refreshing", () => {
+  test("the figures follow a change of the records", async () => {
+    const { server, syncApp } = await renderFigures();
+    server.setHandler("GET /dashboard", () => ({ data: buildDashboard({ trend: buildTrend([5000, 284_000]) }) }));
+    server.putRecord("documents", buildDocument({ status: "sent" }));
+
+    await syncApp();
+
+    expect(screen.getByText("€2,840")).toBeOnTheScreen();
+  });
+
+  test("nothing is requested while another tab shows", async () => {
+    const { server, syncApp } = await renderFigures();
+    await pressControl("tab", "More");
+    server.putRecord("documents", buildDocument({ status: "sent" }));
+
+    await syncApp();
+
+    expect(server.listRequestBodies("GET /dashboard")).toHaveLength(1);
+  });
+
+  test("offline, the cached figures show with their age", async () => {
+    const { server, adapters, setOnline } = await renderFigures();
+    await setOnline(false);
+    screen.unmount();
+
+    await renderApp("/dashboard", { server, adapters, now: new Date("2027-03-17T09:00:00Z") });
+
+    expect(screen.getByText("€2,240")).toBeOnTheScreen();
+    expect(screen.getByText("Figures updated 2 days ago")).toBeOnTheScreen();
+  });
+
+  test("a failed update says that the figures are old", async () => {
+    const { server, syncApp } = await renderFigures();
+    server.setHandler("GET /dashboard", () => buildErrorResponse(500, "internal_error"));
+    server.putRecord("customers", buildCustomer());
+
+    await syncApp();
+
+    expect(screen.getByText("Couldn't update. These figures are from less than a minute ago.")).toBeOnTheScreen();
+  });
+
+  test("a failed first load can be retried", async () => {
+    const { server } = await renderApp("/dashboard", { documents: [paidInvoice] });
+    server.setHandler("GET /dashboard", () => ({ data: buildDashboard() }));
+
+    await pressButton("Try again");
+
+    expect(screen.getByText("€2,240")).toBeOnTheScreen();
+  });
+});
+
+describe("rankings", () => {
+  test("a staff row leads to the member", async () => {
+    await renderFigures({ staffRanking: [buildStaffRankingEntry({ staffId: "anna-id" })] });
+
+    await pressButton("Anna Becker, €1,200");
+    await pressButton("Open staff member");
+
+    expect(screen).toHavePathname("/staff/anna-id");
+  });
+
+  test("the staff report shows the owner's calculation", async () => {
+    await renderFigures({ staffRanking: [buildStaffRankingEntry({ staffId: null })] });
+
+    await pressButton("See all: Most profitable staff");
+
+    expect(screen.getByLabelText("You, €1,200, 24.5 h on 2 jobs, €3,000 revenue − €1,800 costs")).toBeOnTheScreen();
+  });
+
+  test("the rounded amounts of a calculation add up", async () => {
+    const staffRanking = [buildStaffRankingEntry({ revenue: 10_040, profit: 4_080 })];
+
+    await renderFigures({ staffRanking }, { url: "/reports/staff" });
+
+    expect(screen.getByLabelText(/€41, .*€100 revenue − €59 costs/)).toBeOnTheScreen();
+  });
+
+  test("a job row shows its calculation", async () => {
+    await renderFigures();
+
+    await pressButton("Wallbox, 46% · €1,380");
+
+    expect(screen.getAllByRole("group").map(({ props }) => props["aria-label"])).toEqual([
+      "Revenue: €3,000.00",
+      "Labour, 48 h: − €1,200.00",
+      "Materials: − €420.00",
+      "Profit: €1,380.00",
+      "Margin, profit ÷ revenue: 46%",
+    ]);
+  });
+
+  test.each([
+    [false, "Open job", `/jobs/${job.id}`],
+    [true, "See invoices", "/documents"],
+  ])("with isJobDeleted=%s, a job row offers %s", async (isJobDeleted, linkName, expectedPathname) => {
+    await renderFigures({ jobRanking: [buildJobRankingEntry({ jobId: job.id, isJobDeleted })] });
+    await pressButton("See all: Best jobs by margin");
+
+    await pressButton(/^Wallbox/);
+    await pressButton(linkName);
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
+  test.each([
+    ["a loss", { profit: -30_000, marginPct: -10 }, "-10% · -€300"],
+    ["no revenue", { revenue: 0, profit: -162_000, marginPct: null }, "-€1,620"],
+  ])("a job with %s shows its negative profit", async (_, fields, expectedText) => {
+    await renderFigures({ jobRanking: [buildJobRankingEntry(fields)] });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("the job report lists the lowest margins of a shortened ranking", async () => {
+    const jobRanking = [buildJobRankingEntry(), buildJobRankingEntry({ rank: 240, title: "Cellar rewiring" })];
+    await renderFigures({ jobRanking, jobCount: 240 }, { url: "/reports/jobs" });
+
+    await pressControl("tab", "Lowest margin");
+
+    expect(screen.getByText(/^No\. /)).toHaveTextContent("No. 240 · Café Lumen");
+  });
+});

@@ -1,0 +1,59 @@
+/** What stands beside or in place of the server's figures. `resource` is the result of `useDashboard`. */
+
+import { formatDistance } from "date-fns";
+import { View } from "react-native";
+
+import { Banner } from "@/components/Banner";
+import { Icon } from "@/components/Icon";
+import { LoadFailure } from "@/components/records/LoadFailure";
+import { Text } from "@/components/Text";
+import { useNow } from "@/store/clock";
+import { useIsOffline } from "@/store/syncStore";
+import { formatCount } from "@/utils/text";
+
+/** For a resource with nothing cached. */
+export function MissingFigures({ resource: { error, refreshResource }, skeleton }) {
+  if (!useIsOffline() && !error) {
+    return skeleton;
+  }
+  return (
+    <LoadFailure
+      title="Couldn't load your figures"
+      offlineMessage="Revenue and rankings appear as soon as you have signal."
+      error={error}
+      onRetry={refreshResource}
+    />
+  );
+}
+
+/** Gives the age of cached figures that cannot be refreshed. Renders nothing otherwise. */
+export function StaleFiguresNotice({ resource: { fetchedAt, error, refreshResource } }) {
+  const age = `${formatDistance(fetchedAt, useNow())} ago`;
+
+  if (useIsOffline()) {
+    return <Footnote icon="time-outline" text={`Figures updated ${age}`} />;
+  }
+  const message = `Couldn't update. These figures are from ${age}.`;
+  return (
+    error && (
+      <Banner tone="neutral" icon="time-outline" message={message} actionLabel="Retry" onPress={refreshResource} />
+    )
+  );
+}
+
+/** @param {{ dashboard: import("@/domain/dashboard").Dashboard }} props */
+export function OtherCurrencyNote({ dashboard: { currency, otherCurrencyInvoiceCount } }) {
+  const text = `Figures in ${currency} leave out ${formatCount(otherCurrencyInvoiceCount, "invoice")} in another currency.`;
+  return otherCurrencyInvoiceCount > 0 && <Footnote icon="information-circle-outline" text={text} />;
+}
+
+function Footnote({ icon, text }) {
+  return (
+    <View className="flex-row gap-1.5 px-1">
+      <Icon name={icon} size={17} />
+      <Text variant="caption" color="textMuted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useSheet } from "@/components/overlays/useSheet";
+
+import { PREVIEW_ROW_COUNT, SectionCard } from "../SectionCard";
+import { JobProfitSheet, JobRankingRow } from "./jobRanking";
+import { StaffProfitSheet, StaffRankingRow } from "./staffRanking";
+
+/** @param {{ dashboard: import("@/domain/dashboard").Dashboard }} props */
+export function RankingCards({ dashboard }) {
+  const { staffRanking, jobRanking } = dashboard;
+  const staffSheet = useSheet();
+  const jobSheet = useSheet();
+
+  return (
+    <>
+      {staffRanking.length > 0 && (
+        <SectionCard title="Most profitable staff" url="/reports/staff">
+          {staffRanking.slice(0, PREVIEW_ROW_COUNT).map((entry) => (
+            <StaffRankingRow
+              key={entry.staffId ?? "owner"}
+              dashboard={dashboard}
+              entry={entry}
+              onSelect={staffSheet.openSheet}
+            />
+          ))}
+        </SectionCard>
+      )}
+      {jobRanking.length > 0 && (
+        <SectionCard title="Best jobs by margin" url="/reports/jobs">
+          {jobRanking.slice(0, PREVIEW_ROW_COUNT).map((entry) => (
+            <JobRankingRow key={entry.jobId} dashboard={dashboard} entry={entry} onSelect={jobSheet.openSheet} />
+          ))}
+        </SectionCard>
+      )}
+      {staffSheet.value && (
+        <StaffProfitSheet {...staffSheet.sheetProps} dashboard={dashboard} entry={staffSheet.value} />
+      )}
+      {jobSheet.value && <JobProfitSheet {...jobSheet.sheetProps} dashboard={dashboard} entry={jobSheet.value} />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import sortBy from "lodash/sortBy";
+import { useMemo } from "react";
+
+import { getDayAppointments, sortByStart } from "@/domain/appointmentIndex";
+import { isOpenQuote, isOverdue, sumDocuments } from "@/domain/documentStatus";
+import { useAppointmentIndex } from "@/store/appointmentIndex";
+import { useToday } from "@/store/clock";
+import { useBusiness, useRecordsWhere } from "@/store/records";
+
+/** The figures that come from the device's records, each with those records, oldest first, and the URL of its list. */
+export function useOpenWork() {
+  const today = useToday();
+  const { currency } = useBusiness();
+  const appointments = sortByStart(getDayAppointments(useAppointmentIndex(), today));
+  const sentDocuments = useRecordsWhere("documents", "status", "sent");
+
+  return useMemo(() => {
+    const sums = sumDocuments(sentDocuments, { currency, today });
+    const openQuotes = sentDocuments.filter(isOpenQuote);
+    const overdueInvoices = sentDocuments.filter((document) => isOverdue(document, today));
+    return {
+      visits: { records: appointments, url: `/calendar?date=${today}` },
+      openQuotes: {
+        records: sortBy(openQuotes, "issuedAt"),
+        sum: sums.openQuotes,
+        url: "/documents?filter=openQuotes",
+      },
+      overdue: { records: sortBy(overdueInvoices, "dueAt"), sum: sums.overdue, url: "/documents?filter=overdue" },
+    };
+  }, [appointments, sentDocuments, currency, today]);
+}
