@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { MoreScreen as default } from "@/features/settings/MoreScreen";

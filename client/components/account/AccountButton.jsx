@@ -16,7 +16,8 @@ import { ThemeSheet } from "./ThemeSheet";
 export function AccountButton() {
   const user = useUser();
   const business = useBusiness();
-  const { name } = useRecord("staff", user.staffId) ?? business;
+  // Neither record exists before the first download.
+  const name = (useRecord("staff", user.staffId) ?? business)?.name ?? user.email;
   const accountSheet = useSheet();
   const themeSheet = useSheet();
 

@@ -1,6 +1,7 @@
 /** The rows that the account sheet and the More tab share. `onPress` opens what the row names. */
 
 import { describeSyncStatus } from "@/domain/syncStatus";
+import { useNotificationSummary } from "@/store/notificationSettings";
 import { useRuntime } from "@/store/runtime";
 import { useSyncStatus, useSyncStore } from "@/store/syncStore";
 import { formatCount } from "@/utils/text";
@@ -19,7 +20,8 @@ export function ThemeRow({ onPress }) {
 }
 
 export function NotificationsRow({ onPress }) {
-  return <ListRow leading={<IconTile icon="notifications-outline" />} title="Notifications" onPress={onPress} />;
+  const tile = <IconTile icon="notifications-outline" />;
+  return <ListRow leading={tile} title="Notifications" value={useNotificationSummary()} onPress={onPress} />;
 }
 
 export function SyncRow({ onPress }) {

@@ -4,7 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import mapKeys from "lodash/mapKeys";
 import mapValues from "lodash/mapValues";
-import { vars } from "nativewind";
+import { colorScheme as nativeColorScheme, vars } from "nativewind";
 import { useEffect } from "react";
 import { useColorScheme, View } from "react-native";
 
@@ -30,6 +30,11 @@ export function ThemeProvider({ children }) {
   const themePreference = useThemePreference();
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
   const colorScheme = themePreference === "system" ? systemColorScheme : themePreference;
+
+  useEffect(() => {
+    // Calls `Appearance.setColorScheme`, so that keyboards, pickers and the share sheet follow the preference.
+    nativeColorScheme.set(themePreference);
+  }, [themePreference]);
 
   useEffect(() => {
     // The native root view shows behind the keyboard and during transitions.
