@@ -27,3 +27,28 @@ export async function revokeSession(apiClient, refreshToken) {
   const headers = { Authorization: `Bearer ${accessToken}` };
   await apiClient.post("/auth/logout", undefined, { isAnonymous: true, headers });
 }
+
+/** Succeeds whether or not an owner has `email`. */
+export async function requestResetCode(apiClient, email) {
+  await apiClient.post("/auth/password-reset", { email }, { isAnonymous: true });
+}
+
+/**
+ * @param {Schemas["PasswordResetConfirmation"]} confirmation Holds a reset code or an invitation code.
+ * @returns {Promise<Schemas["SessionResponse"]>}
+ */
+export async function redeemCode(apiClient, confirmation) {
+  return (await apiClient.post("/auth/password-reset/confirm", confirmation, { isAnonymous: true })).data;
+}
+
+/**
+ * @param {Schemas["PasswordChangeRequest"]} passwords
+ * @returns {Promise<Schemas["SessionResponse"]>} The user's only remaining session.
+ */
+export async function requestPasswordChange(apiClient, passwords) {
+  return (await apiClient.post("/auth/password", passwords)).data;
+}
+
+export async function requestAccountDeletion(apiClient, password) {
+  await apiClient.post("/auth/account-deletion", { password });
+}

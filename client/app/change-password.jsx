@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { ChangePasswordScreen as default } from "@/features/accounts/ChangePasswordScreen";

@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
 
-import { revokeSession } from "@/api/auth";
+import { requestAccountDeletion, requestPasswordChange, revokeSession } from "@/api/auth";
 import { createApiClient } from "@/api/client";
 import { buildStorageKey } from "@/sync/storageKeys";
 import { createMutex } from "@/utils/mutex";
@@ -18,12 +18,16 @@ export function createRuntime({ adapters, apiUrl }) {
   const apiClient = createApiClient({ baseUrl: apiUrl, tokenStorage, onSessionExpired: expireSession });
   const runExclusive = createMutex();
   let syncSession = null;
+  let passwordChangeCount = 0;
 
   async function restoreSession() {
     await deviceValues.loadValues(storage, buildStorageKey("values"));
     const user = JSON.parse(await storage.getItem(USER_STORAGE_KEY));
     if (user) {
       await openSession(user);
+    } else {
+      // The iOS keychain outlasts a reinstall. Tokens without a user are never sent, so a failure can wait.
+      await tokenStorage.clearTokens().catch(() => {});
     }
     useSessionStore.setState({ isRestored: true });
   }
@@ -50,18 +54,38 @@ export function createRuntime({ adapters, apiUrl }) {
     syncSession = null;
     useSessionStore.setState({ user: null, hasExpired });
     await stopSession();
-    await tokenStorage.clearTokens();
-    await engine.eraseCache();
-    await userValues.eraseValues();
-    if (!hasExpired) {
-      await engine.eraseQueue();
+    try {
+      await engine.eraseCache();
+      await userValues.eraseValues();
+      if (!hasExpired) {
+        await engine.eraseQueue();
+      }
+      await storage.removeItem(USER_STORAGE_KEY);
+    } finally {
+      useSyncStore.setState(useSyncStore.getInitialState());
+      await tokenStorage.clearTokens();
     }
-    await storage.removeItem(USER_STORAGE_KEY);
-    useSyncStore.setState(useSyncStore.getInitialState());
   }
 
   function expireSession() {
-    runExclusive(() => closeSession({ hasExpired: true }));
+    const changeCountAtExpiry = passwordChangeCount;
+    // A request that overlaps a password change is refused for tokens that the change replaces.
+    runExclusive(() => passwordChangeCount === changeCountAtExpiry && closeSession({ hasExpired: true }));
+  }
+
+  /** The server ends the old session before it responds with the new one. */
+  async function changePassword(passwords) {
+    await syncSession.runWithSyncPaused(async () => {
+      const { accessToken, refreshToken } = await requestPasswordChange(apiClient, passwords);
+      await tokenStorage.writeTokens({ accessToken, refreshToken });
+      passwordChangeCount += 1;
+    });
+    syncSession.resumeSync();
+  }
+
+  async function deleteAccount(password) {
+    await syncSession.runWithSyncPaused(() => requestAccountDeletion(apiClient, password));
+    await closeSession({ hasExpired: false });
   }
 
   async function endSession() {
@@ -85,6 +109,8 @@ export function createRuntime({ adapters, apiUrl }) {
     restoreSession: () => runExclusive(restoreSession),
     startSession: (session) => runExclusive(() => startSession(session)),
     endSession: () => runExclusive(endSession),
+    changePassword: (passwords) => runExclusive(() => changePassword(passwords)),
+    deleteAccount: (password) => runExclusive(() => deleteAccount(password)),
     stopSync: () => runExclusive(() => syncSession?.stopSession()),
     /** Resolves to whether it succeeded. Await it after a direct API write, whose result arrives by the change feed. */
     requestSync: async () => (await syncSession?.requestSync()) ?? false,

@@ -14,8 +14,9 @@ export function startSyncSession({ apiClient, adapters, userId }) {
   const updateStore = (state) => useSyncStore.setState(state);
   const engine = createSyncEngine({ apiClient, storage, userId, createId: randomUUID, onChange: updateStore });
   const storedStateLoading = engine.loadStoredState();
+  let syncBarrier = storedStateLoading;
   const { requestSync, stopScheduler } = createSyncScheduler({
-    syncRecords: () => storedStateLoading.then(engine.syncRecords),
+    syncRecords: () => syncBarrier.then(engine.syncRecords),
     onStatusChange: updateStore,
   });
   const { openSocket, closeSocket } = createChangeSocket({
@@ -46,13 +47,22 @@ export function startSyncSession({ apiClient, adapters, userId }) {
   });
   resumeSync();
 
+  /** No sync starts until `task` has settled. Mutations are still queued meanwhile. */
+  function runWithSyncPaused(task) {
+    const result = task();
+    syncBarrier = Promise.allSettled([result]).then(() => storedStateLoading);
+    return result;
+  }
+
   async function stopSession() {
     unsubscribeFromConnectivity();
     appStateSubscription.remove();
     closeSocket();
     stopScheduler();
+    // A run that still waits at the barrier would otherwise write to storage after this function has returned.
+    await Promise.allSettled([syncBarrier]);
     await engine.stopRequests();
   }
 
-  return { engine, requestSync, stopSession };
+  return { engine, requestSync, resumeSync, runWithSyncPaused, stopSession };
 }

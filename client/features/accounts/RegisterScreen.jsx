@@ -4,15 +4,16 @@ import { useAdapters } from "@/adapters/AdaptersContext";
 import { registerOwner } from "@/api/auth";
 import { FormIntro } from "@/components/forms/FormIntro";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { PasswordField } from "@/components/forms/PasswordField";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
-import { emailSchema, lineSchema, newPasswordSchema } from "@/domain/validation";
+import { lineSchema, newPasswordSchema } from "@/domain/validation";
 import { useRuntime } from "@/store/runtime";
+
+import { NewPasswordField, OwnerEmailField, ownerEmailSchema } from "./credentialFields";
 
 const registrationSchema = object({
   businessName: lineSchema.required("Enter your business's name."),
-  email: emailSchema.required("Enter your e-mail address."),
+  email: ownerEmailSchema,
   password: newPasswordSchema,
 });
 
@@ -41,22 +42,8 @@ export function RegisterScreen() {
         autoComplete="organization"
         placeholder="As it appears on your invoices"
       />
-      <TextField
-        name="email"
-        label="Your e-mail"
-        icon="mail-outline"
-        keyboard="email"
-        autoComplete="email"
-        placeholder="name@example.com"
-      />
-      <PasswordField
-        isNew
-        name="password"
-        label="New password"
-        placeholder="At least 8 characters"
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
-      />
+      <OwnerEmailField />
+      <NewPasswordField name="password" />
     </FormScreen>
   );
 }

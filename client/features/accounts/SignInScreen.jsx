@@ -10,16 +10,17 @@ import { Form } from "@/components/forms/Form";
 import { FormContent } from "@/components/forms/FormContent";
 import { PasswordField } from "@/components/forms/PasswordField";
 import { SubmitButton } from "@/components/forms/SubmitButton";
-import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { Screen } from "@/components/layout/Screen";
 import { Text } from "@/components/Text";
-import { lineSchema } from "@/domain/validation";
+import { TextButton } from "@/components/TextButton";
 import { useRuntime } from "@/store/runtime";
 import { useSessionStore } from "@/store/sessionStore";
 
+import { LoginField, loginSchema } from "./credentialFields";
+
 const credentialsSchema = object({
-  email: lineSchema.required("Enter your e-mail or staff login."),
+  email: loginSchema,
   password: string().required("Enter your password."),
 });
 
@@ -32,6 +33,8 @@ export function SignInScreen() {
     errorMessages: { invalid_credentials: "That login and password don't match. Check both and try again." },
     onSubmit: async (credentials) => startSession(await logInUser(apiClient, credentials)),
   });
+
+  const openWithLogin = (pathname) => router.push({ pathname, params: { email: form.values.email.trim() } });
 
   return (
     <Form form={form}>
@@ -49,14 +52,7 @@ export function SignInScreen() {
           {hasSessionExpired && (
             <Banner message="You were signed out. Sign in again, and any unsent changes will sync." />
           )}
-          <TextField
-            name="email"
-            label="E-mail or staff login"
-            icon="mail-outline"
-            keyboard="email"
-            autoComplete="username"
-            placeholder="name@example.com"
-          />
+          <LoginField />
           <PasswordField
             name="password"
             label="Password"
@@ -64,6 +60,10 @@ export function SignInScreen() {
             returnKeyType="go"
             onSubmitEditing={form.submitForm}
           />
+          <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-4 px-0.5">
+            <TextButton label="Enter a code" color="textSecondary" onPress={() => openWithLogin("/enter-code")} />
+            <TextButton label="Forgot password?" onPress={() => openWithLogin("/forgot-password")} />
+          </View>
           <SubmitButton label="Sign in" />
           <View className="grow justify-end gap-2.5 pt-6">
             <Text variant="caption" color="textMuted" className="text-center">
