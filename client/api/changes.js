@@ -1,10 +1,16 @@
 import kebabCase from "lodash/kebabCase";
 
+import { createUnexpectedResponseError } from "./errors";
+
 const METHODS = { create: "POST", update: "PATCH", delete: "DELETE", action: "POST" };
 
 /** @returns {Promise<import("./schema").components["schemas"]["ChangesResponse"]>} */
 export async function fetchChanges(apiClient, cursor, requestOptions) {
-  return (await apiClient.get("/changes", { ...requestOptions, params: { cursor } })).data;
+  const response = await apiClient.get("/changes", { ...requestOptions, params: { cursor } });
+  if (!response.data?.collections) {
+    throw createUnexpectedResponseError(response);
+  }
+  return response.data;
 }
 
 /** Resolves to the server's version of the record, or to null if the mutation deleted it. */
@@ -17,7 +23,14 @@ export async function sendMutation(apiClient, { id, type, collection, recordId, 
     data: payload,
     headers: { "Idempotency-Key": id },
   });
-  return response.status === 204 ? null : response.data;
+  if (type === "delete" && response.status === 204) {
+    return null;
+  }
+  // The caller drops the mutation on success, so other JSON must not pass for the record.
+  if (!response.data?.id) {
+    throw createUnexpectedResponseError(response);
+  }
+  return response.data;
 }
 
 export function getChangeSocketUrl(apiClient) {

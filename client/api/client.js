@@ -1,7 +1,8 @@
 import { create as createAxios, isAxiosError } from "axios";
+import isEqual from "lodash/isEqual";
 
 import { refreshSession } from "./auth";
-import { ApiError, convertAxiosError, isJsonResponse } from "./errors";
+import { convertAxiosError, createUnexpectedResponseError, isJsonResponse } from "./errors";
 
 export const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -19,31 +20,49 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionExpired }) {
     transitional: { clarifyTimeoutError: true },
   });
   let pendingRefresh = null;
+  let lastRefresh = null;
+
+  const readAccessToken = async () => (await tokenStorage.readTokens())?.accessToken;
 
   async function addAccessToken(config) {
-    const tokens = config.isAnonymous ? null : await tokenStorage.readTokens();
-    if (tokens) {
-      config.headers.Authorization = `Bearer ${tokens.accessToken}`;
+    config.accessToken = config.isAnonymous ? undefined : await readAccessToken();
+    if (config.accessToken) {
+      config.headers.Authorization = `Bearer ${config.accessToken}`;
     }
     return config;
   }
 
-  async function refreshTokens() {
-    const readRefreshToken = async () => (await tokenStorage.readTokens())?.refreshToken ?? "";
-    const sentRefreshToken = await readRefreshToken();
-    // The user may sign out, and another may sign in, before the response arrives.
-    const isSameSession = async () => (await readRefreshToken()) === sentRefreshToken;
+  async function refreshTokens(expiredToken) {
+    // The user may sign out, and another may sign in, before a response arrives.
+    const isSameSession = async () => (await readAccessToken()) === expiredToken;
+    const tokens = await tokenStorage.readTokens();
+    if (tokens?.accessToken !== expiredToken) {
+      return;
+    }
     try {
-      const { accessToken, refreshToken } = await refreshSession(apiClient, sentRefreshToken);
+      const { accessToken, refreshToken } = await refreshSession(apiClient, tokens?.refreshToken ?? "");
       if (await isSameSession()) {
         await tokenStorage.writeTokens({ accessToken, refreshToken });
+        lastRefresh = { expiredToken, accessToken };
       }
     } catch (error) {
+      // The caller would take the status of a refused refresh for the answer to its own request.
+      if (!error.status) {
+        throw error;
+      }
       if (error.status === 401 && (await isSameSession())) {
         onSessionExpired();
       }
-      throw error;
     }
+  }
+
+  /** Resolves to whether the stored access token is now the successor of `expiredToken`, and not another user's. */
+  async function renewAccessToken(expiredToken) {
+    pendingRefresh ??= refreshTokens(expiredToken).finally(() => {
+      pendingRefresh = null;
+    });
+    await pendingRefresh;
+    return isEqual(lastRefresh, { expiredToken, accessToken: await readAccessToken() });
   }
 
   async function handleFailure(error) {
@@ -51,14 +70,11 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionExpired }) {
       throw error;
     }
     const apiError = convertAxiosError(error);
-    if (apiError.status !== 401 || error.config.isAnonymous || error.config.isRetry) {
-      throw apiError;
+    const isTokenRefused = apiError.status === 401 && !error.config.isAnonymous && !error.config.isRetry;
+    if (isTokenRefused && (await renewAccessToken(error.config.accessToken))) {
+      return apiClient.request({ ...error.config, isRetry: true });
     }
-    pendingRefresh ??= refreshTokens().finally(() => {
-      pendingRefresh = null;
-    });
-    await pendingRefresh;
-    return apiClient.request({ ...error.config, isRetry: true });
+    throw apiError;
   }
 
   apiClient.interceptors.request.use(addAccessToken);
@@ -73,5 +89,5 @@ function rejectForeignResponse(response) {
   if (response.status === 204 || (isDownload ? !isHtml : isJsonResponse(response))) {
     return response;
   }
-  throw new ApiError({ code: "unexpected_response", message: `response to ${response.config.url} is not the API's` });
+  throw createUnexpectedResponseError(response);
 }

@@ -12,6 +12,14 @@ export class ApiError extends Error {
   }
 }
 
+/** For a response from a proxy or a Wi-Fi login page, and for a truncated one. */
+export function createUnexpectedResponseError({ status, config }) {
+  return new ApiError({
+    code: "unexpected_response",
+    message: `response to url=${config.url} with status=${status} is not the API's`,
+  });
+}
+
 export function isConnectionError(error) {
   return error instanceof ApiError && error.status === null;
 }

@@ -1,7 +1,6 @@
 import isEqual from "lodash/isEqual";
 
 import { getHashBucket } from "@/utils/hash";
-import { createMutex } from "@/utils/mutex";
 
 import { createEmptyRecords } from "./collections";
 import { createRecordsDraft } from "./recordChanges";
@@ -10,14 +9,14 @@ import { buildStorageKey, listStorageKeys, readJsonEntries, removeStorageKeys } 
 // Android cannot read a value above 2 MB, and iOS slows down with thousands of keys.
 const SHARD_COUNT = 64;
 
-/** The server-confirmed records and the cursor, in memory and in `storage`. */
+/** The server-confirmed records and the cursor, in memory and in `storage`. Its writes must not run concurrently. */
 export function createCache({ storage, userId }) {
   const cursorKey = buildStorageKey(userId, "cursor");
   const shardsKey = buildStorageKey(userId, "shards");
-  const runExclusive = createMutex();
   const shards = new Map();
+  // One removal for each record that the running full pull has not returned yet.
+  const deferredRemovals = new Map();
   let dirtyShardKeys = new Set();
-  let isStorageOutdated = false;
   let records = createEmptyRecords();
   let cursor = null;
   let storedCursor = null;
@@ -28,25 +27,24 @@ export function createCache({ storage, userId }) {
   }
 
   async function loadCollection(collection) {
-    try {
-      const entries = await readJsonEntries(storage, await listStorageKeys(storage, `${shardsKey}:${collection}`));
-      for (const [key, shard] of entries) {
-        if (!shard) {
-          throw new Error(`shard ${key} has no value`);
-        }
-        shards.set(key, shard);
+    const keys = await listStorageKeys(storage, `${shardsKey}:${collection}`);
+    const storedShards = new Map(await readJsonEntries(storage, keys).catch(() => []));
+    for (const key of keys) {
+      shards.set(key, storedShards.get(key) ?? {});
+      if (!storedShards.get(key)) {
+        // Without a cursor, the next pull is a full pull, which refills the unreadable shard.
+        cursor = null;
+        dirtyShardKeys.add(key);
       }
-      records = { ...records, [collection]: Object.assign({}, ...entries.map(([, shard]) => shard)) };
-    } catch {
-      // Without a cursor, the next pull replaces the unreadable cache.
-      cursor = null;
     }
+    records = { ...records, [collection]: Object.assign({}, ...storedShards.values()) };
   }
 
   /** @param {import("./recordChanges").RecordChange[]} changes */
   function applyChanges(changes, nextCursor = cursor) {
     const draft = createRecordsDraft(records);
     for (const change of changes) {
+      deferredRemovals.delete(`${change.collection}/${change.recordId}`);
       // An unchanged record keeps its identity, so its row does not render again.
       if (!isEqual(draft.records[change.collection][change.recordId] ?? null, change.record)) {
         draft.applyChange(change);
@@ -69,44 +67,43 @@ export function createCache({ storage, userId }) {
     dirtyShardKeys.add(key);
   }
 
-  function clearRecords() {
-    shards.clear();
-    dirtyShardKeys.clear();
-    records = createEmptyRecords();
-    isStorageOutdated = true;
+  /** The current records stay until `finishPull`, so a connection lost between two pages takes none away. */
+  function startFullPull() {
+    for (const [collection, recordsById] of Object.entries(records)) {
+      for (const recordId of Object.keys(recordsById)) {
+        deferredRemovals.set(`${collection}/${recordId}`, { collection, recordId, record: null });
+      }
+    }
   }
 
-  // The cursor is written after the records and erased before them, so a crash never leaves it ahead of them.
-  async function writeChanges() {
-    if (isStorageOutdated) {
-      await eraseStoredRecords();
+  /**
+   * The cursor is written after the records and erased before them, so a crash never leaves it ahead of them.
+   * If storage is full, this rejects, and the next call writes the same changes.
+   */
+  async function persistChanges() {
+    const resumableCursor = deferredRemovals.size > 0 ? null : cursor;
+    if (storedCursor && !resumableCursor) {
+      await eraseCursor();
     }
     if (dirtyShardKeys.size > 0) {
       await storage.multiSet([...dirtyShardKeys].map((key) => [key, JSON.stringify(shards.get(key))]));
       dirtyShardKeys.clear();
     }
-    if (cursor && cursor !== storedCursor) {
-      await storage.setItem(cursorKey, cursor);
-      storedCursor = cursor;
+    if (resumableCursor !== storedCursor) {
+      await storage.setItem(cursorKey, resumableCursor);
+      storedCursor = resumableCursor;
     }
   }
 
-  async function eraseStoredRecords() {
+  async function eraseCursor() {
     await storage.removeItem(cursorKey);
     storedCursor = null;
-    dirtyShardKeys = new Set(shards.keys());
-    await removeStorageKeys(storage, shardsKey);
-    isStorageOutdated = false;
   }
 
-  /** Resolves to false if storage is full. The changes then stay in memory, and the next call writes them. */
-  async function persistChanges() {
-    try {
-      await runExclusive(writeChanges);
-      return true;
-    } catch {
-      return false;
-    }
+  async function eraseStorage() {
+    await eraseCursor();
+    dirtyShardKeys = new Set(shards.keys());
+    await removeStorageKeys(storage, shardsKey);
   }
 
   return {
@@ -115,8 +112,9 @@ export function createCache({ storage, userId }) {
     loadCursor,
     loadCollection,
     applyChanges,
-    clearRecords,
+    startFullPull,
+    finishPull: () => applyChanges([...deferredRemovals.values()]),
     persistChanges,
-    eraseStorage: () => runExclusive(eraseStoredRecords),
+    eraseStorage,
   };
 }

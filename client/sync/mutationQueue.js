@@ -1,5 +1,6 @@
 import sortBy from "lodash/sortBy";
 
+import { flagDependents } from "./rejections";
 import { buildStorageKey, listStorageKeys, readJsonEntries, removeStorageKeys } from "./storageKeys";
 
 /**
@@ -21,13 +22,23 @@ import { buildStorageKey, listStorageKeys, readJsonEntries, removeStorageKeys } 
 export function createMutationQueue({ storage, userId, freeStorage }) {
   const queueKey = buildStorageKey(userId, "mutations");
   const getKey = (mutation) => `${queueKey}:${mutation.sequence}`;
+  /** @type {Map<string, Mutation | null>} By storage key. */
+  const unstoredOutcomes = new Map();
   /** @type {Mutation[]} */
   let mutations = [];
   let lastSequence = 0;
 
+  function setMutations(nextMutations) {
+    mutations = flagDependents(nextMutations);
+  }
+
+  function replaceInMemory({ sequence }, replacement) {
+    setMutations(mutations.flatMap((mutation) => (mutation.sequence === sequence ? (replacement ?? []) : mutation)));
+  }
+
   async function loadMutations() {
     const entries = await readJsonEntries(storage, await listStorageKeys(storage, queueKey));
-    mutations = sortBy(entries.map(([, mutation]) => mutation).filter(Boolean), "sequence");
+    setMutations(sortBy(entries.map(([, mutation]) => mutation).filter(Boolean), "sequence"));
     lastSequence = mutations.at(-1)?.sequence ?? 0;
   }
 
@@ -38,26 +49,57 @@ export function createMutationQueue({ storage, userId, freeStorage }) {
     } catch {
       // The server can replace the cache, but nothing can replace a mutation.
       await freeStorage();
+      await eraseAcknowledgedMutations();
       await storage.setItem(getKey(mutation), json);
     }
+    unstoredOutcomes.delete(getKey(mutation));
   }
 
+  /** Resolves to the queue entry, which is rejected from the start if it depends on a rejected create. */
   async function appendMutation(fields) {
     lastSequence += 1;
-    const mutation = { ...fields, sequence: lastSequence };
+    // As the server and a restarted app will read it: without `undefined` values and `Date` objects.
+    const mutation = JSON.parse(JSON.stringify({ ...fields, sequence: lastSequence }));
     await writeMutation(mutation);
-    mutations = [...mutations, mutation];
-    return mutation;
+    setMutations([...mutations, mutation]);
+    return mutations.at(-1);
   }
 
   async function replaceMutation(replacement) {
     await writeMutation(replacement);
-    mutations = mutations.map((mutation) => (mutation.sequence === replacement.sequence ? replacement : mutation));
+    replaceInMemory(replacement, replacement);
   }
 
-  async function removeMutation(removedMutation) {
-    await storage.removeItem(getKey(removedMutation));
-    mutations = mutations.filter((mutation) => mutation.sequence !== removedMutation.sequence);
+  async function removeMutation(mutation) {
+    await storage.removeItem(getKey(mutation));
+    unstoredOutcomes.delete(getKey(mutation));
+    replaceInMemory(mutation, null);
+  }
+
+  /**
+   * Replaces an answered `mutation` with `rejectedMutation`, or removes it if that is null. Until `persistOutcomes`
+   * has stored the outcome, a restart sends `mutation` again, which its idempotency key makes harmless.
+   */
+  function setOutcome(mutation, rejectedMutation) {
+    unstoredOutcomes.set(getKey(mutation), rejectedMutation);
+    replaceInMemory(mutation, rejectedMutation);
+  }
+
+  async function eraseAcknowledgedMutations() {
+    for (const [key, rejectedMutation] of unstoredOutcomes) {
+      if (!rejectedMutation) {
+        await storage.removeItem(key);
+        unstoredOutcomes.delete(key);
+      }
+    }
+  }
+
+  async function persistOutcomes() {
+    await eraseAcknowledgedMutations();
+    for (const [key, rejectedMutation] of unstoredOutcomes) {
+      await storage.setItem(key, JSON.stringify(rejectedMutation));
+      unstoredOutcomes.delete(key);
+    }
   }
 
   return {
@@ -67,6 +109,8 @@ export function createMutationQueue({ storage, userId, freeStorage }) {
     appendMutation,
     replaceMutation,
     removeMutation,
+    setOutcome,
+    persistOutcomes,
     eraseStorage: () => removeStorageKeys(storage, queueKey),
   };
 }

@@ -1,6 +1,8 @@
+import isEqual from "lodash/isEqual";
 import isMatch from "lodash/isMatch";
+import mapValues from "lodash/mapValues";
 
-import { COLLECTIONS } from "./collections";
+import { BUSINESS_RECORD_ID, COLLECTION_NAMES, COLLECTIONS } from "./collections";
 
 /** @typedef {import("./collections").Records} Records */
 /** @typedef {{ collection: string, recordId: string, record: object | null }} RecordChange A null record is a removal. */
@@ -26,6 +28,21 @@ export function createRecordsDraft(baseRecords) {
   }
 
   return { records, applyChange };
+}
+
+/**
+ * @param {import("@/api/schema").components["schemas"]["ChangesResponse"]} page
+ * @returns {RecordChange[]}
+ */
+export function listPageChanges(page) {
+  const collectionChanges = COLLECTION_NAMES.flatMap((collection) => {
+    const { records = [], removedIds = [] } = page.collections[collection] ?? {};
+    return [
+      ...records.map((record) => ({ collection, recordId: record.id, record })),
+      ...removedIds.map((recordId) => ({ collection, recordId, record: null })),
+    ];
+  });
+  return [{ collection: "businesses", recordId: BUSINESS_RECORD_ID, record: page.business }, ...collectionChanges];
 }
 
 /**
@@ -75,4 +92,26 @@ function predictChanges(records, { type, collection, recordId, payload, optimist
   }
   const record = { ...currentRecord, ...(type === "update" && payload), ...optimisticFields };
   return currentRecord ? [{ collection, recordId, record }] : [];
+}
+
+/**
+ * Applying `mutations` again builds new objects with the same content. This returns `nextRecords` with the equal
+ * records and collections of `previousRecords` instead, so that screens neither render nor index them again.
+ *
+ * @param {Records} previousRecords
+ * @param {Records} nextRecords
+ * @param {import("./mutationQueue").Mutation[]} mutations
+ */
+export function reuseEqualRecords(previousRecords, nextRecords, mutations) {
+  const draft = createRecordsDraft(nextRecords);
+  for (const { collection, recordId } of mutations) {
+    const record = previousRecords[collection][recordId];
+    if (record && isEqual(record, nextRecords[collection][recordId])) {
+      draft.applyChange({ collection, recordId, record });
+    }
+  }
+  const records = mapValues(draft.records, (recordsById, collection) =>
+    isEqual(recordsById, previousRecords[collection]) ? previousRecords[collection] : recordsById,
+  );
+  return COLLECTION_NAMES.every((name) => records[name] === previousRecords[name]) ? previousRecords : records;
 }

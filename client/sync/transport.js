@@ -9,7 +9,8 @@ const RETRYABLE_CLIENT_STATUSES = [401, 429];
 export function createTransport(apiClient) {
   const abortController = new AbortController();
   let timeoutMs = DEFAULT_TIMEOUT_MS;
-  let serverErrorCount = 0;
+  // A retry by the user creates a new mutation object, and so starts a new count.
+  const serverErrorCounts = new WeakMap();
 
   async function runRequest(sendRequest) {
     try {
@@ -28,15 +29,13 @@ export function createTransport(apiClient) {
   /** Resolves to `{ record }`, where null is a deleted record, or to `{ rejection }`. */
   async function pushMutation(mutation) {
     try {
-      const record = await runRequest((options) => sendMutation(apiClient, mutation, options));
-      serverErrorCount = 0;
-      return { record };
+      return { record: await runRequest((options) => sendMutation(apiClient, mutation, options)) };
     } catch (error) {
-      serverErrorCount += error.status === 500 ? 1 : 0;
+      const serverErrorCount = (serverErrorCounts.get(mutation) ?? 0) + (error.status === 500 ? 1 : 0);
+      serverErrorCounts.set(mutation, serverErrorCount);
       if (!isRefusal(error) && serverErrorCount < MAX_SERVER_ERROR_COUNT) {
         throw error;
       }
-      serverErrorCount = 0;
       return isObsolete(mutation, error) ? { record: null } : { rejection: error };
     }
   }

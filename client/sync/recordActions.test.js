@@ -1,0 +1,76 @@
+import { buildCustomer, buildCustomerNote } from "@/test/factories";
+import { fillStorage, startDevice, startSyncedDevice } from "@/test/syncHarness";
+
+const customer = buildCustomer({ name: "Birgit Müller" });
+
+test("shows a created record with its defaults before any request", async () => {
+  const device = await startDevice();
+
+  const customerId = await device.engine.createRecord("customers", { name: "Jonas Weber" });
+
+  expect(device.records.customers[customerId]).toMatchObject({ name: "Jonas Weber", phone: null, tags: [] });
+  expect(device.server.requests).toEqual([]);
+});
+
+test("shows a saved edit after a restart", async () => {
+  const device = await startSyncedDevice({ customers: [customer] });
+
+  await device.engine.updateRecord("customers", customer.id, { phone: "030 1234" });
+
+  expect((await startDevice(device)).records.customers[customer.id].phone).toBe("030 1234");
+});
+
+test("fails a save that cannot be stored, and does not show it", async () => {
+  const device = await startDevice();
+  fillStorage(device);
+
+  await expect(device.engine.createRecord("customers", { name: "Jonas Weber" })).rejects.toThrow("storage is full");
+  expect(device.records.customers).toEqual({});
+});
+
+test("queues nothing for an update without changed fields", async () => {
+  const device = await startSyncedDevice({ customers: [customer] });
+
+  await device.engine.updateRecord("customers", customer.id, {});
+
+  expect(device.mutations).toEqual([]);
+});
+
+test("treats an undefined value as unchanged, as the server does", async () => {
+  const device = await startSyncedDevice({ customers: [customer] });
+
+  await device.engine.updateRecord("customers", customer.id, { name: undefined, phone: "030 1234" });
+
+  expect(device.records.customers[customer.id].name).toBe("Birgit Müller");
+});
+
+test("hides the children of a deleted record", async () => {
+  const note = buildCustomerNote({ customerId: customer.id });
+  const device = await startSyncedDevice({ customers: [customer], customerNotes: [note] });
+
+  await device.engine.deleteRecord("customers", customer.id);
+
+  expect(device.records.customerNotes).toEqual({});
+});
+
+test("shows optimistic fields without sending them", async () => {
+  const device = await startDevice();
+  const optimisticFields = { hourlyCost: 3000 };
+
+  const entryId = await device.engine.createRecord("timeEntries", { hours: 2 }, { optimisticFields });
+  expect(device.records.timeEntries[entryId].hourlyCost).toBe(3000);
+
+  await device.engine.syncRecords();
+  expect(device.server.listRequestBodies("POST /time-entries")[0]).not.toHaveProperty("hourlyCost");
+  expect(device.records.timeEntries[entryId]).not.toHaveProperty("hourlyCost");
+});
+
+test("dates an edit later than the version that it changes", async () => {
+  const device = await startSyncedDevice({ customers: [{ ...customer, updatedAt: "2099-01-01T00:00:00.000500Z" }] });
+
+  await device.engine.updateRecord("customers", customer.id, { phone: "1" });
+  await device.engine.updateRecord("customers", customer.id, { phone: "2" });
+
+  const timestamps = device.mutations.map(({ payload }) => payload.updatedAt);
+  expect(timestamps).toEqual(["2099-01-01T00:00:00.001Z", "2099-01-01T00:00:00.002Z"]);
+});

@@ -1,0 +1,149 @@
+import { createMutex } from "@/utils/mutex";
+
+import { createCache } from "./cache";
+import { COLLECTION_NAMES } from "./collections";
+import { createMutationQueue } from "./mutationQueue";
+import { applyMutations, listPageChanges, reuseEqualRecords } from "./recordChanges";
+import { buildSupersededMutation, listDependents, SUPERSEDED_CODE } from "./rejections";
+
+/** One user's local copy of the business: the cache with the pending mutations applied on top. It sends no request. */
+export function createReplica({ storage, userId, serverClock, createId, onChange }) {
+  const cache = createCache({ storage, userId });
+  const queue = createMutationQueue({ storage, userId, freeStorage });
+  const runExclusive = createMutex();
+  // Only the change feed tells which children the server deleted with a record. Until then the mutation hides them.
+  const confirmedDeletions = new Set();
+  let records = cache.getRecords();
+  let loadedCollections = [];
+  let isStorageFull = false;
+
+  function predictRecords() {
+    const mutations = queue.getPendingMutations();
+    return reuseEqualRecords(records, applyMutations(cache.getRecords(), mutations), mutations);
+  }
+
+  function publishState(nextRecords = predictRecords()) {
+    records = nextRecords;
+    onChange({ records, mutations: queue.getMutations(), cursor: cache.getCursor(), loadedCollections, isStorageFull });
+  }
+
+  function freeStorage() {
+    isStorageFull = true;
+    return cache.eraseStorage();
+  }
+
+  /** Reads what has not been read yet, so it can be called again after a failure. */
+  async function loadStoredState() {
+    if (loadedCollections.length === 0) {
+      await Promise.all([queue.loadMutations(), cache.loadCursor(), serverClock.loadOffset()]);
+    }
+    for (const collection of COLLECTION_NAMES.slice(loadedCollections.length)) {
+      await cache.loadCollection(collection);
+      loadedCollections = [...loadedCollections, collection];
+      publishState();
+    }
+  }
+
+  /** A mutation leaves storage only after its record is stored. With full storage, syncing continues in memory. */
+  async function persistChanges() {
+    try {
+      await cache.persistChanges();
+      await queue.persistOutcomes();
+      isStorageFull = false;
+    } catch {
+      isStorageFull = true;
+    }
+    publishState();
+  }
+
+  async function enqueueMutation(fields, buildPayload) {
+    // An append to a queue that failed to load would overwrite a stored mutation.
+    await loadStoredState();
+    const record = records[fields.collection][fields.recordId];
+    const payload = buildPayload(record);
+    const { name, title, number } = record ?? payload ?? {};
+    const recordLabel = name ?? title ?? number;
+    const mutation = await queue.appendMutation({ ...fields, id: createId(), payload, recordLabel });
+    publishState(mutation.rejection ? records : applyMutations(records, [mutation]));
+  }
+
+  function acknowledgeMutation(mutation, record) {
+    cache.applyChanges([{ collection: mutation.collection, recordId: mutation.recordId, record }]);
+    if (mutation.type === "delete" && !record) {
+      confirmedDeletions.add(mutation);
+    } else {
+      queue.setOutcome(mutation, buildSupersededMutation(mutation, record, queue.getPendingMutations()));
+    }
+    return persistChanges();
+  }
+
+  function rejectMutation(mutation, { code, status, fields }) {
+    queue.setOutcome(mutation, { ...mutation, rejection: { code, status, fields } });
+    return persistChanges();
+  }
+
+  /** @param {import("@/api/schema").components["schemas"]["ChangesResponse"]} page */
+  function applyPage(page) {
+    if (page.resyncRequired || !cache.getCursor()) {
+      cache.startFullPull();
+    }
+    cache.applyChanges(listPageChanges(page), page.cursor);
+    if (!page.hasMore) {
+      cache.finishPull();
+      confirmedDeletions.forEach((mutation) => queue.setOutcome(mutation, null));
+      confirmedDeletions.clear();
+    }
+    publishState();
+  }
+
+  function findRejectedMutation(mutationId) {
+    return queue.getMutations().find(({ id, rejection }) => id === mutationId && rejection);
+  }
+
+  function buildRetry({ rejection, ...mutation }) {
+    if (rejection.code !== SUPERSEDED_CODE) {
+      return mutation;
+    }
+    // The server has stored the old id, and the old time would lose again.
+    const updatedAt = serverClock.createTimestamp(records[mutation.collection][mutation.recordId]?.updatedAt);
+    return { ...mutation, id: createId(), payload: { ...mutation.payload, updatedAt } };
+  }
+
+  async function retryMutation(mutationId) {
+    const mutation = findRejectedMutation(mutationId);
+    if (mutation) {
+      await queue.replaceMutation(buildRetry(mutation));
+      publishState();
+    }
+  }
+
+  async function discardMutation(mutationId) {
+    const mutation = findRejectedMutation(mutationId);
+    const discardedMutations = mutation ? [mutation, ...listDependents(queue.getMutations(), mutation)] : [];
+    // Dependents first: after a crash, one without its rejected create would be sent.
+    for (const discardedMutation of discardedMutations.reverse()) {
+      await queue.removeMutation(discardedMutation);
+      publishState(records);
+    }
+  }
+
+  function serializeCalls(task) {
+    return (...parameters) => runExclusive(() => task(...parameters));
+  }
+
+  return {
+    getCursor: cache.getCursor,
+    getMutations: queue.getMutations,
+    getNextMutation: () => queue.getPendingMutations().find((mutation) => !confirmedDeletions.has(mutation)),
+    loadStoredState: serializeCalls(loadStoredState),
+    enqueueMutation: serializeCalls(enqueueMutation),
+    acknowledgeMutation: serializeCalls(acknowledgeMutation),
+    rejectMutation: serializeCalls(rejectMutation),
+    retryMutation: serializeCalls(retryMutation),
+    discardMutation: serializeCalls(discardMutation),
+    applyPage: serializeCalls(applyPage),
+    persistChanges: serializeCalls(persistChanges),
+    eraseCache: serializeCalls(cache.eraseStorage),
+    eraseQueue: serializeCalls(queue.eraseStorage),
+  };
+}
