@@ -11,6 +11,7 @@ import { RADII, SCREEN_PADDING } from "@/config/theme";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { useColors } from "../theme/useColors";
+import { useIsTopOverlay } from "./useIsTopOverlay";
 
 const ANIMATION_DURATION_MS = 220;
 const TOP_MARGIN = 24;
@@ -42,6 +43,7 @@ export function Sheet({ isOpen, ...panelProps }) {
 
 function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = false, onClose, onHidden, children }) {
   const modalRef = useRef(null);
+  const isTopOverlay = useIsTopOverlay(isVisible);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
@@ -103,7 +105,8 @@ function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = 
 
   return (
     <View
-      accessibilityViewIsModal
+      // A modal view hides its siblings from screen readers, and so would hide a dialog above it.
+      accessibilityViewIsModal={isTopOverlay}
       className="absolute inset-0"
       style={{ pointerEvents: isVisible ? "auto" : "box-only" }}
     >

@@ -5,6 +5,7 @@ import { create } from "zustand";
 
 import { Button } from "../Button";
 import { Text } from "../Text";
+import { useIsTopOverlay } from "./useIsTopOverlay";
 
 const useDialogStore = create(() => ({ request: null }));
 
@@ -25,6 +26,7 @@ function answerRequest(isConfirmed) {
 
 export function DialogHost() {
   const request = useDialogStore((state) => state.request);
+  useIsTopOverlay(request !== null);
   useEffect(() => () => answerRequest(false), []);
   if (!request) {
     return null;
