@@ -41,7 +41,8 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionExpired }) {
     }
     try {
       const { accessToken, refreshToken } = await refreshSession(apiClient, tokens?.refreshToken ?? "");
-      if (await isSameSession()) {
+      // A Wi-Fi login page may answer with JSON that has no tokens.
+      if (refreshToken && (await isSameSession())) {
         await tokenStorage.writeTokens({ accessToken, refreshToken });
         lastRefresh = { expiredToken, accessToken };
       }

@@ -82,6 +82,14 @@ describe("a failed refresh", () => {
     expect(onSessionExpired).toHaveBeenCalledTimes(1);
   });
 
+  test("with a captive portal's JSON keeps the stored tokens", async () => {
+    const { apiClient, server, tokenStorage } = createClientWithExpiredToken();
+    server.setHandler("POST /auth/refresh", () => ({ data: { captive: true } }));
+
+    await expect(apiClient.get("/tips")).rejects.toMatchObject({ status: 401 });
+    expect(await tokenStorage.readTokens()).toEqual({ accessToken: "expired", refreshToken: "refresh-1" });
+  });
+
   test.each([
     ["a network error", () => Promise.reject(new AxiosError("Network Error", AxiosError.ERR_NETWORK)), null],
     ["a captive portal's 401", () => ({ status: 401, data: "<html>", headers: HTML_HEADERS }), null],
