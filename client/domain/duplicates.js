@@ -1,6 +1,8 @@
 import orderBy from "lodash/orderBy";
 import sumBy from "lodash/sumBy";
 
+import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
+
 import { parsePhoneNumber } from "./phoneNumbers";
 import { listContactValues } from "./search/customerFields";
 import { collapseDigraphs, splitWords } from "./search/normalization";
@@ -16,7 +18,10 @@ const REASONS = Object.keys(REASON_WEIGHTS);
 const MIN_PHONE_DIGIT_COUNT = 6;
 
 const keysByEntry = new WeakMap();
-const groupsByIndex = new WeakMap();
+const getDuplicateIndex = memoizeByIdentity(() => ({
+  groups: Object.fromEntries(REASONS.map((reason) => [reason, new Map()])),
+  indexedCount: 0,
+}));
 
 /** For each reason, the normalised values that make two customers duplicates. */
 function buildKeys(customer, countryCode) {
@@ -40,30 +45,41 @@ function getEntryKeys(entry, countryCode) {
   return keysByEntry.get(entry);
 }
 
-function groupMembersByKey(members, reason) {
-  const groups = new Map();
-  for (const member of members) {
+function addMember(groups, member) {
+  for (const reason of REASONS) {
     for (const key of member.keys[reason]) {
-      const group = groups.get(key);
+      const group = groups[reason].get(key);
       if (!group) {
-        groups.set(key, [member]);
+        groups[reason].set(key, [member]);
       } else if (group.at(-1) !== member) {
         group.push(member);
       }
     }
   }
-  return groups;
+}
+
+/**
+ * Indexes the next `batchSize` customers. The first lookup does whatever remains, which blocks for over a second at
+ * 10,000 customers.
+ *
+ * @param {SearchIndex} searchIndex
+ * @returns {boolean} Whether every customer is indexed.
+ */
+export function prepareDuplicateIndex(searchIndex, batchSize = Infinity) {
+  const { entries, countryCode } = searchIndex;
+  const duplicateIndex = getDuplicateIndex(searchIndex);
+  const batch = entries.slice(duplicateIndex.indexedCount, duplicateIndex.indexedCount + batchSize);
+  for (const entry of batch) {
+    addMember(duplicateIndex.groups, { customer: entry.customer, keys: getEntryKeys(entry, countryCode) });
+  }
+  duplicateIndex.indexedCount += batch.length;
+  return duplicateIndex.indexedCount === entries.length;
 }
 
 /** For each reason, a map from a key to the `{ customer, keys }` members that have it, in name order. */
 function getGroups(searchIndex) {
-  if (!groupsByIndex.has(searchIndex)) {
-    const { entries, countryCode } = searchIndex;
-    const members = entries.map((entry) => ({ customer: entry.customer, keys: getEntryKeys(entry, countryCode) }));
-    const groups = Object.fromEntries(REASONS.map((reason) => [reason, groupMembersByKey(members, reason)]));
-    groupsByIndex.set(searchIndex, groups);
-  }
-  return groupsByIndex.get(searchIndex);
+  prepareDuplicateIndex(searchIndex);
+  return getDuplicateIndex(searchIndex).groups;
 }
 
 /**
@@ -84,7 +100,8 @@ export function findDuplicates(searchIndex, { id, name, phone, email }) {
 
 function createPair(first, second) {
   const reasons = REASONS.filter((reason) => first.keys[reason].some((key) => second.keys[reason].includes(key)));
-  return { customers: [first.customer, second.customer], reasons };
+  const id = [first.customer.id, second.customer.id].sort().join();
+  return { id, customers: [first.customer, second.customer], reasons };
 }
 
 /**
@@ -92,18 +109,18 @@ function createPair(first, second) {
  * name, so n of them give n - 1 pairs and the remaining ones become adjacent as pairs are merged.
  *
  * @param {SearchIndex} searchIndex
- * @returns {{ customers: [Customer, Customer], reasons: Reason[] }[]}
+ * @returns {{ id: string, customers: [Customer, Customer], reasons: Reason[] }[]} An `id` outlasts a change of name.
  */
 export function listDuplicatePairs(searchIndex) {
-  const pairsByIds = new Map();
+  const pairsById = new Map();
   for (const groups of Object.values(getGroups(searchIndex))) {
     for (const group of groups.values()) {
       for (let index = 1; index < group.length; index++) {
         const pair = createPair(group[index - 1], group[index]);
-        pairsByIds.set(pair.customers.map((customer) => customer.id).join(), pair);
+        pairsById.set(pair.id, pair);
       }
     }
   }
   const getStrength = (pair) => sumBy(pair.reasons, (reason) => REASON_WEIGHTS[reason]);
-  return orderBy(Array.from(pairsByIds.values()), getStrength, "desc");
+  return orderBy(Array.from(pairsById.values()), getStrength, "desc");
 }

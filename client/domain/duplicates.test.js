@@ -1,6 +1,6 @@
 import { buildCustomer } from "@/test/factories";
 
-import { findDuplicates, listDuplicatePairs } from "./duplicates";
+import { findDuplicates, listDuplicatePairs, prepareDuplicateIndex } from "./duplicates";
 import { buildSearchIndex, updateSearchIndex } from "./search";
 
 function buildIndex(customerFields) {
@@ -50,6 +50,23 @@ describe("findDuplicates", () => {
     const updatedIndex = updateSearchIndex(searchIndex, [{ ...customer, phone: null }]);
 
     expect(findDuplicates(updatedIndex, { phone: customer.phone })).toEqual({});
+  });
+});
+
+describe("prepareDuplicateIndex", () => {
+  const customers = ["Amira", "Ben", "Chloé"].map((name) => ({ name, phone: "030 23125001" }));
+
+  test("reports completion with the last batch", () => {
+    const searchIndex = buildIndex(customers);
+
+    expect([prepareDuplicateIndex(searchIndex, 2), prepareDuplicateIndex(searchIndex, 2)]).toEqual([false, true]);
+  });
+
+  test("a lookup indexes the remaining customers", () => {
+    const searchIndex = buildIndex(customers);
+    prepareDuplicateIndex(searchIndex, 1);
+
+    expect(listDuplicatePairs(searchIndex)).toHaveLength(2);
   });
 });
 

@@ -39,3 +39,46 @@ test("the A–Z index jumps to a letter", async ({ page }) => {
 
   await expect(getText(page, "Tomás Rivera")).toBeInViewport();
 });
+
+test("the header shows the name once the page is scrolled", async ({ page, owner }) => {
+  const { id } = await owner.post("/customers", { name: "Birgit Müller", notes: "Line\n".repeat(50) });
+  await signInUser(page, owner, `/customers/${id}`);
+
+  await page.getByRole("tab", { name: "History" }).scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole("heading", { name: "Birgit Müller" }).first()).toBeInViewport();
+});
+
+async function createCustomerWithHistory(owner, name) {
+  const { id: customerId } = await owner.post("/customers", { name, phone: "0171 3920045" });
+  await owner.post("/jobs", { customerId, title: "Wallbox", projectType: "installation" });
+  await owner.post("/customer-notes", { customerId, text: "Key is with the neighbour" });
+  return customerId;
+}
+
+const getHistoryTexts = (page) => getText(page, /^(Wallbox|Key is with the neighbour)$/);
+
+test("a merge moves the job and the note on a second device too", async ({ page, secondPage, owner }) => {
+  const kept = await owner.post("/customers", { name: "Birgit Müller", phone: "+49 171 3920045" });
+  await createCustomerWithHistory(owner, "B. Mueller");
+  await signInUser(secondPage, owner, `/customers/${kept.id}`);
+  await signInUser(page, owner, "/customers/duplicates");
+  await getButton(page, "Merge").click();
+  await getButton(page, "Merge customers").click();
+
+  await getButton(page, "Merge").click();
+
+  await expect(getHistoryTexts(secondPage)).toHaveCount(2);
+});
+
+test("a restore brings back the job and the note on a second device too", async ({ page, secondPage, owner }) => {
+  const customerId = await createCustomerWithHistory(owner, "Birgit Müller");
+  await owner.delete(`/customers/${customerId}`);
+  await signInUser(secondPage, owner, `/customers/${customerId}`);
+  await signInUser(page, owner, "/customers/deleted");
+  await getButton(page, /^Birgit Müller/).click();
+
+  await getButton(page, "Restore customer").click();
+
+  await expect(getHistoryTexts(secondPage)).toHaveCount(2);
+});

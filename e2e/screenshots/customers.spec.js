@@ -13,6 +13,10 @@ test("customer list and search", async ({ page, context }) => {
   await openDemoCustomers(page);
   await captureScreen(page, "customers-list");
 
+  await getButton(page, "Manage customers").click();
+  await captureScreen(page, "customers-list-menu");
+  await getButton(page, "Close sheet").click();
+
   await context.setOffline(true);
   await fillFields(page, { "Search customers": "muller" });
   await captureScreen(page, "customers-search-offline");
@@ -39,6 +43,8 @@ test("customer detail", async ({ page }) => {
   await captureScreen(page, "customers-history");
 
   await getButton(page, "More actions").click();
+  await captureScreen(page, "customers-detail-menu");
+
   await getButton(page, "Delete customer").click();
   await captureScreen(page, "customers-delete-dialog");
 });
@@ -46,6 +52,8 @@ test("customer detail", async ({ page }) => {
 test("customer form", async ({ page }) => {
   await openDemoCustomers(page);
   await getButton(page, "New customer").click();
+  await captureScreen(page, "customers-form");
+
   await fillFields(page, { Name: "B. Müller", Phone: "0171 3920045", "E-mail": "birgit@mueller" });
   await getButton(page, "Save customer").click();
   await captureScreen(page, "customers-form-errors");

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { DeletedCustomersScreen as default } from "@/features/customers/deleted/DeletedCustomersScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { DuplicatesScreen as default } from "@/features/customers/merging/DuplicatesScreen";

@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { ImportScreen as default } from "@/features/customers/importing/ImportScreen";

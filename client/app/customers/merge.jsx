@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { MergeScreen as default } from "@/features/customers/merging/MergeScreen";

@@ -10,8 +10,7 @@ import { formatCount, formatList, joinDetails } from "@/utils/text";
 /** The contact details. Further contacts and sites are folded away, so that the history stays in view. */
 export function CustomerDetails({ customer }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const { phone, email, address, notes, vatId, contacts, sites } = customer;
-  const hasMainDetails = Boolean(phone || email || address || notes);
+  const { vatId, contacts, sites } = customer;
   const foldedText = formatList(
     [
       contacts.length > 0 && formatCount(contacts.length, "contact"),
@@ -22,13 +21,10 @@ export function CustomerDetails({ customer }) {
 
   return (
     <Card>
-      {!hasMainDetails && (
+      {!hasMainDetails(customer) && (
         <AddRow label="Add phone, e-mail or address" onPress={() => router.push(`/customers/${customer.id}/edit`)} />
       )}
-      <DetailRow icon="call-outline" label="Phone" value={phone} />
-      <DetailRow icon="mail-outline" label="E-mail" value={email} />
-      <DetailRow icon="location-outline" label="Address" value={address} />
-      <DetailRow icon="reader-outline" label="Note" value={notes} />
+      <MainDetails customer={customer} />
       {foldedText !== "" && (
         <>
           <RowDivider />
@@ -44,13 +40,28 @@ export function CustomerDetails({ customer }) {
   );
 }
 
-function FurtherDetails({ customer: { contacts, sites, vatId } }) {
+export function hasMainDetails({ phone, email, address, notes }) {
+  return Boolean(phone || email || address || notes);
+}
+
+export function MainDetails({ customer: { phone, email, address, notes } }) {
+  return (
+    <>
+      <DetailRow icon="call-outline" label="Phone" value={phone} />
+      <DetailRow icon="mail-outline" label="E-mail" value={email} />
+      <DetailRow icon="location-outline" label="Address" value={address} />
+      <DetailRow icon="reader-outline" label="Note" value={notes} />
+    </>
+  );
+}
+
+export function FurtherDetails({ customer: { contacts, sites, vatId } }) {
   return (
     <>
       {contacts.map(({ label, phone, email }, index) => (
         <Fragment key={index}>
-          <DetailRow icon="call-outline" label="Phone" value={phone} caption={label} />
-          <DetailRow icon="mail-outline" label="E-mail" value={email} caption={label} />
+          <DetailRow icon="call-outline" label="Phone" value={phone} caption={label ?? "Further contact"} />
+          <DetailRow icon="mail-outline" label="E-mail" value={email} caption={label ?? "Further contact"} />
           {!phone && !email && <DetailRow icon="person-outline" label="Name" value={label} />}
         </Fragment>
       ))}
@@ -60,7 +71,7 @@ function FurtherDetails({ customer: { contacts, sites, vatId } }) {
           icon="home-outline"
           label="Address"
           value={address}
-          caption={joinDetails(label, accessNote)}
+          caption={joinDetails(label ?? "Site", accessNote)}
         />
       ))}
       <DetailRow icon="receipt-outline" label="VAT ID" value={vatId} caption="VAT ID" />

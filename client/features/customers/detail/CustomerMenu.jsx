@@ -1,9 +1,13 @@
+import { router } from "expo-router";
+
+import { copyText } from "@/components/deviceActions";
 import { IconButton } from "@/components/IconButton";
 import { closeScreen } from "@/components/layout/navigation";
 import { confirmAction } from "@/components/overlays/dialog";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
+import { CustomerPickerSheet } from "@/components/records/CustomerPickerSheet";
 import { describeDeletedChildren } from "@/domain/deletionSummary";
 import { getRecords } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
@@ -11,13 +15,14 @@ import { useRuntime } from "@/store/runtime";
 export function CustomerMenu({ customer, hasInvoices }) {
   const { deleteRecord } = useRuntime();
   const { openSheet, sheetProps } = useSheet();
+  const mergeSheet = useSheet();
 
   async function deleteCustomer() {
     const childrenText = describeDeletedChildren(getRecords(), "customers", customer.id);
     const sentences = [
       childrenText && `This also deletes ${childrenText}.`,
       hasInvoices && "Invoices stay under Documents.",
-      "You can restore the customer for 30 days.",
+      "You can restore the customer from Recently deleted for 30 days.",
     ];
     const isConfirmed = await confirmAction({
       title: `Delete ${customer.name}?`,
@@ -31,13 +36,26 @@ export function CustomerMenu({ customer, hasInvoices }) {
     }
   }
 
+  function copyDetails() {
+    const { name, company, phone, email, address } = customer;
+    copyText([name, company !== name && company, address, phone, email].filter(Boolean).join("\n"), "Details copied");
+  }
+
+  const items = [
+    { label: "Copy contact details", icon: "copy-outline", onPress: copyDetails },
+    { label: "Merge with another customer", icon: "git-merge-outline", onPress: mergeSheet.openSheet },
+    { label: "Delete customer", icon: "trash-outline", tone: "danger", onPress: deleteCustomer },
+  ];
+
   return (
     <>
       <IconButton icon="ellipsis-horizontal" label="More actions" onPress={openSheet} />
-      <MenuSheet
-        {...sheetProps}
-        title={customer.name}
-        items={[{ label: "Delete customer", icon: "trash-outline", tone: "danger", onPress: deleteCustomer }]}
+      <MenuSheet {...sheetProps} title={customer.name} items={items} />
+      <CustomerPickerSheet
+        {...mergeSheet.sheetProps}
+        title="Merge with"
+        excludedId={customer.id}
+        onSelect={(other) => router.push(`/customers/merge?customerId=${customer.id}&otherId=${other.id}`)}
       />
     </>
   );

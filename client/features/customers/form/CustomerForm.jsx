@@ -5,26 +5,26 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { findDuplicates } from "@/domain/duplicates";
-import { useCustomerSearchIndex } from "@/store/customerSearchIndex";
 
-import { buildFormValues, customerSchema, omitBlankEntries } from "./customerSchema";
+import { useDuplicateIndex } from "../shared/useDuplicateIndex";
+import { buildCustomerFields, buildFormValues, customerSchema, pickChangedFields } from "./customerSchema";
 import { FurtherFields } from "./FurtherFields";
 
 /** @param {{ customer: Partial<import("@/api/schema").components["schemas"]["CustomerResponse"]> }} props */
-export function CustomerForm({ title, customer, notice, onSave }) {
+export function CustomerForm({ title, customer, header, onSave }) {
   const form = useForm({
     initialValues: buildFormValues(customer),
     schema: customerSchema,
-    onSubmit: (values, changedValues) => onSave(omitBlankEntries(values), omitBlankEntries(changedValues)),
+    onSubmit: (values, changedValues) => onSave(buildCustomerFields(values), pickChangedFields(values, changedValues)),
   });
-  const searchIndex = useCustomerSearchIndex();
+  const duplicateIndex = useDuplicateIndex();
   // Once it is being saved, a new customer would be reported as its own duplicate.
-  const duplicates =
-    form.isSubmitting || form.isSaved ? {} : findDuplicates(searchIndex, { ...form.values, id: customer.id });
+  const isCheckable = duplicateIndex && !form.isSubmitting && !form.isSaved;
+  const duplicates = isCheckable ? findDuplicates(duplicateIndex, { ...form.values, id: customer.id }) : {};
 
   return (
     <FormScreen form={form} title={title} submitLabel="Save customer">
-      {notice}
+      {header}
       <TextField
         name="name"
         label="Name"

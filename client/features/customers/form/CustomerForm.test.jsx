@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildCustomer } from "@/test/factories";
-import { fillField, pressButton, renderApp, settleApp } from "@/test/renderApp";
+import { fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
 
 const birgit = buildCustomer({ phone: "+49 171 3920045" });
 const editUrl = `/customers/${birgit.id}/edit`;
@@ -110,4 +110,40 @@ test.each([
   await pressButton(answer);
 
   expect(screen).toHavePathname(expectedPathname);
+});
+
+test("a tag with a comma stays whole when other tags are edited", async () => {
+  const { server } = await renderApp(editUrl, { customers: [{ ...birgit, tags: ["Roth, Weber", "Garden"] }] });
+  await pressControl("checkbox", "Garden");
+  await fillField("Tags", "Annual, Key holder");
+
+  await pressButton("Save customer");
+
+  expect(server.listRecords("customers")[0].tags).toEqual(["Roth, Weber", "Annual", "Key holder"]);
+});
+
+test("filling in from a contact keeps the typed name and saves further numbers as contacts", async () => {
+  const { server, adapters } = await renderApp("/customers/new");
+  const phones = [
+    { label: "Mobile", value: "0171 3920011" },
+    { label: "Work", value: "030 23125011" },
+  ];
+  adapters.contacts.setContacts([{ name: "Helga", company: null, phones, emails: [], addresses: [], note: null }]);
+  await fillField("Name", "Mrs Brandt");
+  await pressButton("Fill in from your contacts");
+
+  await pressButton("Save customer");
+
+  expect(server.listRecords("customers")).toMatchObject([
+    { name: "Mrs Brandt", phone: "0171 3920011", contacts: [{ label: "Work", phone: "030 23125011", email: null }] },
+  ]);
+});
+
+test("a contact that cannot be read is reported", async () => {
+  const { adapters } = await renderApp("/customers/new");
+  adapters.contacts.pickContact.mockRejectedValue(new Error("Contact not found"));
+
+  await pressButton("Fill in from your contacts");
+
+  expect(screen.getByText(/Couldn't read your contacts/)).toBeOnTheScreen();
 });

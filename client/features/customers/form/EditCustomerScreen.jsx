@@ -26,7 +26,7 @@ export function EditCustomerScreen() {
     <CustomerForm
       title="Edit customer"
       customer={customer}
-      notice={isDeleted && <DeletedRecordBanner />}
+      header={isDeleted && <DeletedRecordBanner />}
       onSave={updateCustomer}
     />
   );

@@ -16,7 +16,7 @@ export function FurtherFields() {
   const [addedNames, setAddedNames] = useState([]);
   const isAdded = (name) => addedNames.includes(name);
   const addField = (name) => setAddedNames([...addedNames, name]);
-  const hasTags = isAdded("tags") || initialValues.tags !== "";
+  const hasTags = isAdded("tags") || initialValues.tags.length > 0;
   const hasVatId = isAdded("vatId") || initialValues.vatId !== "";
 
   function addEntry(name, entry) {

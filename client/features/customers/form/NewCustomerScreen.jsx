@@ -4,6 +4,7 @@ import { showToast } from "@/components/overlays/toast";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
 
+import { ContactFillRow } from "./ContactFillRow";
 import { CustomerForm } from "./CustomerForm";
 import { parseSearchQuery } from "./customerSchema";
 
@@ -28,5 +29,12 @@ export function NewCustomerScreen() {
     return true;
   }
 
-  return <CustomerForm title="New customer" customer={parseSearchQuery(query)} onSave={createCustomer} />;
+  return (
+    <CustomerForm
+      title="New customer"
+      customer={parseSearchQuery(query)}
+      header={<ContactFillRow />}
+      onSave={createCustomer}
+    />
+  );
 }

@@ -1,3 +1,5 @@
+import pick from "lodash/pick";
+import reject from "lodash/reject";
 import uniqBy from "lodash/uniqBy";
 import { array, object, string } from "yup";
 
@@ -19,10 +21,15 @@ const siteSchema = object({
   accessNote: addressSchema,
 });
 
-const tagsSchema = array(string())
+// Only typed text is split: an imported tag can contain a comma.
+const newTagsSchema = array(string())
   .transform((tags) => (typeof tags === "string" ? splitTags(tags) : tags))
   .default([])
-  .max(MAX_LIST_LENGTH, `Use up to ${MAX_LIST_LENGTH} tags.`)
+  .test(
+    "count",
+    `Use up to ${MAX_LIST_LENGTH} tags.`,
+    (tags, { parent }) => parent.tags.length + tags.length <= MAX_LIST_LENGTH,
+  )
   .test("length", "Use up to 200 characters for a tag.", (tags) => tags.every((tag) => lineSchema.isValidSync(tag)));
 
 export const customerSchema = object({
@@ -33,23 +40,32 @@ export const customerSchema = object({
   address: addressSchema,
   notes: noteSchema,
   vatId: lineSchema,
-  tags: tagsSchema,
+  tags: array(string()),
+  newTags: newTagsSchema,
   contacts: array(contactSchema),
   sites: array(siteSchema),
 });
 
-export function splitTags(text) {
-  const tags = text.split(",").map((tag) => lineSchema.cast(tag));
-  return uniqBy(tags.filter(Boolean), (tag) => tag.toLowerCase());
+function splitTags(text) {
+  return text
+    .split(",")
+    .map((tag) => lineSchema.cast(tag))
+    .filter(Boolean);
 }
 
-/** Drops the contacts and sites that were added and left empty. Not part of the schema, whose errors go by index. */
-export function omitBlankEntries(values) {
-  const lists = ["contacts", "sites"].filter((name) => name in values);
+/** The API fields for the cast form values. Blank entries are dropped here, because the schema's errors go by index. */
+export function buildCustomerFields({ tags, newTags, contacts, sites, ...texts }) {
   return {
-    ...values,
-    ...Object.fromEntries(lists.map((name) => [name, values[name].filter((entry) => !isBlankEntry(entry))])),
+    ...texts,
+    tags: uniqBy([...tags, ...newTags], (tag) => tag.toLowerCase()),
+    contacts: reject(contacts, isBlankEntry),
+    sites: reject(sites, isBlankEntry),
   };
+}
+
+export function pickChangedFields(values, changedValues) {
+  const fieldNames = Object.keys(changedValues).map((name) => (name === "newTags" ? "tags" : name));
+  return pick(buildCustomerFields(values), fieldNames);
 }
 
 /** @param {Partial<import("@/api/schema").components["schemas"]["CustomerResponse"]>} customer */
@@ -68,7 +84,8 @@ export function buildFormValues({
   const texts = Object.entries({ name, company, phone, email, address, notes, vatId });
   return {
     ...Object.fromEntries(texts.map(([field, text]) => [field, text ?? ""])),
-    tags: tags.join(", "),
+    tags,
+    newTags: "",
     contacts,
     sites,
   };

@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { router, useIsFocused } from "expo-router";
+import { memo, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/Button";
@@ -14,10 +15,21 @@ import { usePlanLimit } from "@/store/plan";
 import { formatCount } from "@/utils/text";
 
 import { CustomerDirectory } from "./CustomerDirectory";
+import { CustomerListMenu } from "./CustomerListMenu";
 import { CustomerSearchResults } from "./CustomerSearchResults";
 
+/** While it is covered, the list keeps its customers: an import would otherwise rebuild it for each page of changes. */
 export function CustomerListScreen() {
-  const searchIndex = useCustomerSearchIndex();
+  const latestIndex = useCustomerSearchIndex();
+  const isFocused = useIsFocused();
+  const [displayedIndex, setDisplayedIndex] = useState(latestIndex);
+  if (isFocused && displayedIndex !== latestIndex) {
+    setDisplayedIndex(latestIndex);
+  }
+  return <CustomerList searchIndex={displayedIndex} />;
+}
+
+const CustomerList = memo(function CustomerList({ searchIndex }) {
   const { openCreateForm } = usePlanLimit("customers");
   const [searchText, setSearchText] = useState(null);
   const query = searchText?.trim();
@@ -27,6 +39,7 @@ export function CustomerListScreen() {
   const addSearchedCustomer = () => openCreateForm(`/customers/new?query=${encodeURIComponent(query)}`);
   const header = (
     <TabHeader title="Customers">
+      <CustomerListMenu hasCustomers={customers.length > 0} />
       <IconButton variant="primary" icon="add" label="New customer" onPress={addCustomer} />
     </TabHeader>
   );
@@ -56,7 +69,7 @@ export function CustomerListScreen() {
       )}
     </Screen>
   );
-}
+});
 
 function FirstUse({ onAddCustomer }) {
   return (
@@ -68,6 +81,12 @@ function FirstUse({ onAddCustomer }) {
         message="Keep every number, address and job in one place, even without signal."
       >
         <Button label="Add customer" icon="add" onPress={onAddCustomer} />
+        <Button
+          label="Import customers"
+          icon="download-outline"
+          variant="secondary"
+          onPress={() => router.push("/customers/import")}
+        />
       </EmptyState>
     </ScrollContent>
   );

@@ -105,3 +105,35 @@ test("the plus button opens the Paywall at the free limit", async () => {
 
   expect(screen).toHavePathname("/paywall");
 });
+
+test("the empty list offers the import", async () => {
+  await renderApp("/customers");
+
+  await pressButton("Import customers");
+
+  expect(screen).toHavePathname("/customers/import");
+});
+
+test.each([
+  [/Export as CSV/, "customers-2027-03-15.csv", "text/csv"],
+  [/Export as vCard/, "customers-2027-03-15.vcf", "text/vcard"],
+])("%s shares the server's bytes on the free plan", async (label, name, type) => {
+  const { server, adapters } = await renderApp("/customers", { business: buildFreeBusiness(), customers });
+  const bytes = new Uint8Array([0xef, 0xbb, 0xbf, 0x4e]);
+  server.setHandler("GET /customers/export", () => ({ data: bytes.buffer, headers: { "content-type": type } }));
+  await pressButton("Manage customers");
+
+  await pressButton(label);
+
+  expect(adapters.sharing.shareBytes).toHaveBeenCalledWith({ bytes, name, type });
+});
+
+test("an export offline says that it needs a connection", async () => {
+  const { setOnline } = await renderApp("/customers", { customers });
+  await setOnline(false);
+  await pressButton("Manage customers");
+
+  await pressButton(/Export as CSV/);
+
+  expect(screen.getByText(/This needs a connection/)).toBeOnTheScreen();
+});

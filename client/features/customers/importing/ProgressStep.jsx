@@ -1,0 +1,49 @@
+import { View } from "react-native";
+
+import { EmptyState } from "@/components/EmptyState";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Text } from "@/components/Text";
+import { useRecordsById } from "@/store/records";
+import { formatCount } from "@/utils/text";
+
+import { StepScreen } from "./StepScreen";
+
+/**
+ * The upload is the first half of the bar, and the customers' arrival through the change feed the second.
+ *
+ * @param {{ flow: import("./useImportFlow").ImportFlow }} props
+ */
+export function ProgressStep({ flow }) {
+  const customersById = useRecordsById("customers");
+  const customers = flow.listSelectedCustomers();
+  const arrivedCount = customers.filter(({ id }) => customersById[id]).length;
+  const percentage = Math.round(50 * (flow.uploadedShare + arrivedCount / customers.length));
+  const uploadText = flow.uploadedShare < 1 ? "Sending…" : "Saving…";
+
+  return (
+    <StepScreen flow={flow}>
+      <ScrollContent>
+        <EmptyState
+          icon="cloud-upload-outline"
+          title={`Importing ${formatCount(customers.length, "customer")}`}
+          message="Keep Crewslate open for a moment."
+        >
+          <View
+            accessible
+            role="progressbar"
+            aria-label="Import progress"
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percentage}
+            className="h-2 overflow-hidden rounded-full bg-surface-variant"
+          >
+            <View className="h-2 min-w-2 rounded-full bg-accent" style={{ width: `${percentage}%` }} />
+          </View>
+          <Text variant="caption" color="textMuted" className="text-center">
+            {arrivedCount > 0 ? `${arrivedCount} of ${customers.length} on this phone` : uploadText}
+          </Text>
+        </EmptyState>
+      </ScrollContent>
+    </StepScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { router } from "expo-router";
+import sortBy from "lodash/sortBy";
+import { Fragment } from "react";
+import { View } from "react-native";
+
+import { RowDivider } from "@/components/lists/RowGroup";
+import { CustomerRow } from "@/components/records/CustomerRow";
+import { TextButton } from "@/components/TextButton";
+
+import { listContactDetails } from "../shared/contactDetails";
+
+export function DuplicatePair({ customers, onDismiss }) {
+  const [older, newer] = sortBy(customers, "createdAt");
+  const params = { customerId: older.id, otherId: newer.id, returnTo: "/customers/duplicates" };
+
+  return (
+    <>
+      {[older, newer].map((customer, index) => (
+        <Fragment key={index}>
+          <CustomerRow
+            customer={customer}
+            subtitle={listContactDetails(customer).join("\n") || "No contact details"}
+            subtitleLineCount={6}
+            onPress={() => router.push(`/customers/${customer.id}`)}
+          />
+          <RowDivider />
+        </Fragment>
+      ))}
+      <View className="flex-row py-0.5">
+        <View className="flex-1">
+          <TextButton label="Not the same" color="textSecondary" onPress={onDismiss} />
+        </View>
+        <View className="my-2.5 w-px bg-border" />
+        <View className="flex-1">
+          <TextButton label="Merge" onPress={() => router.push({ pathname: "/customers/merge", params })} />
+        </View>
+      </View>
+    </>
+  );
+}

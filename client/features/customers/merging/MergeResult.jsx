@@ -1,0 +1,36 @@
+import { Avatar } from "@/components/Avatar";
+import { Banner } from "@/components/Banner";
+import { DetailRow } from "@/components/lists/DetailRow";
+import { ListRow } from "@/components/lists/ListRow";
+import { RowGroup } from "@/components/lists/RowGroup";
+import { describeRecordCounts } from "@/domain/customerRecordCounts";
+import { joinDetails } from "@/utils/text";
+
+import { FurtherDetails, hasMainDetails, MainDetails } from "../detail/CustomerDetails";
+
+/** @param {{ preview: import("@/api/schema").components["schemas"]["MergePreview"] }} props */
+export function MergeResult({ preview: { customer, counts } }) {
+  const { name, company, tags, contacts, sites, vatId } = customer;
+  const movedText = describeRecordCounts(counts);
+  const hasFurtherDetails = contacts.length > 0 || sites.length > 0 || vatId !== null;
+
+  return (
+    <>
+      <Banner
+        tone="success"
+        icon="checkmark-circle-outline"
+        message={
+          movedText
+            ? `Nothing is lost. ${name} also gets ${movedText}.`
+            : "Nothing is lost. Details from both are kept."
+        }
+      />
+      <RowGroup title="After the merge">
+        <ListRow leading={<Avatar name={name} />} title={name} subtitle={company !== name && company} />
+        {hasMainDetails(customer) && <MainDetails customer={customer} />}
+        {hasFurtherDetails && <FurtherDetails customer={customer} />}
+        {tags.length > 0 && <DetailRow icon="pricetag-outline" label="Tags" value={joinDetails(...tags)} />}
+      </RowGroup>
+    </>
+  );
+}

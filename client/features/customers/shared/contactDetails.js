@@ -1,0 +1,6 @@
+import { joinLines } from "@/utils/text";
+
+/** The values that tell a customer from a namesake. */
+export function listContactDetails({ name, company, phone, email, address }) {
+  return [company !== name && company, phone, email, joinLines(address)].filter(Boolean);
+}
