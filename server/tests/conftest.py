@@ -12,6 +12,7 @@ from crewslate.accounts.models import ThrottleCounter
 from crewslate.app import build_api
 from crewslate.businesses.models import Business
 from crewslate.core.database import Database, create_engine, exit_on_connection_error
+from crewslate.scheduler import JobSchedule
 from dev.adapters import build_dev_adapters
 from dev.databases import connect_to_server, create_temporary_database, get_database_url
 from dev.fake_clock import FakeClock
@@ -21,6 +22,7 @@ from tests.support.accounts import OWNER_EMAIL, grant_pro_plan, register_owner
 from tests.support.mail import SmtpServer
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.register_profile("thorough", hypothesis_settings.get_profile("seeded"), max_examples=1000)
 hypothesis_settings.load_profile("seeded")
 
 
@@ -56,6 +58,7 @@ async def database(engine):
     async with database.open_transaction() as session:
         await session.execute(delete(Business))
         await session.execute(delete(ThrottleCounter))
+        await session.execute(delete(JobSchedule))
     return database
 
 

@@ -8,12 +8,13 @@ from sqlalchemy import func, select
 from crewslate.accounts.cleanup import purge_expired_rows
 from crewslate.accounts.models import PasswordCode, ThrottleCounter, UserSession
 from crewslate.records.models import IdempotencyKey
-from crewslate.scheduler import run_exclusive_job, run_scheduler
+from crewslate.scheduler import run_due_job, run_scheduler
 from tests.support.accounts import OWNER_EMAIL
 from tests.support.mail import request_reset
 from tests.support.records import build_idempotency_header
 
 TIMEOUT_SECONDS = 30
+CRONTAB = "*/5 * * * *"
 
 
 async def test_scheduler_runs_its_three_jobs_without_an_error(owner_client, adapters):
@@ -33,11 +34,25 @@ async def test_job_is_skipped_while_another_worker_runs_it(adapters):
     async def start_second_worker(adapters):
         calls.append("run")
         if len(calls) == 1:
-            await run_exclusive_job(start_second_worker, adapters)
+            await run_due_job(start_second_worker, CRONTAB, adapters)
 
-    await run_exclusive_job(start_second_worker, adapters)
+    await run_due_job(start_second_worker, CRONTAB, adapters)
 
     assert calls == ["run"]
+
+
+@pytest.mark.parametrize(("delay_seconds", "expected_run_count"), [(0, 1), (299, 1), (300, 2)])
+async def test_job_runs_once_per_period(adapters, clock, delay_seconds, expected_run_count):
+    calls = []
+
+    async def record_call(adapters):
+        calls.append("run")
+
+    await run_due_job(record_call, CRONTAB, adapters)
+    clock.advance_time(timedelta(seconds=delay_seconds))
+    await run_due_job(record_call, CRONTAB, adapters)
+
+    assert len(calls) == expected_run_count
 
 
 async def test_failed_job_releases_its_lock(adapters):
@@ -46,7 +61,7 @@ async def test_failed_job_releases_its_lock(adapters):
 
     for _ in range(2):
         with pytest.raises(RuntimeError, match="job failed"):
-            await run_exclusive_job(raise_error, adapters)
+            await run_due_job(raise_error, CRONTAB, adapters)
 
 
 @pytest.mark.parametrize(("offset_seconds", "expected_has_rows"), [(-1, True), (1, False)])

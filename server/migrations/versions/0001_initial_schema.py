@@ -47,6 +47,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_type", name=op.f("pk_market_rates")),
     )
     op.create_table(
+        "scheduled_jobs",
+        sa.Column("job_name", sa.Text(), nullable=False),
+        sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("job_name", name=op.f("pk_scheduled_jobs")),
+    )
+    op.create_table(
         "throttle_counters",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -538,5 +544,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_customers_business_id_merged_into_id"), table_name="customers")
     op.drop_table("customers")
     op.drop_table("throttle_counters")
+    op.drop_table("scheduled_jobs")
     op.drop_table("market_rates")
     op.drop_table("businesses")

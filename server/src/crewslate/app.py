@@ -14,8 +14,10 @@ from crewslate.analytics.router import router as analytics_router
 from crewslate.appointments.collection import APPOINTMENTS
 from crewslate.appointments.router import router as appointments_router
 from crewslate.businesses.router import router as businesses_router
+from crewslate.core.body_limit import BodyLimitMiddleware
 from crewslate.core.context import Adapters
 from crewslate.core.error_handlers import add_error_handlers
+from crewslate.core.logs import RequestLogMiddleware
 from crewslate.core.schemas import ErrorResponse
 from crewslate.core.settings import Settings
 from crewslate.customers.collection import CUSTOMER_NOTES, CUSTOMERS
@@ -35,8 +37,6 @@ from crewslate.staff.router import router as staff_router
 from crewslate.subscriptions.router import router as subscriptions_router
 from crewslate.sync.router import build_sync_router
 from crewslate.time_entries.collection import TIME_ENTRIES
-
-MAX_JSON_BODY_BYTES = 1024 * 1024
 
 COLLECTIONS: list[Collection[Any]] = [
     CUSTOMERS,
@@ -76,10 +76,11 @@ def build_api() -> FastAPI:
         title="Crewslate",
         version=version("crewslate"),
         lifespan=_run_background_tasks,
-        max_body_size=MAX_JSON_BODY_BYTES,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     # Feature routers come first, so that `/customers/export` is not matched as `/customers/{record_id}`.
     for router in [*FEATURE_ROUTERS, *map(build_collection_router, COLLECTIONS), build_sync_router(COLLECTIONS)]:

@@ -38,6 +38,9 @@ BAD_FILES = {
     "20,001 rows": (lambda: b"Name\n" + b"Petra\n" * 20_001, "too_many_rows"),
     "20,001 cards": (lambda: b"BEGIN:VCARD\nFN:Petra\nEND:VCARD\n" * 20_001, "too_many_rows"),
     "huge row index": (lambda: replace_workbook_xml(b'<row r="2"', b'<row r="2000000000"'), "too_many_rows"),
+    "one row of 20 MB": (lambda: b"ab," * (20 * MEBIBYTE // 3), "too_many_columns"),
+    "unbalanced quote on every line": (lambda: b"Name,Phone\n" + b'x","y\n' * 20_000 + b"z", "file_unreadable"),
+    "card with 2,001 properties": (lambda: b"BEGIN:VCARD\n" + b"TEL:1\n" * 2001 + b"END:VCARD", "too_many_columns"),
     "2,001 columns": (lambda: b"Name\n" + b"x," * 2001, "too_many_columns"),
 }
 

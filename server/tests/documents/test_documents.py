@@ -71,6 +71,23 @@ async def test_invalid_edit_names_its_field_and_keeps_the_draft(owner_client, dr
     assert await get_document(owner_client, draft_invoice) == draft_invoice
 
 
+@pytest.mark.parametrize(("labour_line_count", "expected_status"), [(499, 200), (500, 422)])
+async def test_limit_of_500_lines_counts_the_stored_material_line(
+    owner_client, draft_invoice, labour_line_count, expected_status
+):
+    labour_lines = build_labour_fields()["labourLines"] * labour_line_count
+
+    response = await patch_document(owner_client, draft_invoice, labourLines=labour_lines)
+
+    assert response.status_code == expected_status
+
+
+async def test_new_document_with_501_lines_in_two_lists_is_rejected(owner_client, job):
+    payload = build_document_payload(job, labourLines=build_labour_fields()["labourLines"] * 500)
+
+    assert get_error(await owner_client.post("/documents", json=payload)) == (422, "invalid_input")
+
+
 async def test_oversized_total_is_rejected_and_keeps_the_draft(owner_client, draft_invoice):
     fields = build_material_fields(qty=1_000_000, unitPrice=999_999_999)
 

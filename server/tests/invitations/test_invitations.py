@@ -65,6 +65,12 @@ async def test_regenerated_password_revokes_the_code(code, anonymous_client, pro
     assert get_error(await redeem_code(anonymous_client, LOGIN, code)) == (422, "invalid_code")
 
 
+async def test_31st_invitation_returns_429(pro_client, member):
+    responses = [await post_invitation(pro_client, member) for _ in range(31)]
+
+    assert [response.status_code for response in responses[-2:]] == [201, 429]
+
+
 async def test_free_plan_returns_402(owner_client, member):
     response = await post_invitation(owner_client, member)
 

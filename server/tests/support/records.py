@@ -26,6 +26,13 @@ async def get_cursor(client):
     return (await get_json(client, "/changes"))["cursor"]
 
 
+async def pull_pages(client, **params):
+    pages = [await get_json(client, "/changes", **params)]
+    while pages[-1]["hasMore"]:
+        pages.append(await get_json(client, "/changes", **params | {"cursor": pages[-1]["cursor"]}))
+    return pages
+
+
 def build_customer_payload(**overrides):
     return {"id": str(uuid4()), "name": "Birgit Müller"} | overrides
 

@@ -1,13 +1,8 @@
+import pytest
+
 from crewslate.administration import reset_sync
 from tests.support.accounts import log_in_client
-from tests.support.records import create_customer, create_customers, create_job, get_cursor, get_json, patch_record
-
-
-async def pull_pages(client, page_size):
-    pages = [await get_json(client, "/changes", pageSize=page_size)]
-    while pages[-1]["hasMore"]:
-        pages.append(await get_json(client, "/changes", pageSize=page_size, cursor=pages[-1]["cursor"]))
-    return pages
+from tests.support.records import create_customer, create_customers, create_job, get_cursor, get_json, patch_record, pull_pages
 
 
 def count_records(page):
@@ -42,12 +37,32 @@ async def test_tombstone_is_a_removed_id(owner_client):
     assert page["collections"]["customers"] == {"records": [], "removedIds": [customer["id"]]}
 
 
+@pytest.mark.parametrize("page_size", [1, 100])
+async def test_first_pull_omits_earlier_deletions_on_every_page(owner_client, page_size):
+    customers = await create_customers(owner_client, customer_count=3)
+    await owner_client.delete(f"/customers/{customers[0]['id']}")
+
+    pages = await pull_pages(owner_client, pageSize=page_size)
+
+    assert customers[0]["id"] not in str(pages)
+
+
+async def test_record_deleted_between_the_pages_of_a_first_pull_is_removed(owner_client):
+    customers = await create_customers(owner_client, customer_count=3)
+    first_page = await get_json(owner_client, "/changes", pageSize=1)
+    await owner_client.delete(f"/customers/{customers[0]['id']}")
+
+    page = await get_json(owner_client, "/changes", cursor=first_page["cursor"])
+
+    assert page["collections"]["customers"]["removedIds"] == [customers[0]["id"]]
+
+
 async def test_page_size_bounds_all_collections_together(owner_client):
     customers = await create_customers(owner_client, customer_count=3)
     for customer in customers[:2]:
         await create_job(owner_client, customer)
 
-    pages = await pull_pages(owner_client, page_size=2)
+    pages = await pull_pages(owner_client, pageSize=2)
 
     assert [count_records(page) for page in pages] == [2, 2, 1]
 

@@ -1,41 +1,30 @@
 import asyncio
 import json
-import socket
 
 import pytest
-import uvicorn
 from websockets.asyncio.client import connect
 
+from tests.support.accounts import PASSWORD
+from tests.support.mail import NEW_PASSWORD
 from tests.support.records import create_customer
-
-TIMEOUT_SECONDS = 10
+from tests.support.server import serve_app
+from tests.support.websockets import authenticate_socket, open_socket, receive_message, wait_for_close_code
 
 
 @pytest.fixture
 async def websocket(app):
-    listening_socket = socket.create_server(("127.0.0.1", 0))
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
-    server_task = asyncio.create_task(server.serve([listening_socket]))
-    async with connect(f"ws://127.0.0.1:{listening_socket.getsockname()[1]}/changes/websocket") as connection:
+    async with serve_app(app) as address, open_socket(address) as connection:
         yield connection
-    server.should_exit = True
-    await server_task
 
 
 @pytest.fixture
 async def owner_websocket(websocket, owner_client):
-    await websocket.send(json.dumps({"accessToken": owner_client.auth.session["accessToken"]}))
-    await receive_message(websocket)
-    return websocket
+    return await authenticate_socket(websocket, owner_client)
 
 
-async def receive_message(websocket):
-    return json.loads(await asyncio.wait_for(websocket.recv(), TIMEOUT_SECONDS))
-
-
-async def wait_for_close_code(websocket):
-    await asyncio.wait_for(websocket.wait_closed(), TIMEOUT_SECONDS)
-    return websocket.close_code
+@pytest.fixture
+async def staff_websocket(websocket, staff_client):
+    return await authenticate_socket(websocket, staff_client)
 
 
 async def test_write_is_announced(owner_websocket, owner_client):
@@ -55,3 +44,27 @@ async def test_logout_closes_the_socket(owner_websocket, owner_client):
     await owner_client.post("/auth/logout")
 
     assert await wait_for_close_code(owner_websocket) == 4401
+
+
+async def test_new_password_closes_the_socket(owner_websocket, owner_client):
+    await owner_client.post("/auth/password", json={"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD})
+
+    assert await wait_for_close_code(owner_websocket) == 4401
+
+
+async def test_account_deletion_closes_the_socket(owner_websocket, owner_client):
+    await owner_client.post("/auth/account-deletion", json={"password": PASSWORD})
+
+    assert await wait_for_close_code(owner_websocket) == 4401
+
+
+async def test_deactivation_closes_the_members_socket(staff_websocket, pro_client, member):
+    await pro_client.delete(f"/staff/{member['id']}")
+
+    assert await wait_for_close_code(staff_websocket) == 4401
+
+
+async def test_regenerated_password_closes_the_members_socket(staff_websocket, pro_client, member):
+    await pro_client.post(f"/staff/{member['id']}/password")
+
+    assert await wait_for_close_code(staff_websocket) == 4401

@@ -12,7 +12,8 @@ from crewslate.core.caller import Caller
 from crewslate.core.context import AppAdapters, AppSettings
 from crewslate.core.errors import AuthenticationError, ForbiddenError
 
-BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+bearer_scheme = HTTPBearer(auto_error=False)
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def require_member(credentials: BearerCredentials, settings: AppSettings, adapters: AppAdapters) -> Caller:

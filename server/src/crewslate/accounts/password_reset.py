@@ -56,7 +56,7 @@ async def send_reset_code(settings: Settings, adapters: Adapters, email: str) ->
         async with open_tenant_transaction(adapters, owner.business_id) as transaction:
             await store_code(transaction, owner.id, hash_code(settings, code), timedelta(minutes=CODE_LIFETIME_MINUTES))
     except ApiError as error:
-        logger.warning("reset code for user_id=%s was not issued: %s", owner.id, error)
+        logger.warning("reset code for user_id=%s was not issued: %s", owner.id, error.code)
 
 
 async def redeem_code(settings: Settings, adapters: Adapters, payload: PasswordResetConfirmation) -> SessionResponse:

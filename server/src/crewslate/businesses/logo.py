@@ -8,7 +8,7 @@ from crewslate.businesses.logo_storage import delete_logo_file, read_logo_file, 
 from crewslate.businesses.logo_validation import validate_logo
 from crewslate.businesses.models import Business
 from crewslate.core.context import StorageAdapters
-from crewslate.core.errors import ApiError, NotFoundError
+from crewslate.core.errors import NotFoundError
 from crewslate.core.settings import Settings
 from crewslate.records.transaction import open_tenant_transaction
 
@@ -21,7 +21,8 @@ async def store_logo(settings: Settings, adapters: StorageAdapters, business_id:
     await write_logo_file(settings, business_id, file_name, content)
     try:
         return await replace_logo(settings, adapters, business_id, file_name)
-    except ApiError:
+    except NotFoundError:
+        # Only this error proves a rollback. After a lost connection, `logo_url` may name the file.
         await delete_logo_file(settings, business_id, file_name)
         raise
 

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Response, UploadFile
 
 from crewslate.accounts.dependencies import Owner
+from crewslate.accounts.upload_route import OwnerUploadRoute
 from crewslate.businesses import logo, service
 from crewslate.businesses.logo_validation import MAX_LOGO_BYTES
 from crewslate.businesses.models import Business
@@ -9,10 +10,12 @@ from crewslate.businesses.schemas import BusinessResponse, BusinessUpdate
 from crewslate.core.context import AppAdapters, AppSettings
 from crewslate.records.dependencies import OwnerTransaction, Snapshot
 
-# Above the logo limit, so that a moderately oversized file gets `logo_too_large` and not a plain-text 413.
+# Above the logo limit, so that a moderately oversized file gets `logo_too_large` and not the generic 413.
 MAX_LOGO_BODY_BYTES = 2 * MAX_LOGO_BYTES
 
 router = APIRouter(prefix="/businesses/me", tags=["businesses"])
+upload_router = APIRouter(route_class=OwnerUploadRoute)
+router.include_router(upload_router)
 
 
 @router.get("")
@@ -27,7 +30,7 @@ async def update_business(payload: BusinessUpdate, transaction: OwnerTransaction
     return build_business_response(transaction.business, transaction.now)
 
 
-@router.put("/logo", max_body_size=MAX_LOGO_BODY_BYTES)
+@upload_router.put("/logo", max_body_size=MAX_LOGO_BODY_BYTES)
 async def upload_logo(file: UploadFile, owner: Owner, settings: AppSettings, adapters: AppAdapters) -> BusinessResponse:
     business = await logo.store_logo(settings, adapters, owner.business_id, await file.read())
     return build_business_response(business, adapters.clock.get_time())

@@ -1,5 +1,6 @@
 from crewslate.businesses.schemas import BusinessUpdate
 from crewslate.documents.copies import update_draft_copies
+from crewslate.documents.models import Issuer
 from crewslate.records.service import apply_update, list_records
 from crewslate.records.transaction import Transaction
 from crewslate.time_entries.models import TimeEntry
@@ -8,8 +9,9 @@ from crewslate.time_entries.models import TimeEntry
 async def update_business(transaction: Transaction, payload: BusinessUpdate) -> None:
     business = transaction.business
     previous_hourly_rate = business.default_hourly_rate
-    apply_update(transaction, business, payload)
-    await update_draft_copies(transaction)
+    previous_values = apply_update(transaction, business, payload)
+    if previous_values.keys() & Issuer.model_fields.keys():
+        await update_draft_copies(transaction)
     if previous_hourly_rate is None and business.default_hourly_rate:
         await _backfill_owner_hourly_cost(transaction, business.default_hourly_rate)
 

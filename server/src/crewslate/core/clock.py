@@ -8,4 +8,6 @@ class Clock(Protocol):
 
 class SystemClock:
     def get_time(self) -> datetime:
-        return datetime.now(UTC)
+        """Return whole milliseconds, the precision at which devices compare and send `updatedAt`."""
+        now = datetime.now(UTC)
+        return now.replace(microsecond=now.microsecond // 1000 * 1000)

@@ -1,5 +1,6 @@
 """Converts exceptions to the API's one error format."""
 
+import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
@@ -10,7 +11,12 @@ from pydantic_core import ErrorDetails
 from starlette.exceptions import HTTPException
 
 from crewslate.core.errors import ApiError, InvalidInputError
+from crewslate.core.logs import REQUEST_ID_HEADER, current_request_id, describe_error_chain
 from crewslate.core.schemas import ErrorResponse
+
+MAX_REPORTED_FIELD_COUNT = 50
+
+logger = logging.getLogger(__name__)
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -20,14 +26,21 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
-async def _handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+def build_error_response(error: ApiError) -> JSONResponse:
     return _build_response(error.status_code, ErrorResponse(code=error.code, message=str(error), fields=error.fields))
 
 
+async def _handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+    if error.status_code >= HTTPStatus.INTERNAL_SERVER_ERROR:
+        logger.warning("%s: %s", error.code, describe_error_chain(error))
+    return build_error_response(error)
+
+
 async def _handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
-    fields = {_get_field_path(detail): _describe_violation(detail) for detail in error.errors()}
+    details = error.errors()[:MAX_REPORTED_FIELD_COUNT]
+    fields = {_get_field_path(detail): _describe_violation(detail) for detail in details}
     message = "; ".join(f"{field_path}: {violation}" for field_path, violation in fields.items())
-    return await _handle_api_error(request, InvalidInputError(message, fields=fields))
+    return build_error_response(InvalidInputError(message, fields=fields))
 
 
 async def _handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
@@ -36,7 +49,9 @@ async def _handle_http_error(request: Request, error: HTTPException) -> JSONResp
 
 
 async def _handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-    return _build_response(500, ErrorResponse(code="internal_error", message="unexpected server error"))
+    # Starlette calls this handler outside all middleware, so `RequestLogMiddleware` cannot add its header.
+    headers = {REQUEST_ID_HEADER: current_request_id.get()}
+    return _build_response(500, ErrorResponse(code="internal_error", message="unexpected server error"), headers)
 
 
 def _get_field_path(detail: ErrorDetails) -> str:

@@ -41,6 +41,11 @@ class RecordDeletedError(ApiError):
     code = "record_deleted"
 
 
+class PayloadTooLargeError(ApiError):
+    status_code = 413
+    code = "payload_too_large"
+
+
 class InvalidInputError(ApiError):
     status_code = 422
     code = "invalid_input"

@@ -13,6 +13,7 @@ import aiosmtplib
 from email_validator import EmailNotValidError, validate_email
 
 from crewslate.core.errors import MailUnavailableError, RecipientRejectedError
+from crewslate.core.logs import describe_error_chain
 from crewslate.core.settings import Settings
 
 # Below the app's request timeout of 15 s, so that the app receives the error.
@@ -70,7 +71,10 @@ class SmtpMailer:
         except aiosmtplib.SMTPRecipientsRefused as error:
             raise RecipientRejectedError("mail server refused the recipient") from error
         except (aiosmtplib.SMTPException, OSError) as error:
-            logger.warning("SMTP request to %s:%s failed: %r", settings.smtp_host, settings.smtp_port, error)
+            reply_code = getattr(error, "code", None)
+            logger.warning(
+                "request to SMTP_HOST failed with reply_code=%s: %s", reply_code, describe_error_chain(error)
+            )
             raise MailUnavailableError("mail server is unavailable") from error
 
 

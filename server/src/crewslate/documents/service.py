@@ -1,4 +1,5 @@
 from crewslate.core.errors import ConflictError, InvalidInputError
+from crewslate.core.fields import MAX_LINE_COUNT
 from crewslate.customers.models import Customer
 from crewslate.documents.copies import copy_sources
 from crewslate.documents.models import Document, LabourLine
@@ -21,6 +22,7 @@ async def create_document(transaction: Transaction, payload: DocumentCreate) -> 
     number = await allocate_number(transaction, payload.kind, payload.issued_at.year)
     document = add_record(transaction, Document, payload, number=number)
     copy_sources(document, transaction.business, job, customer)
+    _check_line_count(document)
     _update_totals(document)
     return document
 
@@ -32,6 +34,7 @@ async def update_document(transaction: Transaction, document: Document, payload:
         raise ConflictError(message, code="document_frozen")
     if "labour_lines" in previous_values:
         await _check_staff_exist(transaction, document.labour_lines)
+    _check_line_count(document)
     _update_totals(document)
 
 
@@ -44,6 +47,14 @@ async def delete_document(transaction: Transaction, document: Document) -> None:
 
 async def _check_staff_exist(transaction: Transaction, labour_lines: list[LabourLine]) -> None:
     await check_records_exist(transaction, StaffMember, {line.staff_id for line in labour_lines if line.staff_id})
+
+
+def _check_line_count(document: Document) -> None:
+    """Checked on the record, because an update can carry one of the two lists alone."""
+    line_count = len(document.labour_lines) + len(document.material_lines)
+    if line_count > MAX_LINE_COUNT:
+        message = f"labourLines and materialLines must have at most {MAX_LINE_COUNT} items together, got {line_count}"
+        raise InvalidInputError(message, fields={"labourLines": message, "materialLines": message})
 
 
 def _update_totals(document: Document) -> None:

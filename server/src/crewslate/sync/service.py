@@ -1,11 +1,12 @@
 """The change feed."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import and_, select, union_all
+from sqlalchemy import ColumnElement, and_, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewslate.businesses.models import Business
@@ -29,18 +30,19 @@ async def read_changes(
     is_cursor_valid = cursor is None or (
         cursor.sync_epoch == business.sync_epoch and cursor.revision <= business.revision
     )
-    start_revision = cursor.revision if cursor and is_cursor_valid else 0
+    if cursor is None or not is_cursor_valid:
+        cursor = Cursor(business.sync_epoch, revision=0, initial_revision=business.revision)
     end_revision = business.revision
     readable_collections = [collection for collection in collections if caller.is_owner or collection.staff_access]
 
-    if end_revision - start_revision > page_size:
-        page_end = await _find_page_end(session, caller, readable_collections, start_revision, page_size)
+    if end_revision - cursor.revision > page_size:
+        page_end = await _find_page_end(session, caller, readable_collections, cursor, page_size)
         end_revision = page_end or end_revision
 
     changes_by_collection = {}
-    if end_revision > start_revision:
+    if end_revision > cursor.revision:
         for collection in readable_collections:
-            changes = await _read_collection_changes(session, caller, collection, start_revision, end_revision)
+            changes = await _read_collection_changes(session, caller, collection, cursor, end_revision)
             if changes.records or changes.removed_ids:
                 changes_by_collection[to_camel(collection.name)] = changes
 
@@ -49,7 +51,7 @@ async def read_changes(
         if caller.is_owner
         else BusinessStaffView.model_validate(business),
         collections=changes_by_collection,
-        cursor=str(Cursor(business.sync_epoch, end_revision)),
+        cursor=str(replace(cursor, revision=end_revision)),
         has_more=end_revision < business.revision,
         resync_required=not is_cursor_valid,
         server_time=now,
@@ -60,13 +62,13 @@ async def _find_page_end(
     session: AsyncSession,
     caller: Caller,
     collections: Sequence[Collection[Record]],
-    start_revision: int,
+    cursor: Cursor,
     page_size: int,
 ) -> int | None:
-    """Return the revision of the `page_size`-th record after `start_revision`, or None if there are fewer."""
+    """Return the revision of the `page_size`-th record after `cursor`, or None if there are fewer."""
     revision_queries = [
         select(collection.model.revision)
-        .where(collection.model.business_id == caller.business_id, collection.model.revision > start_revision)
+        .where(_build_feed_filter(caller, collection, cursor))
         .order_by(collection.model.revision)
         .limit(page_size)
         .subquery()
@@ -80,17 +82,16 @@ async def _find_page_end(
 
 
 async def _read_collection_changes(
-    session: AsyncSession, caller: Caller, collection: Collection[Record], start_revision: int, end_revision: int
+    session: AsyncSession, caller: Caller, collection: Collection[Record], cursor: Cursor, end_revision: int
 ) -> CollectionChanges:
     model = collection.model
     response_schema = collection.get_response_schema(caller)
     # Plain columns: building ORM objects would dominate the time of a first sync.
     columns = [model.__table__.c[field_name] for field_name in response_schema.model_fields]
     field_aliases = [field.alias for field in response_schema.model_fields.values()]
-    visibility = and_(model.deleted_at.is_(None), collection.build_visibility_filter(caller))
     rows = await session.execute(
-        select(visibility, model.id, *columns).where(
-            model.business_id == caller.business_id, model.revision > start_revision, model.revision <= end_revision
+        select(_build_visibility_filter(caller, collection), model.id, *columns).where(
+            _build_feed_filter(caller, collection, cursor), model.revision <= end_revision
         )
     )
 
@@ -101,3 +102,17 @@ async def _read_collection_changes(
         else:
             changes.removed_ids.append(record_id)
     return changes
+
+
+def _build_feed_filter(caller: Caller, collection: Collection[Record], cursor: Cursor) -> ColumnElement[bool]:
+    """Select the rows after `cursor` that the device receives, as a record or as a removed id."""
+    model = collection.model
+    return and_(
+        model.business_id == caller.business_id,
+        model.revision > cursor.revision,
+        or_(model.revision > cursor.initial_revision, _build_visibility_filter(caller, collection)),
+    )
+
+
+def _build_visibility_filter(caller: Caller, collection: Collection[Record]) -> ColumnElement[bool]:
+    return and_(collection.model.deleted_at.is_(None), collection.build_visibility_filter(caller))

@@ -10,6 +10,8 @@ MAX_BODY_BYTES = 2 * MAX_FILE_BYTES
 MAX_UNCOMPRESSED_BYTES = 3 * MAX_FILE_BYTES
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 2_000
+# Checked before a row is split into cells. The largest customer that the export writes has less than half of it.
+MAX_ROW_LENGTH = 1_000_000
 # These two count empty rows and cells too, which a small file can declare in any number.
 MAX_SCANNED_ROW_COUNT = 1_048_576
 MAX_SCANNED_CELL_COUNT = MAX_FILE_BYTES

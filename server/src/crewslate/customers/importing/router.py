@@ -3,6 +3,7 @@ from typing import Annotated, get_args
 from fastapi import APIRouter, Depends, Form, Response, UploadFile
 
 from crewslate.accounts.dependencies import Owner
+from crewslate.accounts.upload_route import OwnerUploadRoute
 from crewslate.core.context import AppAdapters
 from crewslate.core.schemas import ErrorResponse
 from crewslate.customers.importing import preview, service
@@ -19,7 +20,7 @@ from crewslate.customers.importing.schemas import (
 )
 from crewslate.records.dependencies import OwnerTransaction
 
-router = APIRouter(prefix="/import")
+router = APIRouter(prefix="/import", route_class=OwnerUploadRoute)
 
 _FILE_ERROR_DESCRIPTION = f"`code` is one of: {', '.join(get_args(FileErrorCode))}, invalid_mapping, invalid_input"
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, SkipValidation
 
 from crewslate.core.schemas import RequestSchema, ResponseSchema
-from crewslate.customers.importing.limits import MAX_ROW_COUNT
+from crewslate.customers.importing.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
 from crewslate.customers.schemas import CustomerContent
 
 ColumnField = Literal[
@@ -110,12 +110,15 @@ class LabelledValue(RequestSchema):
     value: str | None = None
 
 
+LabelledValues = Annotated[list[LabelledValue], Field(max_length=MAX_COLUMN_COUNT)]
+
+
 class PhoneContact(RequestSchema):
     name: str | None = None
     company: str | None = None
-    phones: list[LabelledValue] | None = None
-    emails: list[LabelledValue] | None = None
-    addresses: list[LabelledValue] | None = None
+    phones: LabelledValues | None = None
+    emails: LabelledValues | None = None
+    addresses: LabelledValues | None = None
     note: str | None = None
 
 

@@ -11,7 +11,7 @@ from vobject.base import ContentLine, VObjectError, getLogicalLines, textLineToC
 from vobject.icalendar import stringToTextValues
 
 from crewslate.customers.importing.addresses import format_address
-from crewslate.customers.importing.limits import MAX_ROW_COUNT, check_row_count
+from crewslate.customers.importing.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT, check_limit, check_row_count
 from crewslate.customers.importing.sources import SourceRow, SourceValue
 
 # Concatenated files can have a byte order mark before each card.
@@ -44,7 +44,8 @@ def _parse_card(card_text: str) -> Card:
     card: Card = defaultdict(list)
     # Quoted-printable allows spaces after the `=` of a soft line break, and vobject does not.
     unpadded_text = re.sub(r"= +\n(?! )", "=\n", card_text.lstrip())
-    for line_text, line_number in getLogicalLines(StringIO(unpadded_text)):
+    for property_count, (line_text, line_number) in enumerate(getLogicalLines(StringIO(unpadded_text))):
+        check_limit("too_many_columns", "property_count", property_count, MAX_COLUMN_COUNT)
         line = textLineToContentLine(line_text, line_number)
         if line.name == "END":
             return card
