@@ -12,6 +12,7 @@ from crewslate.accounts.models import ThrottleCounter
 from crewslate.app import build_api
 from crewslate.businesses.models import Business
 from crewslate.core.database import Database, create_engine, exit_on_connection_error
+from crewslate.core.garbage_collection import configure_garbage_collector
 from crewslate.scheduler import JobSchedule
 from dev.adapters import build_dev_adapters
 from dev.databases import connect_to_server, create_temporary_database, get_database_url
@@ -94,7 +95,9 @@ def adapters(settings, database, clock, mailer):
 @pytest.fixture(scope="session")
 def api():
     """Built once, because building the routes takes longer than most tests."""
-    return build_api()
+    api = build_api()
+    configure_garbage_collector()
+    return api
 
 
 @pytest.fixture

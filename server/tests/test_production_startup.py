@@ -9,7 +9,8 @@ from dev.databases import create_temporary_database
 
 @pytest.fixture(autouse=True)
 def production_environment(monkeypatch, database_url):
-    # The logging configuration is global, and would outlast the test.
+    # These two are global, and would outlast the test.
+    monkeypatch.setattr("crewslate.core.garbage_collection.configure_garbage_collector", lambda: None)
     monkeypatch.setattr("crewslate.core.logs.configure_logging", lambda: None)
     monkeypatch.setenv("DATABASE_URL", database_url)
     monkeypatch.setenv("JWT_SECRET", "s" * 32)

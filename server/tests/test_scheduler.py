@@ -17,15 +17,15 @@ TIMEOUT_SECONDS = 30
 CRONTAB = "*/5 * * * *"
 
 
-async def test_scheduler_runs_its_three_jobs_without_an_error(owner_client, adapters):
+async def test_scheduler_runs_its_four_jobs_without_an_error(owner_client, adapters):
     job_events = asyncio.Queue()
     with run_scheduler(adapters) as scheduler:
         scheduler.add_listener(job_events.put_nowait, EVENT_JOB_EXECUTED | EVENT_JOB_ERROR)
         for job in scheduler.get_jobs():
             job.modify(next_run_time=datetime.now(UTC))
-        exceptions = [(await asyncio.wait_for(job_events.get(), TIMEOUT_SECONDS)).exception for _ in range(3)]
+        exceptions = [(await asyncio.wait_for(job_events.get(), TIMEOUT_SECONDS)).exception for _ in range(4)]
 
-    assert exceptions == [None, None, None]
+    assert exceptions == [None, None, None, None]
 
 
 async def test_job_is_skipped_while_another_worker_runs_it(adapters):

@@ -14,6 +14,7 @@ def upgrade() -> None:
         sa.Column("owner_uid", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("sync_epoch", sa.Uuid(), nullable=False),
+        sa.Column("score_invalidation_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("tax_id", sa.Text(), nullable=True),
         sa.Column("address", sa.Text(), nullable=True),

@@ -12,6 +12,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewslate.accounts.cleanup import purge_expired_rows
+from crewslate.analytics.score_updates import update_stale_scores
 from crewslate.core.context import StorageAdapters
 from crewslate.core.errors import DatabaseUnavailableError
 from crewslate.core.models import Base
@@ -22,6 +23,7 @@ ScheduledJob = Callable[[StorageAdapters], Awaitable[object]]
 
 CRONTAB_BY_JOB: dict[ScheduledJob, str] = {
     count_due_pushes: "*/5 * * * *",
+    update_stale_scores: "*/5 * * * *",
     purge_expired_rows: "12 * * * *",
     erase_expired_tombstones: "42 * * * *",
 }

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 
 from tests.api.valid_requests import LOGO_FILES, PRIVATE_TEXT

@@ -119,6 +119,12 @@ async def test_quantity_beyond_the_decimal_precision_is_refused(pro_client, reco
     assert get_error(response) == (422, "invalid_input")
 
 
+async def test_percentage_with_100_000_trailing_zeros_is_stored(owner_client):
+    response = await patch_record(owner_client, "/businesses/me", defaultVatPct="19." + "0" * 100_000)
+
+    assert response.json()["defaultVatPct"] == 19
+
+
 @pytest.mark.parametrize(("password", "expected_status"), [("correct\\u0000horse", 401), ("correct\\ud800horse", 422)])
 async def test_unencodable_password_is_refused(anonymous_client, password, expected_status):
     text = f'{{"email": "owner@example.com", "password": "{password}"}}'

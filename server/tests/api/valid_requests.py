@@ -1,11 +1,8 @@
 """The route table, and a valid request for each authenticated route in it."""
 
 import re
-from io import BytesIO
-from uuid import uuid4
 
 from fastapi.routing import APIRoute, iter_route_contexts
-from PIL import Image
 
 from crewslate.app import build_api
 from tests.support import work_records

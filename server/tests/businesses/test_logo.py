@@ -1,5 +1,4 @@
 import asyncio
-from io import BytesIO
 from uuid import UUID, uuid4
 
 import pytest

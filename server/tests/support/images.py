@@ -10,5 +10,3 @@ def encode_image(image_format="PNG", size=(64, 64), mode="RGB", **options):
 
 
 PNG_CONTENT = encode_image()
-
-

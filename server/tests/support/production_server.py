@@ -8,7 +8,7 @@ import sys
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
-from tempfile import TemporaryDirectory
+from tempfile import NamedTemporaryFile, TemporaryDirectory
 
 import httpx
 
@@ -55,7 +55,7 @@ def find_free_port():
 @asynccontextmanager
 async def run_production_server(database_url, worker_count=1):
     port = find_free_port()
-    with TemporaryDirectory() as directory, Path(directory, "server.log").open("w") as log_file:
+    with TemporaryDirectory() as directory, NamedTemporaryFile() as log_file:
         process = await asyncio.create_subprocess_exec(
             *(sys.executable, "-m", "uvicorn", "crewslate.main:app"),
             *("--host=127.0.0.1", f"--port={port}", f"--workers={worker_count}", "--timeout-worker-healthcheck=30"),

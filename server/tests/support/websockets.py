@@ -24,5 +24,3 @@ async def receive_message(websocket):
 async def wait_for_close_code(websocket):
     await asyncio.wait_for(websocket.wait_closed(), TIMEOUT_SECONDS)
     return websocket.close_code
-
-

@@ -2,7 +2,15 @@ import pytest
 
 from crewslate.administration import reset_sync
 from tests.support.accounts import log_in_client
-from tests.support.records import create_customer, create_customers, create_job, get_cursor, get_json, patch_record, pull_pages
+from tests.support.records import (
+    create_customer,
+    create_customers,
+    create_job,
+    get_cursor,
+    get_json,
+    patch_record,
+    pull_pages,
+)
 
 
 def count_records(page):

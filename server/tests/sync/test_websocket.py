@@ -1,8 +1,4 @@
-import asyncio
-import json
-
 import pytest
-from websockets.asyncio.client import connect
 
 from tests.support.accounts import PASSWORD
 from tests.support.mail import NEW_PASSWORD

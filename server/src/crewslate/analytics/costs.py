@@ -67,7 +67,9 @@ async def load_invoiced_labour(connection: AsyncConnection, business: Business, 
 async def load_job_material_costs(
     connection: AsyncConnection, business: Business, job_ids: Select[UUID]
 ) -> Counter[UUID]:
-    query = _select_jobs_with_materials(business).where(Job.id.in_(job_ids))
+    """Return the materials that the jobs list themselves. A job without revenue has no profit, and is skipped."""
+    has_revenue = exists().where(build_revenue_filter(business), Document.job_id == Job.id)
+    query = _select_jobs_with_materials(business).where(Job.id.in_(job_ids), has_revenue)
     return _sum_material_costs(await connection.execute(query.add_columns(cast(Job.material_lines, Text))))
 
 

@@ -6,6 +6,7 @@ from collections.abc import Mapping
 from datetime import timedelta
 from decimal import Decimal
 from fractions import Fraction
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Select, Text, cast, select
@@ -17,8 +18,6 @@ from crewslate.analytics.profit import StaffProfit, calculate_job_profits, calcu
 from crewslate.appointments.models import Appointment
 from crewslate.businesses.models import Business
 from crewslate.jobs.models import Job, JobAssignment
-from crewslate.records.service import list_records
-from crewslate.records.transaction import Transaction
 from crewslate.staff.models import NEUTRAL_SHARE, StaffMember
 
 ON_TIME_WEIGHT = 50
@@ -28,14 +27,19 @@ ARRIVAL_TOLERANCE = timedelta(minutes=15)
 NO_DATA_SHARE = Fraction(NEUTRAL_SHARE)
 
 
-async def update_scores(transaction: Transaction) -> None:
-    """Recompute every member's score. The flush writes only the members whose values differ."""
-    members = await list_records(transaction, StaffMember)
+class ScoreParts(NamedTuple):
+    done_job_count: int
+    on_time_share: Fraction
+    margin_percentile: Fraction
+    hours_share: Fraction
+
+
+async def calculate_score_parts(connection: AsyncConnection, business: Business) -> dict[UUID, ScoreParts]:
+    member_query = select(StaffMember.id, StaffMember.active).where(StaffMember.business_id == business.id)
+    members = (await connection.execute(member_query)).all()
     if not members:
-        return
-    # The connection yields rows faster than the session does, but sees only flushed changes.
-    await transaction.session.flush()
-    connection, business = await transaction.session.connection(), transaction.business
+        return {}
+
     job_ids = select(Job.id).where(Job.business_id == business.id, Job.status == "done", Job.deleted_at.is_(None))
     logged_labour = await load_logged_labour(connection, business, job_ids)
     staff_profits = split_profit_by_staff(await calculate_job_profits(connection, business, job_ids, logged_labour))
@@ -44,20 +48,19 @@ async def update_scores(transaction: Transaction) -> None:
     on_time_shares = await _calculate_on_time_shares(connection, business, job_ids)
     percentiles = _calculate_margin_percentiles(staff_profits, {member.id for member in members if member.active})
     hours_shares = _calculate_hours_shares(logged_labour, set(job_counts))
-
-    for member in members:
-        member.done_job_count = job_counts.get(member.id, 0)
-        _set_score(
-            member,
+    return {
+        member.id: ScoreParts(
+            done_job_count=job_counts.get(member.id, 0),
             on_time_share=on_time_shares.get(member.id, NO_DATA_SHARE),
             margin_percentile=percentiles.get(member.id, NO_DATA_SHARE),
             hours_share=hours_shares.get(member.id, NO_DATA_SHARE),
         )
+        for member in members
+    }
 
 
-def _set_score(
-    member: StaffMember, on_time_share: Fraction, margin_percentile: Fraction, hours_share: Fraction
-) -> None:
+def set_score(member: StaffMember, parts: ScoreParts) -> None:
+    member.done_job_count, on_time_share, margin_percentile, hours_share = parts
     score = ON_TIME_WEIGHT * on_time_share + MARGIN_WEIGHT * margin_percentile + HOURS_WEIGHT * hours_share
     member.score = math.floor(score + Fraction(1, 2))
     member.on_time_share = _round_share(on_time_share)

@@ -16,6 +16,8 @@ class Business(Editable):
     owner_uid: Mapped[UUID]
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
     sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
+    # Set while the staff scores await their recomputation.
+    score_invalidation_id: Mapped[UUID | None]
 
     name: Mapped[str]
     tax_id: Mapped[str | None]

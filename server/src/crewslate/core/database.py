@@ -32,6 +32,7 @@ def create_engine(database_url: str) -> AsyncEngine:
 class Database:
     def __init__(self, engine: AsyncEngine) -> None:
         self.engine = engine
+        self._snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[AsyncSession]:
@@ -42,7 +43,7 @@ class Database:
     @asynccontextmanager
     async def open_snapshot(self) -> AsyncIterator[AsyncSession]:
         """Yield a session whose statements all read the same committed state."""
-        async with _open_session(self.engine.execution_options(isolation_level="REPEATABLE READ")) as session:
+        async with _open_session(self._snapshot_engine) as session:
             yield session
 
 

@@ -28,8 +28,10 @@ Cents = Annotated[int, Field(ge=0, le=MAX_CENTS)]
 DecimalNumber = Annotated[Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})]
 Hours = Annotated[DecimalNumber, Field(gt=0, le=10_000, decimal_places=2)]
 Quantity = Annotated[DecimalNumber, Field(gt=0, le=1_000_000, decimal_places=3)]
-MarginPercent = Annotated[DecimalNumber, Field(ge=0, le=200, decimal_places=2)]
-VatPercent = Annotated[DecimalNumber, Field(ge=0, le=100, decimal_places=2)]
+# `decimal_places` ignores trailing zeros, and PostgreSQL rejects a value with thousands of them.
+ROUND_TO_HUNDREDTHS = AfterValidator(lambda number: round(number, 2))
+MarginPercent = Annotated[DecimalNumber, Field(ge=0, le=200, decimal_places=2), ROUND_TO_HUNDREDTHS]
+VatPercent = Annotated[DecimalNumber, Field(ge=0, le=100, decimal_places=2), ROUND_TO_HUNDREDTHS]
 
 # The bounds keep date arithmetic and time zone conversion from overflowing.
 Timestamp = Annotated[

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewslate.analytics.scores import update_scores
+from crewslate.analytics.score_updates import invalidate_scores
 from crewslate.appointments.models import Appointment
 from crewslate.core.errors import ConflictError, RecordDeletedError
 from crewslate.customers.erasure import RETENTION_PERIOD
@@ -85,7 +85,7 @@ async def restore_customer(transaction: RequestTransaction, customer_id: UUID) -
     # The business profile may have changed while the draft quotes were deleted.
     await update_draft_copies(transaction, Job.customer_id == customer_id)
     if any(job.status == "done" for job in jobs):
-        await update_scores(transaction)
+        invalidate_scores(transaction)
     return customer
 
 

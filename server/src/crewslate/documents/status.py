@@ -1,7 +1,7 @@
 from pydantic.alias_generators import to_camel
 
 from crewslate.analytics.revenue import is_revenue
-from crewslate.analytics.scores import update_scores
+from crewslate.analytics.score_updates import invalidate_scores
 from crewslate.core.errors import ConflictError, InvalidInputError
 from crewslate.documents.models import Document, DocumentKind, DocumentStatus
 from crewslate.documents.schemas import DocumentContent, StatusChange
@@ -31,7 +31,7 @@ async def change_status(transaction: Transaction, document: Document, change: St
     today = transaction.business.get_local_date(transaction.now)
     document.paid_at = (change.paid_at or today) if change.status == "paid" else None
     if is_revenue(document) != was_revenue and await _has_done_job(transaction, document):
-        await update_scores(transaction)
+        invalidate_scores(transaction)
 
 
 def _is_delayed_send(document: Document, change: StatusChange) -> bool:

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from crewslate.analytics.scores import update_scores
+from crewslate.analytics.score_updates import invalidate_scores
 from crewslate.appointments.models import Appointment
 from crewslate.customers.lookup import resolve_customer
 from crewslate.documents.copies import update_draft_copies
@@ -24,7 +24,7 @@ async def create_job(transaction: Transaction, payload: JobCreate) -> Job:
     if job.planned_hours:
         await _assign_planned_staff(transaction, job)
     if job.status == "done":
-        await update_scores(transaction)
+        invalidate_scores(transaction)
     return job
 
 
@@ -39,7 +39,7 @@ async def update_job(transaction: Transaction, job: Job, payload: JobUpdate) -> 
     if "status" in previous_values:
         _update_completion_time(job)
         if "done" in (job.status, previous_values["status"]):
-            await update_scores(transaction)
+            invalidate_scores(transaction)
 
 
 async def delete_job(transaction: Transaction, job: Job) -> None:
@@ -56,7 +56,7 @@ async def delete_jobs(transaction: Transaction, jobs: Sequence[Job], deleted_wit
     quotes = await list_records(transaction, Document, Document.job_id.in_(job_ids), Document.kind == "quote")
     write_tombstones(transaction, [*jobs, *appointments, *time_entries, *quotes], deleted_with_id)
     if any(job.status == "done" for job in jobs):
-        await update_scores(transaction)
+        invalidate_scores(transaction)
 
 
 async def _move_job(transaction: Transaction, job: Job, previous_customer_id: UUID) -> None:

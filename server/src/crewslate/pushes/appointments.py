@@ -1,8 +1,8 @@
 """Reads the appointments that have a reminder."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import and_, select
@@ -17,9 +17,15 @@ from crewslate.pushes.allocation import LOOKBACK_DAY_COUNT, REMINDER_LEAD_TIME
 QUERY_MARGIN = timedelta(hours=27)
 
 
-@dataclass(frozen=True)
-class ReminderSource:
-    appointment: Appointment
+class ReminderSource(NamedTuple):
+    """Plain columns and no ORM object, because devices fetch their pushes after every sync."""
+
+    business_id: UUID
+    appointment_id: UUID
+    start: datetime
+    staff_ids: list[UUID]
+    created_at: datetime
+    field_updated_at: dict[str, datetime]
     job_title: str
     customer_name: str
 
@@ -29,7 +35,16 @@ async def load_reminder_sources(
 ) -> dict[UUID, list[ReminderSource]]:
     """Return, by business id, what the allocation of `day_count` days from `now` depends on."""
     rows = await session.execute(
-        select(Appointment, Job.title, Customer.name)
+        select(
+            Appointment.business_id,
+            Appointment.id,
+            Appointment.start,
+            Appointment.staff_ids,
+            Appointment.created_at,
+            Appointment.field_updated_at,
+            Job.title,
+            Customer.name,
+        )
         .join(Job, and_(Job.business_id == Appointment.business_id, Job.id == Appointment.job_id))
         .join(Customer, and_(Customer.business_id == Job.business_id, Customer.id == Job.customer_id))
         .where(
@@ -41,15 +56,13 @@ async def load_reminder_sources(
         )
     )
     sources_by_business_id: dict[UUID, list[ReminderSource]] = {business_id: [] for business_id in business_ids}
-    for appointment, job_title, customer_name in rows:
-        if _is_booked_before_reminder(appointment):
-            sources_by_business_id[appointment.business_id].append(
-                ReminderSource(appointment, job_title, customer_name)
-            )
+    for source in map(ReminderSource._make, rows):
+        if _is_booked_before_reminder(source):
+            sources_by_business_id[source.business_id].append(source)
     return sources_by_business_id
 
 
-def _is_booked_before_reminder(appointment: Appointment) -> bool:
+def _is_booked_before_reminder(source: ReminderSource) -> bool:
     """No phone shows a reminder whose time had passed at booking, so it must not count against the cap."""
-    booked_at = appointment.field_updated_at.get("start", appointment.created_at)
-    return booked_at <= appointment.start - REMINDER_LEAD_TIME
+    booked_at = source.field_updated_at.get("start", source.created_at)
+    return booked_at <= source.start - REMINDER_LEAD_TIME

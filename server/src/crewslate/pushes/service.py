@@ -21,9 +21,7 @@ async def get_push_allocation(session: AsyncSession, caller: Caller, now: dateti
     sources = (await load_reminder_sources(session, [business.id], now, ALLOCATION_DAY_COUNT))[business.id]
     allocations = allocate_business_pushes(business, sources, now, ALLOCATION_DAY_COUNT)
     visible_sources = {
-        source.appointment.id: source
-        for source in sources
-        if caller.is_owner or caller.staff_id in source.appointment.staff_ids
+        source.appointment_id: source for source in sources if caller.is_owner or caller.staff_id in source.staff_ids
     }
     future_pushes = [push for allocation in allocations for push in allocation.pushes if push.due_at > now]
 
@@ -41,7 +39,7 @@ def allocate_business_pushes(
     business: Business, sources: Sequence[ReminderSource], now: datetime, day_count: int
 ) -> list[DayAllocation]:
     return allocate_pushes(
-        {source.appointment.id: source.appointment.start for source in sources},
+        {source.appointment_id: source.start for source in sources},
         time_zone=ZoneInfo(business.time_zone),
         first_date=business.get_local_date(now),
         day_count=day_count,
@@ -54,7 +52,7 @@ def _get_daily_cap(business: Business, time: datetime) -> int | None:
 
 
 def _build_reminder_response(push: Push, source: ReminderSource, time_zone: str) -> PushResponse:
-    start = source.appointment.start.astimezone(ZoneInfo(time_zone))
+    start = source.start.astimezone(ZoneInfo(time_zone))
     return PushResponse(
         id=f"reminder:{push.appointment_id}",
         kind="reminder",
@@ -63,7 +61,7 @@ def _build_reminder_response(push: Push, source: ReminderSource, time_zone: str)
         title=source.job_title,
         text=f"{start:%a} {start.day} {start:%b} at {start:%H:%M} · {source.customer_name}",
         appointment_id=push.appointment_id,
-        appointment_start=source.appointment.start,
+        appointment_start=source.start,
     )
 
 

@@ -1,6 +1,6 @@
 """The write transaction of a tenant: one lock, and a new revision for each changed record."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
@@ -18,6 +18,7 @@ from crewslate.core.errors import NotFoundError
 from crewslate.records.models import Record
 
 _LOCKED_BUSINESS_KEY = "locked_business"
+_COMMIT_CALLBACKS_KEY = "commit_callbacks"
 
 
 @dataclass(frozen=True)
@@ -54,6 +55,13 @@ async def open_tenant_transaction(adapters: StorageAdapters, business_id: UUID) 
         await session.flush()
         if business.revision != initial_revision:
             await adapters.change_notifier.publish_change(session, business_id)
+    for callback in session.info.get(_COMMIT_CALLBACKS_KEY, ()):
+        await callback(adapters, business_id)
+
+
+def run_after_commit(transaction: Transaction, callback: Callable[[StorageAdapters, UUID], Awaitable[None]]) -> None:
+    """Run `callback` once with the business id, after the lock is released and before the response is sent."""
+    transaction.session.info.setdefault(_COMMIT_CALLBACKS_KEY, set()).add(callback)
 
 
 def mark_changed(row: Record | Business) -> None:

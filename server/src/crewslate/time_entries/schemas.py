@@ -5,10 +5,12 @@ from uuid import UUID
 
 from pydantic import Field
 
-from crewslate.core.fields import CalendarDate, DecimalNumber, NoteText
+from crewslate.core.fields import ROUND_TO_HUNDREDTHS, CalendarDate, DecimalNumber, NoteText
 from crewslate.records.schemas import UNCHANGED, RecordCreate, RecordResponse, RecordUpdate
 
-LoggedHours = Annotated[DecimalNumber, Field(gt=0, le=24, multiple_of=Decimal("0.25"))]
+LoggedHours = Annotated[
+    DecimalNumber, Field(gt=0, le=24, multiple_of=Decimal("0.25"), decimal_places=2), ROUND_TO_HUNDREDTHS
+]
 
 
 class TimeEntryCreate(RecordCreate):

@@ -35,7 +35,8 @@ def read_vcards(text: str, country_code: str) -> tuple[list[SourceRow], list[str
             card = _parse_card(card_text)
             rows.append(_convert_card(row_number, card, country_code))
             property_names.update(card)
-        except (VObjectError, UnicodeError, LookupError):
+        except (VObjectError, ValueError, LookupError, TypeError):
+            # vobject raises the built-in errors for an invalid CHARSET or ENCODING parameter.
             rows.append(SourceRow(row_number, unreadable_text=card_text))
     return rows, sorted(property_names - _USED_PROPERTIES - _METADATA_PROPERTIES)
 

@@ -48,7 +48,8 @@ def _iterate_rows(sheet: Worksheet) -> Iterator[TableRow]:
 
 def _format_cell(cell: Cell | MergedCell) -> str:
     if isinstance(cell.value, bool) or not isinstance(cell.value, int | float) or cell.value % 1:
-        return unescape(str(cell.value))
+        # An escape such as `_xD83D_` is one UTF-16 code unit. This joins surrogate pairs and replaces lone ones.
+        return unescape(str(cell.value)).encode("utf-16", "surrogatepass").decode("utf-16", "replace")
     # The number format `00000` displays the leading zeros of a postcode or phone number.
     digit_count = len(cell.number_format) if set(cell.number_format) == {"0"} else 0
     return str(int(cell.value)).zfill(digit_count)
