@@ -17,7 +17,7 @@ from tests.support.work_records import (
     log_in_staff_member,
 )
 
-GLOBAL_TABLE_NAMES = {"market_rates", "throttle_counters"}
+GLOBAL_TABLE_NAMES = {"market_rates", "scheduled_jobs", "throttle_counters"}
 
 
 async def delete_account(client, password=PASSWORD):

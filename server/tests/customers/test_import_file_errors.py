@@ -35,6 +35,7 @@ BAD_FILES = {
     "truncated XLSX": (lambda: WORKBOOK[:2000], "file_unreadable"),
     "over 20 MB": (lambda: b"x" * (20 * MEBIBYTE + 1), "file_too_large"),
     "zip bomb": (lambda: build_archive({"xl/sharedStrings.xml": bytes(61 * MEBIBYTE)}), "file_too_large"),
+    "3 million cells": (lambda: replace_workbook_xml(b"</row>", b"<c/>" * 1_500_000 + b"</row>"), "file_too_large"),
     "20,001 rows": (lambda: b"Name\n" + b"Petra\n" * 20_001, "too_many_rows"),
     "20,001 cards": (lambda: b"BEGIN:VCARD\nFN:Petra\nEND:VCARD\n" * 20_001, "too_many_rows"),
     "huge row index": (lambda: replace_workbook_xml(b'<row r="2"', b'<row r="2000000000"'), "too_many_rows"),

@@ -5,8 +5,8 @@ from contextlib import asynccontextmanager, contextmanager
 from functools import partial
 
 import asyncpg
-from sqlalchemy import make_url
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy import AdaptedConnection, event, make_url
+from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
@@ -19,7 +19,7 @@ POOL_TIMEOUT_SECONDS = 30
 
 def create_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses `database_url` itself, so that libpq parameters such as `sslmode` work.
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
         pool_size=POOL_SIZE,
@@ -27,6 +27,14 @@ def create_engine(database_url: str) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(dbapi_connection: AdaptedConnection, pool_entry: object, proxy: object) -> None:
+    """Make the pool replace a connection that a database restart has closed, without the round trips of a ping."""
+    if dbapi_connection.driver_connection.is_closed():
+        raise DisconnectionError
 
 
 class Database:

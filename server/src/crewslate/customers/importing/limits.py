@@ -8,6 +8,8 @@ MAX_FILE_BYTES = 20 * 1024 * 1024
 # Larger than a file, because JSON repeats the field names in each row.
 MAX_BODY_BYTES = 2 * MAX_FILE_BYTES
 MAX_UNCOMPRESSED_BYTES = 3 * MAX_FILE_BYTES
+# openpyxl holds a whole row in memory, at hundreds of bytes for each element.
+MAX_XML_ELEMENT_COUNT = 2_500_000
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 2_000
 # Checked before a row is split into cells. The largest customer that the export writes has less than half of it.
