@@ -13,9 +13,9 @@ import { useRecordsById } from "@/store/records";
 import { useIsOffline, useSyncStore } from "@/store/syncStore";
 import { useServerResource } from "@/store/useServerResource";
 
-import { LoadFailure } from "../shared/LoadFailure";
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { useSyncedRequest } from "../shared/useSyncedRequest";
+import { LoadFailure } from "@/components/records/LoadFailure";
+import { OfflineBanner } from "@/components/records/OfflineBanner";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { DeletedCustomerRow } from "./DeletedCustomerRow";
 import { RestoreSheet } from "./RestoreSheet";
 

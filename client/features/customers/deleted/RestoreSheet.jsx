@@ -15,8 +15,8 @@ import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
 
-import { OfflineBanner } from "../shared/OfflineBanner";
-import { useSyncedRequest } from "../shared/useSyncedRequest";
+import { OfflineBanner } from "@/components/records/OfflineBanner";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 
 const ERROR_MESSAGES = {
   customer_merged: "This customer has since been merged into another one.",

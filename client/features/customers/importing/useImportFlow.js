@@ -16,7 +16,7 @@ import { openPaywall } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
 
 import { readWithPermission } from "../shared/contactsAccess";
-import { useSyncedRequest } from "../shared/useSyncedRequest";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 
 const INTERRUPTED_MESSAGE = "The connection dropped. Try again: nobody will be added twice.";
 const DISCARD_QUESTION = {

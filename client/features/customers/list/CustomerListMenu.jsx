@@ -1,43 +1,25 @@
 import { router } from "expo-router";
-import { useState } from "react";
 
-import { useAdapters } from "@/adapters/AdaptersContext";
-import { exportCustomers } from "@/api/customers";
 import { IconButton } from "@/components/IconButton";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
-import { runWithFeedback, showErrorToast } from "@/components/overlays/toast";
+import { showErrorToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { useToday } from "@/store/clock";
+import { useCustomerExport } from "@/components/records/useCustomerExport";
 import { useIsOffline } from "@/store/syncStore";
 
 import { BusyIndicator } from "../shared/BusyIndicator";
-import { useSyncedRequest } from "../shared/useSyncedRequest";
-
-const FILE_EXTENSIONS = { csv: "csv", vcard: "vcf" };
 
 export function CustomerListMenu({ hasCustomers }) {
-  const { sharing } = useAdapters();
-  const sendSyncedRequest = useSyncedRequest();
-  const today = useToday();
+  const { isExporting, shareExport } = useCustomerExport();
   const offlineSubtitle = useIsOffline() ? "Needs a connection" : null;
   const { openSheet, sheetProps } = useSheet();
-  const [isExporting, setIsExporting] = useState(false);
 
-  async function shareExport(format) {
-    if (!hasCustomers) {
+  function startExport(format) {
+    if (hasCustomers) {
+      shareExport(format);
+    } else {
       showErrorToast("There are no customers to export yet.");
-      return;
     }
-    setIsExporting(true);
-    await runWithFeedback(async () => {
-      const bytes = await sendSyncedRequest(exportCustomers, format);
-      await sharing.shareBytes({
-        bytes,
-        name: `customers-${today}.${FILE_EXTENSIONS[format]}`,
-        type: `text/${format}`,
-      });
-    });
-    setIsExporting(false);
   }
 
   const items = [
@@ -53,14 +35,14 @@ export function CustomerListMenu({ hasCustomers }) {
       subtitle: offlineSubtitle ?? "For a spreadsheet or a backup",
       icon: "grid-outline",
       tone: "success",
-      onPress: () => shareExport("csv"),
+      onPress: () => startExport("csv"),
     },
     {
       label: "Export as vCard",
       subtitle: offlineSubtitle ?? "For an address book",
       icon: "id-card-outline",
       tone: "info",
-      onPress: () => shareExport("vcard"),
+      onPress: () => startExport("vcard"),
     },
     {
       label: "Possible duplicates",

@@ -21,8 +21,8 @@ import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount, joinDetails } from "@/utils/text";
 
-import { LoadFailure } from "../shared/LoadFailure";
-import { useSyncedRequest } from "../shared/useSyncedRequest";
+import { LoadFailure } from "@/components/records/LoadFailure";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { MergeResult } from "./MergeResult";
 import { useMergePreview } from "./useMergePreview";
 

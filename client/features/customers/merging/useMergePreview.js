@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { previewMerge } from "@/api/customers";
 import { useIsOffline } from "@/store/syncStore";
 
-import { useSyncedRequest } from "../shared/useSyncedRequest";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 
 /** Loads again when either customer changes and on reconnect. `preview` and `error` are undefined while it loads. */
 export function useMergePreview(kept, other) {
