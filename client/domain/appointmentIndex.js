@@ -11,9 +11,11 @@ import { getAppointmentInterval, overlapsSlot } from "./appointmentInterval";
 /** @typedef {import("./appointmentInterval").Appointment} Appointment */
 /**
  * @typedef {object} AppointmentIndex Immutable. A group keeps its identity until one of its appointments changes.
+ * @property {Appointment[]} appointments
  * @property {Record<string, Appointment>} appointmentsById
  * @property {Record<number, Appointment[]>} appointmentsByDay The key counts local days since 1970-01-01.
  * @property {Record<string, Appointment[]>} unreadByViewerId
+ * @property {Record<string, Appointment[]>} unreadByViewerDay
  */
 
 const MINUTE_MS = 60_000;
@@ -21,7 +23,13 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 const NO_APPOINTMENTS = [];
 
 /** @type {AppointmentIndex} */
-export const EMPTY_APPOINTMENT_INDEX = { appointmentsById: {}, appointmentsByDay: {}, unreadByViewerId: {} };
+export const EMPTY_APPOINTMENT_INDEX = {
+  appointments: [],
+  appointmentsById: {},
+  appointmentsByDay: {},
+  unreadByViewerId: {},
+  unreadByViewerDay: {},
+};
 
 /** @type {(appointments: Appointment[]) => Appointment[]} */
 export const sortByStart = memoizeByIdentity((appointments) =>
@@ -38,14 +46,14 @@ export function updateAppointmentIndex(index, appointmentsById) {
   if (appointmentsById === index.appointmentsById) {
     return index;
   }
-  const changes = {
-    removedAppointments: new Set(listDifference(index.appointmentsById, appointmentsById)),
-    addedAppointments: listDifference(appointmentsById, index.appointmentsById),
-  };
+  const appointments = Object.values(appointmentsById);
+  const changes = findChanges(index, { appointments, appointmentsById });
   return {
+    appointments,
     appointmentsById,
     appointmentsByDay: updateGroups(index.appointmentsByDay, changes, listAppointmentDays),
     unreadByViewerId: updateGroups(index.unreadByViewerId, changes, ({ unreadBy }) => unreadBy),
+    unreadByViewerDay: updateGroups(index.unreadByViewerDay, changes, listViewerDayKeys),
   };
 }
 
@@ -57,6 +65,10 @@ export function getDayAppointments(index, date) {
 /** Unordered. */
 export function getUnreadAppointments(index, viewerId) {
   return index.unreadByViewerId[viewerId] ?? NO_APPOINTMENTS;
+}
+
+export function countUnreadAppointments(index, viewerId, date) {
+  return index.unreadByViewerDay[buildViewerDayKey(viewerId, getDayNumber(parseISO(date).getTime()))]?.length ?? 0;
 }
 
 /** @param {{ start: Date, end: Date }} slot */
@@ -78,8 +90,17 @@ function collectAppointments(index, dayNumbers) {
   return uniq(dayNumbers.flatMap((dayNumber) => index.appointmentsByDay[dayNumber] ?? []));
 }
 
-function listDifference(appointmentsById, otherAppointmentsById) {
-  return Object.values(appointmentsById).filter((appointment) => otherAppointmentsById[appointment.id] !== appointment);
+/** An edit counts as a removal and an addition. */
+function findChanges(previous, next) {
+  const addedAppointments = next.appointments.filter(
+    (appointment) => previous.appointmentsById[appointment.id] !== appointment,
+  );
+  const replacedAppointments = addedAppointments.flatMap(({ id }) => previous.appointmentsById[id] ?? []);
+  const createdCount = addedAppointments.length - replacedAppointments.length;
+  // The counts show whether a second scan can find anything.
+  const hasDeletions = previous.appointments.length + createdCount > next.appointments.length;
+  const deletedAppointments = hasDeletions ? previous.appointments.filter(({ id }) => !next.appointmentsById[id]) : [];
+  return { addedAppointments, removedAppointments: new Set([...replacedAppointments, ...deletedAppointments]) };
 }
 
 function updateGroups(groups, { removedAppointments, addedAppointments }, listKeys) {
@@ -93,6 +114,16 @@ function updateGroups(groups, { removedAppointments, addedAppointments }, listKe
     listKeys(appointment).forEach((key) => getChangedGroup(key).push(appointment)),
   );
   return { ...groups, ...changedGroups };
+}
+
+function listViewerDayKeys(appointment) {
+  return appointment.unreadBy.flatMap((viewerId) =>
+    listAppointmentDays(appointment).map((dayNumber) => buildViewerDayKey(viewerId, dayNumber)),
+  );
+}
+
+function buildViewerDayKey(viewerId, dayNumber) {
+  return `${viewerId}:${dayNumber}`;
 }
 
 function listAppointmentDays({ start, durationMin }) {

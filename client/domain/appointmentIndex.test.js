@@ -42,6 +42,10 @@ test("a deleted appointment is no longer unread", () => {
   expect(getUnreadAppointments(buildIndex([], buildIndex([tuesday])), "anna")).toEqual([]);
 });
 
+test("finds a deletion that arrives together with a creation", () => {
+  expect(getDayAppointments(buildIndex([friday], buildIndex([tuesday])), "2027-03-16")).toEqual([]);
+});
+
 test("an edit keeps the identity of the other days", () => {
   const previousIndex = buildIndex([tuesday, friday]);
 

@@ -9,7 +9,7 @@ import partition from "lodash/partition";
  * Ranks the active staff: those with the skill for `projectType` first, then by score.
  *
  * @param {{ staff: StaffMember[], projectType?: string, overlappingAppointments: Appointment[] }} options
- * @returns {{ freeCandidates: Candidate[], busyCandidates: Candidate[] }}
+ * @returns {{ freeCandidates: Candidate[], busyCandidates: Candidate[], bestCandidate?: Candidate }}
  */
 export function rankTeam({ staff, projectType, overlappingAppointments }) {
   const candidates = staff
@@ -21,5 +21,11 @@ export function rankTeam({ staff, projectType, overlappingAppointments }) {
     }));
   const rankedCandidates = orderBy(candidates, ["hasSkill", "member.score", "member.name"], ["desc", "desc", "asc"]);
   const [freeCandidates, busyCandidates] = partition(rankedCandidates, ({ conflicts }) => conflicts.length === 0);
-  return { freeCandidates, busyCandidates };
+  return { freeCandidates, busyCandidates, bestCandidate: projectType && findBestCandidate(freeCandidates) };
+}
+
+/** A sole candidate, or one who ties with the next, is not a recommendation. */
+function findBestCandidate([first, second]) {
+  const isAhead = second && (first.hasSkill !== second.hasSkill || first.member.score !== second.member.score);
+  return isAhead ? first : undefined;
 }

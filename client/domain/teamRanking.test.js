@@ -23,6 +23,16 @@ test("equal scores are ordered by name", () => {
   expect(listFreeNames({ staff: [sara, { ...marek, score: 78 }] })).toEqual(["Marek", "Sara"]);
 });
 
+test.each([
+  ["a higher score", [marek, anna], anna],
+  ["a tie", [{ ...marek, score: 86 }, anna], undefined],
+  ["no alternative", [anna], undefined],
+])("finds the best match given %s", (_, staff, expectedMember) => {
+  const { bestCandidate } = rankTeam({ staff, projectType: "installation", overlappingAppointments: [] });
+
+  expect(bestCandidate?.member).toBe(expectedMember);
+});
+
 test("leaves out deactivated staff", () => {
   expect(listFreeNames({ staff: [{ ...anna, active: false }, sara] })).toEqual(["Sara"]);
 });

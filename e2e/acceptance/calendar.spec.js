@@ -1,4 +1,4 @@
-import { getButton, getText, signInUser } from "../support/app";
+import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
 import { createCustomerJob, createStaffAccount } from "../support/planning";
 
@@ -37,7 +37,7 @@ test("acceptance check 9: the project filter shows only that job's appointments"
 
   await expect(getButton(page, /^\d\d:\d\d/)).toHaveText([/Stairwell lighting/]);
   await expect(page.getByRole("radio", { name: "appointment" })).toHaveAccessibleName(
-    "Tuesday 16 March, 1 appointment",
+    "Tuesday 16 March, 1 appointment, 1 new",
   );
 });
 
@@ -48,4 +48,22 @@ test("a swipe to the left opens the next month", async ({ page, owner }) => {
   await getDay("Saturday 20 March").dragTo(getDay("Monday 15 March"), { steps: 10 });
 
   await expect(page.getByRole("heading", { name: "April 2083" })).toBeVisible();
+});
+
+test("a first appointment creates its job and customer on the way", async ({ page, owner }) => {
+  await signInUser(page, owner, CALENDAR_URL);
+  await getButton(page, "New appointment").click();
+  await getButton(page, "Job: Choose a job").click();
+  await getButton(page, "New job").click();
+  await getButton(page, /^Customer: /).click();
+  await getButton(page, "New customer").click();
+  await fillFields(page, { Name: "Birgit Müller" });
+  await getButton(page, "Save customer").click();
+  await fillFields(page, { Title: "Stairwell lighting" });
+  await getButton(page, "Save job").click();
+  await expect(getButton(page, "Job: Stairwell lighting · Birgit Müller")).toBeVisible();
+
+  await getButton(page, "Save appointment").click();
+
+  await expect(getText(page, "Tuesday 16 March · 1 appointment")).toBeVisible();
 });

@@ -81,6 +81,7 @@ function StaffRow({ member }) {
       title={member.name}
       titleAccessory={<UnsyncedMark recordId={member.id} />}
       subtitle={joinDetails(`${formatMoney(member.hourlyRate, currency)}/h`, skillsText)}
+      subtitleLineCount={2}
       summary={member.active && <Badge tone={scoreTone} label={`Score ${member.score}`} />}
       onPress={() => router.push(`/staff/${member.id}`)}
     />

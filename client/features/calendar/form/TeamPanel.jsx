@@ -3,11 +3,11 @@ import xor from "lodash/xor";
 import { useState } from "react";
 
 import { Avatar } from "@/components/Avatar";
+import { useFormField } from "@/components/forms/useFormField";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { SelectableRow } from "@/components/lists/SelectableRow";
-import { useFormField } from "@/components/forms/useFormField";
 import { listOverlappingAppointments } from "@/domain/appointmentIndex";
 import { rankTeam } from "@/domain/teamRanking";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
@@ -25,7 +25,7 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
   const overlappingAppointments = listOverlappingAppointments(useIndexBeforeSave(), slot).filter(
     (appointment) => appointment.id !== appointmentId && jobsById[appointment.jobId]?.status !== "cancelled",
   );
-  const { freeCandidates, busyCandidates } = rankTeam({ staff, projectType, overlappingAppointments });
+  const { freeCandidates, busyCandidates, bestCandidate } = rankTeam({ staff, projectType, overlappingAppointments });
   const deactivatedMembers = staff.filter(({ id, active }) => !active && initialValues.staffIds.includes(id));
 
   const getSelectionProps = ({ id }) => ({
@@ -47,12 +47,12 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
       )}
       {freeCandidates.length > 0 && (
         <RowGroup title={projectType ? "Best team for this job" : "Free at this time"}>
-          {freeCandidates.map((candidate, index) => (
+          {freeCandidates.map((candidate) => (
             <FreeCandidateRow
               key={candidate.member.id}
               candidate={candidate}
               projectType={projectType}
-              isBestMatch={index === 0 && freeCandidates.length > 1 && Boolean(projectType)}
+              isBestMatch={candidate === bestCandidate}
               {...getSelectionProps(candidate.member)}
             />
           ))}

@@ -1,13 +1,13 @@
 import { subMilliseconds } from "date-fns";
 import { router } from "expo-router";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/lists/ListRow";
 import { useTeamNames } from "@/components/records/AppointmentRow";
 import { UnsyncedMark } from "@/components/records/UnsyncedMark";
-import { Text } from "@/components/Text";
+import { MAX_FONT_SCALE, Text } from "@/components/Text";
 import { getAppointmentInterval } from "@/domain/appointmentInterval";
 import { JOB_STATUSES } from "@/domain/jobs";
 import { useRecord } from "@/store/records";
@@ -15,7 +15,9 @@ import { useViewerId } from "@/store/sessionStore";
 import { toCalendarDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-// Digits of equal width keep the rows' titles aligned.
+// Equally wide digits and a column that fits "12:00 PM" keep the rows' titles aligned.
+const LONGEST_TIME = "2027-01-01T12:00";
+const CHARACTER_WIDTH = 8.8;
 const TIME_STYLE = { fontVariant: ["tabular-nums"] };
 
 /**
@@ -25,6 +27,7 @@ const TIME_STYLE = { fontVariant: ["tabular-nums"] };
  */
 export function AgendaRow({ appointment, date = toCalendarDate(appointment.start) }) {
   const { formatDate } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const job = useRecord("jobs", appointment.jobId);
   const customer = useRecord("customers", job?.customerId);
   const teamNames = useTeamNames(appointment.staffIds);
@@ -36,9 +39,10 @@ export function AgendaRow({ appointment, date = toCalendarDate(appointment.start
     toCalendarDate(subMilliseconds(end, 1)) > date && `Until ${formatDate(end, "weekday")}`,
   );
 
+  const minWidth = formatDate(LONGEST_TIME, "time").length * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const timeColumn = (
     <View className="flex-row items-center gap-2.5 self-stretch">
-      <View>
+      <View style={{ minWidth }}>
         <Text weight="semibold" style={TIME_STYLE}>
           {formatDate(start, "time")}
         </Text>

@@ -101,7 +101,7 @@ export function CalendarScreen() {
 }
 
 function listJobAppointments(index, job) {
-  return Object.values(index.appointmentsById).filter(({ jobId }) => jobId === job.id);
+  return index.appointments.filter(({ jobId }) => jobId === job.id);
 }
 
 function buildJobIndex(index, job) {

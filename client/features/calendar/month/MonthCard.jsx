@@ -9,7 +9,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
-import { getDayAppointments } from "@/domain/appointmentIndex";
+import { countUnreadAppointments, getDayAppointments } from "@/domain/appointmentIndex";
 import { useToday } from "@/store/clock";
 import { useViewerId } from "@/store/sessionStore";
 
@@ -37,7 +37,12 @@ export function MonthCard({ index, selectedDate, onSelectDate }) {
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-MAX_SWIPE_DRIFT, MAX_SWIPE_DRIFT])
-    .onStart(({ velocityX }) => openMonth(velocityX < 0 ? 1 : -1));
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      if (isCompleted) {
+        // `translationX` counts from the activation, so it can be 0 after a short flick.
+        openMonth((translationX || velocityX) < 0 ? 1 : -1);
+      }
+    });
 
   return (
     <Card className="pb-1.5">
@@ -92,11 +97,10 @@ function useMarkedDates(index, selectedDate) {
 
   return useMemo(() => {
     function buildMarking(date) {
-      const appointments = getDayAppointments(index, date);
       return {
         isSelected: date === selectedDate,
-        appointmentCount: appointments.length,
-        unreadCount: appointments.filter(({ unreadBy }) => unreadBy.includes(viewerId)).length,
+        appointmentCount: getDayAppointments(index, date).length,
+        unreadCount: countUnreadAppointments(index, viewerId, date),
       };
     }
     return Object.fromEntries(listMonthDates(selectedDate).map((date) => [date, buildMarking(date)]));

@@ -26,8 +26,9 @@ async function renderFilledForm() {
 }
 
 test.each([
-  ["Jörg Weiß", "jorg.weiss"],
-  ["  Seán O'Brien-Lee ", "sean.obrien.lee"],
+  ["Jörg Otto Weiß", "jorg.weiss"],
+  ["  Seán O'Brien ", "sean.obrien"],
+  ["王伟", ""],
   ["Олена Koval", "koval"],
   [`${"a".repeat(29)} b`, "a".repeat(29)],
 ])("the name '%s' suggests the login name %s", (name, expectedLoginName) => {

@@ -21,8 +21,9 @@ export const newStaffSchema = staffSchema.shape({
     .matches(/^[a-z0-9.]{3,30}$/, LOGIN_NAME_MESSAGE),
 });
 
-/** "Jörg Weiß" becomes "jorg.weiss". Letters without a Latin base letter are left out. */
+/** "Jörg Otto Weiß" becomes "jorg.weiss". Letters without a Latin base letter are left out. */
 export function suggestLoginName(name) {
   const words = splitWords(name).map((word) => word.replace(/[^a-z0-9]/g, ""));
-  return words.filter(Boolean).join(".").slice(0, MAX_LOGIN_NAME_LENGTH).replace(/\.$/, "");
+  const [firstWord, ...otherWords] = words.filter(Boolean);
+  return [firstWord, ...otherWords.slice(-1)].join(".").slice(0, MAX_LOGIN_NAME_LENGTH).replace(/\.$/, "");
 }
