@@ -68,6 +68,19 @@ test("acceptance check 4: 10 h × €40 and €100 of materials at a 20% margin 
   await expect.poll(() => owner.get("/documents")).toMatchObject({ items: [{ total: 60000 }] });
 });
 
+test("a finished job becomes a shared and sent invoice in four taps", async ({ page, owner }) => {
+  await completeBusinessProfile(owner);
+  const job = await createCustomerJob(owner, { status: "done" });
+  await owner.post("/time-entries", { jobId: job.id, date: "2026-12-17", hours: 2.5 });
+  await signInUser(page, owner, `/jobs/${job.id}`);
+
+  for (const label of ["Create invoice", "Generate PDF", "Share PDF", "Mark as sent"]) {
+    await getButton(page, label).click();
+  }
+
+  await expect.poll(() => owner.get("/documents")).toMatchObject({ items: [{ status: "sent", grossTotal: 11900 }] });
+});
+
 test("an invoice outlives its deleted customer and can still be marked paid", async ({ page, owner }) => {
   const { id, customerId } = await openDraft(page, owner);
   await markSentFromMenu(page);
@@ -75,7 +88,7 @@ test("an invoice outlives its deleted customer and can still be marked paid", as
   await expect(getText(page, "Birgit Müller · customer deleted")).toBeVisible();
 
   await getButton(page, "Mark as paid").click();
-  await getButton(page, "Save payment").click();
+  await getButton(page, /^Today/).click();
 
   await expect.poll(() => owner.get(`/documents/${id}`)).toMatchObject({ status: "paid" });
 });

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/layout/Screen";
@@ -10,7 +10,7 @@ import { useDocumentWrites } from "../useDocumentWrites";
 import { DetailRows } from "./DetailRows";
 import { DocumentHeader } from "./DocumentHeader";
 import { DocumentSummary } from "./DocumentSummary";
-import { DocumentTotals } from "./DocumentTotals";
+import { SubtotalRows, TotalRows } from "./DocumentTotals";
 import { GeneratePdfButton } from "./GeneratePdfButton";
 import { LabourLines } from "./LabourLines";
 import { PriceRows } from "./PriceRows";
@@ -32,7 +32,10 @@ export function DraftEditor({ document }) {
 
   const footer = (
     <>
-      <DocumentTotals document={document} isCompact={isFooterCompact} />
+      <View className="gap-1 pb-0.5" aria-live="polite">
+        {!isFooterCompact && <SubtotalRows document={document} />}
+        <TotalRows document={document} />
+      </View>
       <GeneratePdfButton document={document} onChange={saveChanges} />
     </>
   );
@@ -55,8 +58,8 @@ export function DraftEditor({ document }) {
         />
         <PriceRows document={document} onChange={saveChanges} />
         {isFooterCompact && (
-          <Card className="p-3.5">
-            <DocumentTotals document={document} />
+          <Card className="gap-1 p-3.5">
+            <SubtotalRows document={document} />
           </Card>
         )}
         <DetailRows document={document} onChange={saveChanges} />

@@ -7,7 +7,7 @@ import { MaterialLines } from "@/components/records/MaterialLines";
 import { DetailRows } from "./DetailRows";
 import { DocumentHeader } from "./DocumentHeader";
 import { DocumentSummary } from "./DocumentSummary";
-import { DocumentTotals } from "./DocumentTotals";
+import { SubtotalRows, TotalRows } from "./DocumentTotals";
 import { LabourLines } from "./LabourLines";
 import { StatusButtons } from "./StatusButtons";
 import { StatusCard } from "./StatusCard";
@@ -27,8 +27,9 @@ export function FrozenDocument({ document }) {
         <DocumentSummary document={document} />
         {labourLines.length > 0 && <LabourLines lines={labourLines} currency={currency} />}
         {materialLines.length > 0 && <MaterialLines lines={materialLines} currency={currency} />}
-        <Card className="p-3.5">
-          <DocumentTotals document={document} />
+        <Card className="gap-1 p-3.5">
+          <SubtotalRows document={document} />
+          <TotalRows document={document} />
         </Card>
         <DetailRows document={document} />
         <Banner

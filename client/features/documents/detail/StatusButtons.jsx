@@ -1,18 +1,14 @@
 import { router } from "expo-router";
-import { object, string } from "yup";
+import { View } from "react-native";
 
 import { Button } from "@/components/Button";
-import { DateField } from "@/components/forms/DateField";
-import { FormSheet } from "@/components/forms/FormSheet";
-import { Columns } from "@/components/layout/Columns";
 import { confirmAction } from "@/components/overlays/dialog";
-import { runWithFeedback, showToast } from "@/components/overlays/toast";
+import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { isOpenQuote, isUnpaid } from "@/domain/documentStatus";
-import { isClosed } from "@/domain/pdf/wording";
-import { useToday } from "@/store/clock";
 
 import { useDocumentWrites } from "../useDocumentWrites";
+import { PaymentDateSheet } from "./PaymentDateSheet";
 
 /**
  * The PDF of a document that has left draft, beside the step that follows its status.
@@ -35,45 +31,35 @@ export function StatusButtons({ document }) {
     }
   }
 
-  async function markPaid({ paidAt }) {
-    await changeStatus(document, "paid", paidAt);
-    showToast("Marked as paid");
+  function markPaid(paidAt) {
+    runWithFeedback(() => changeStatus(document, "paid", paidAt), "Marked as paid");
   }
 
   function createInvoice() {
     router.push({ pathname: "/documents/new", params: { jobId, kind: "invoice", quoteId: id } });
   }
 
+  const nextStep = [
+    isUnpaid(document) && { label: "Mark as paid", onPress: openPaymentSheet },
+    isOpenQuote(document) && { label: "Mark accepted", onPress: markAccepted },
+    document.status === "accepted" && { label: "Create invoice", onPress: createInvoice },
+  ].find(Boolean);
+
   return (
-    <>
-      <Columns>
+    <View className="flex-row flex-wrap gap-3">
+      <View className="grow">
         <Button
           label="View PDF"
-          variant={isClosed(document) ? "primary" : "secondary"}
+          variant={nextStep ? "secondary" : "primary"}
           onPress={() => router.navigate(`/documents/${id}/preview`)}
         />
-        {isUnpaid(document) && <Button label="Mark as paid" onPress={openPaymentSheet} />}
-        {isOpenQuote(document) && <Button label="Mark accepted" onPress={markAccepted} />}
-        {document.status === "accepted" && <Button label="Create invoice" onPress={createInvoice} />}
-      </Columns>
-      <PaymentSheet {...sheetProps} onSubmit={markPaid} />
-    </>
-  );
-}
-
-function PaymentSheet(sheetProps) {
-  const today = useToday();
-  const schema = object({ paidAt: string().test("not-future", "Choose today or earlier.", (date) => date <= today) });
-
-  return (
-    <FormSheet
-      {...sheetProps}
-      title="Mark as paid"
-      initialValues={{ paidAt: today }}
-      schema={schema}
-      submitLabel="Save payment"
-    >
-      <DateField name="paidAt" label="Paid on" dateStyle="date" />
-    </FormSheet>
+      </View>
+      {nextStep && (
+        <View className="grow">
+          <Button {...nextStep} />
+        </View>
+      )}
+      <PaymentDateSheet {...sheetProps} onSelect={markPaid} />
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 
@@ -13,7 +13,7 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { useSheet } from "@/components/overlays/useSheet";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { SyncNotice } from "@/components/records/SyncNotice";
-import { filterDocuments, groupByMonth, sortNewestFirst } from "@/domain/documentList";
+import { filterDocuments, groupByMonth, sortNewestFirst, SUM_FILTERS } from "@/domain/documentList";
 import { DOCUMENT_KINDS } from "@/domain/documentStatus";
 import { filterByQuery } from "@/domain/search";
 import { useToday } from "@/store/clock";
@@ -31,13 +31,13 @@ const selectFilter = (filter) => router.setParams({ filter, month: undefined });
 const getSearchText = ({ kind, number, recipient, jobTitle }) =>
   joinDetails(kind, number, recipient.name, recipient.company, jobTitle);
 
-/** The URL holds the selection: `filter` is a status or a key of `SUM_FILTERS`, and `month` is YYYY-MM. */
+/** The URL holds the selection: `filter` is a status, or a key of `SUM_FILTERS` with an optional YYYY-MM `month`. */
 export function DocumentListScreen() {
   const { filter = "all", month: monthParameter } = useLocalSearchParams();
-  const month = MONTH_PATTERN.test(monthParameter) ? monthParameter : undefined;
+  const month = Object.hasOwn(SUM_FILTERS, filter) && MONTH_PATTERN.test(monthParameter) ? monthParameter : undefined;
   const [searchText, setSearchText] = useState(null);
   const query = searchText?.trim() ?? "";
-  const documents = useRecords("documents");
+  const documents = useDocumentsWhileFocused();
   const { listedDocuments, sections } = useDocumentSections(documents, { filter, month, query });
   const { openSheet, sheetProps } = useSheet();
 
@@ -76,13 +76,23 @@ export function DocumentListScreen() {
           documents.length === 0 ? (
             <FirstUse onCreate={openSheet} />
           ) : (
-            <NoMatches query={query} isFiltered={filter !== "all" || month !== undefined} />
+            <NoMatches query={query} isFiltered={filter !== "all"} />
           )
         }
       />
       <NewDocumentSheets {...sheetProps} />
     </Screen>
   );
+}
+
+/** The tab stays mounted under the editor, where each change would otherwise sort and sum all documents again. */
+function useDocumentsWhileFocused() {
+  const currentDocuments = useRecords("documents");
+  const [documents, setDocuments] = useState(currentDocuments);
+  if (useIsFocused() && documents !== currentDocuments) {
+    setDocuments(currentDocuments);
+  }
+  return documents;
 }
 
 function useDocumentSections(documents, { filter, month, query }) {
