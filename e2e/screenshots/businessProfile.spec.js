@@ -26,5 +26,6 @@ test("business profile", async ({ page, context, owner }) => {
   await getButton(page, "Save number").click();
   await expect(getText(page, /^INV-\d{4}-120$/)).toBeVisible();
   await context.setOffline(true);
+  await getText(page, "Numbering").evaluate((element) => element.scrollIntoView());
   await captureScreen(page, "business-profile-offline");
 });

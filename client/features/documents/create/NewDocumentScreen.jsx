@@ -17,6 +17,7 @@ import { useBusiness, useRecord, useRecordsById, useRecordsWhere } from "@/store
 import { useDocumentWrites } from "../useDocumentWrites";
 import { HourlyRateForm } from "./HourlyRateForm";
 import { InvoiceSourceChoice } from "./InvoiceSourceChoice";
+import { JobChoice } from "./JobChoice";
 
 const CENTS_PATTERN = /^\d{1,9}$/;
 
@@ -25,10 +26,14 @@ const CENTS_PATTERN = /^\d{1,9}$/;
  * `rate` sets all hourly rates, in cents, and `quoteId` is the accepted quote that an invoice starts from.
  */
 export function NewDocumentScreen() {
-  const { jobId, kind, rate, quoteId } = useLocalSearchParams();
+  const { jobId, kind: kindParameter, rate, quoteId } = useLocalSearchParams();
+  const kind = kindParameter === "invoice" ? "invoice" : "quote";
   const job = useRecord("jobs", jobId);
   const customer = useRecord("customers", job?.customerId);
 
+  if (!jobId) {
+    return <JobChoice kind={kind} />;
+  }
   if (!job || !customer) {
     return <RecordNotFound title="This job was deleted" />;
   }
@@ -36,7 +41,7 @@ export function NewDocumentScreen() {
     <NewDocumentSteps
       job={job}
       customer={customer}
-      kind={kind === "invoice" ? "invoice" : "quote"}
+      kind={kind}
       rate={CENTS_PATTERN.test(rate) ? Number(rate) : undefined}
       quoteId={quoteId}
     />

@@ -22,6 +22,14 @@ test("with nothing to decide, it opens the editor of one new draft", async () =>
   expect(server.listRequestBodies("POST /documents")).toHaveLength(1);
 });
 
+test("without a jobId, it asks for the job", async () => {
+  const { server } = await renderWithJob("/documents/new?kind=invoice");
+
+  await pressButton(/Stairwell lighting/);
+
+  expect(server.listRequestBodies("POST /documents")).toMatchObject([{ kind: "invoice", jobId: job.id }]);
+});
+
 test("the rate parameter prices the labour lines", async () => {
   const { server } = await renderWithJob(`/documents/new?jobId=${job.id}&kind=quote&rate=6125`);
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildBusiness, buildDocument, buildStaffMember } from "@/test/factories";
 import { fillField, pressButton, pressControl, settleApp } from "@/test/renderApp";
-import { DOCUMENT_PATH, renderDocument } from "@/test/renderDocument";
+import { DOCUMENT_PATH, doubleTapButton, renderDocument } from "@/test/renderDocument";
 
 async function chooseDate(rowName, date) {
   await pressButton(rowName);
@@ -158,6 +158,14 @@ describe("status actions", () => {
     await pressButton("Create invoice");
 
     expect(server.listRequestBodies("POST /documents")).toMatchObject([{ kind: "invoice", marginPct: 20 }]);
+  });
+
+  test("a double tap on Create invoice creates one invoice", async () => {
+    const { server } = await renderDocument({ kind: "quote", status: "accepted" });
+
+    await doubleTapButton("Create invoice");
+
+    expect(server.listRequestBodies("POST /documents")).toHaveLength(1);
   });
 
   test("Duplicate makes a draft dated today", async () => {

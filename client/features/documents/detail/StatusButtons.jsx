@@ -36,7 +36,7 @@ export function StatusButtons({ document }) {
   }
 
   function createInvoice() {
-    router.push({ pathname: "/documents/new", params: { jobId, kind: "invoice", quoteId: id } });
+    router.navigate({ pathname: "/documents/new", params: { jobId, kind: "invoice", quoteId: id } });
   }
 
   const nextStep = [

@@ -12,7 +12,7 @@ import { usePlanLimit } from "@/store/plan";
 const KIND_DESCRIPTIONS = { quote: "Offer a price before the work", invoice: "Ask for payment after the work" };
 
 function openNewDocument(jobId, kind) {
-  router.push({ pathname: "/documents/new", params: { jobId, kind } });
+  router.navigate({ pathname: "/documents/new", params: { jobId, kind } });
 }
 
 /** Asks for the kind of a new document, then for its job. */

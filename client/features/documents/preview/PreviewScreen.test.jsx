@@ -1,8 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildBusiness } from "@/test/factories";
-import { fillField, pressButton, pressControl, settleApp } from "@/test/renderApp";
-import { renderDocument } from "@/test/renderDocument";
+import { fillField, pressButton, pressControl } from "@/test/renderApp";
+import { doubleTapButton, renderDocument } from "@/test/renderDocument";
 
 const getPreviewHtml = () => screen.getByLabelText("PDF preview").props.html;
 
@@ -64,12 +64,8 @@ test.each([
 
 test("a double tap shares one file, named after the number", async () => {
   const { adapters } = await generatePdf();
-  const shareButton = screen.getByRole("button", { name: "Share PDF" });
 
-  await settleApp(() => {
-    fireEvent.press(shareButton);
-    fireEvent.press(shareButton);
-  });
+  await doubleTapButton("Share PDF");
 
   expect(adapters.sharing.shareFile.mock.calls).toMatchObject([[{ name: "INV-2027-001.pdf" }]]);
 });
