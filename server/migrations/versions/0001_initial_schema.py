@@ -423,6 +423,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("business_id", "job_id", "staff_id", name=op.f("pk_job_assignments")),
     )
+    op.create_index(op.f("ix_job_assignments_staff_id"), "job_assignments", ["staff_id"], unique=False)
     op.create_table(
         "time_entries",
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -485,6 +486,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_time_entries_business_id_revision"), table_name="time_entries")
     op.drop_index(op.f("ix_time_entries_business_id_job_id"), table_name="time_entries")
     op.drop_table("time_entries")
+    op.drop_index(op.f("ix_job_assignments_staff_id"), table_name="job_assignments")
     op.drop_table("job_assignments")
     op.drop_index(
         op.f("ix_documents_deleted_at"),

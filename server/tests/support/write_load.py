@@ -26,7 +26,7 @@ class Tenant:
 
 @dataclass
 class WriteLoad:
-    """`failure_counts` is keyed by status code, or by "network" for a request without a response."""
+    """`failure_counts` is keyed by status code, or by "timeout" or "network" for a request without a response."""
 
     acknowledged_numbers: dict = field(default_factory=dict)
     failure_counts: Counter = field(default_factory=Counter)
@@ -55,6 +55,8 @@ class WriteLoad:
                 return response.json()
             except httpx.HTTPStatusError as error:
                 self.failure_counts[error.response.status_code] += 1
+            except httpx.TimeoutException:
+                self.failure_counts["timeout"] += 1
             except httpx.TransportError:
                 self.failure_counts["network"] += 1
             await asyncio.sleep(RETRY_DELAY_SECONDS)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import ColumnElement, select, tuple_
 
 from crewslate.appointments.models import Appointment
 from crewslate.customers.models import Customer
@@ -30,21 +30,16 @@ async def update_assignments(transaction: Transaction, job: Job) -> None:
 
 
 def build_job_filter(staff_id: UUID) -> ColumnElement[bool]:
-    return exists().where(
-        JobAssignment.business_id == Job.business_id,
-        JobAssignment.job_id == Job.id,
-        JobAssignment.staff_id == staff_id,
-        JobAssignment.is_current,
+    # Uncorrelated: PostgreSQL costs an EXISTS once per row, which makes it JIT-compile each query of a first sync.
+    job_keys = select(JobAssignment.business_id, JobAssignment.job_id).where(
+        JobAssignment.staff_id == staff_id, JobAssignment.is_current
     )
+    return tuple_(Job.business_id, Job.id).in_(job_keys)
 
 
 def build_customer_filter(staff_id: UUID) -> ColumnElement[bool]:
-    return exists().where(
-        Job.business_id == Customer.business_id,
-        Job.customer_id == Customer.id,
-        Job.deleted_at.is_(None),
-        build_job_filter(staff_id),
-    )
+    customer_keys = select(Job.business_id, Job.customer_id).where(Job.deleted_at.is_(None), build_job_filter(staff_id))
+    return tuple_(Customer.business_id, Customer.id).in_(customer_keys)
 
 
 def get_planned_staff_ids(job: Job) -> set[UUID]:

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Text
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewslate.core.fields import AddressText, Cents, Hours, LineText, Quantity
@@ -56,6 +56,7 @@ class JobAssignment(Base):
     __table_args__ = (
         ForeignKeyConstraint(["business_id", "job_id"], ["jobs.business_id", "jobs.id"], ondelete="CASCADE"),
         ForeignKeyConstraint(["business_id", "staff_id"], ["staff.business_id", "staff.id"], ondelete="CASCADE"),
+        Index(None, "staff_id"),
     )
 
     business_id: Mapped[UUID] = mapped_column(ForeignKey("businesses.id", ondelete="CASCADE"), primary_key=True)
