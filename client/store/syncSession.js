@@ -13,8 +13,7 @@ export function startSyncSession({ apiClient, adapters, userId }) {
   const { storage, tokenStorage, connectivity } = adapters;
   const updateStore = (state) => useSyncStore.setState(state);
   const engine = createSyncEngine({ apiClient, storage, userId, createId: randomUUID, onChange: updateStore });
-  const storedStateLoading = engine.loadStoredState();
-  let syncBarrier = storedStateLoading;
+  let syncBarrier = Promise.resolve();
   const { requestSync, stopScheduler } = createSyncScheduler({
     syncRecords: () => syncBarrier.then(engine.syncRecords),
     onStatusChange: updateStore,
@@ -50,7 +49,7 @@ export function startSyncSession({ apiClient, adapters, userId }) {
   /** No sync starts until `task` has settled. Mutations are still queued meanwhile. */
   function runWithSyncPaused(task) {
     const result = task();
-    syncBarrier = Promise.allSettled([result]).then(() => storedStateLoading);
+    syncBarrier = Promise.allSettled([result]);
     return result;
   }
 
@@ -60,7 +59,7 @@ export function startSyncSession({ apiClient, adapters, userId }) {
     closeSocket();
     stopScheduler();
     // A run that still waits at the barrier would otherwise write to storage after this function has returned.
-    await Promise.allSettled([syncBarrier]);
+    await syncBarrier;
     await engine.stopRequests();
   }
 
