@@ -1,3 +1,1 @@
-export default function UnbuiltRoute() {
-  return null;
-}
+export { DeleteAccountScreen as default } from "@/features/accounts/DeleteAccountScreen";

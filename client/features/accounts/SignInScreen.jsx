@@ -61,7 +61,7 @@ export function SignInScreen() {
             onSubmitEditing={form.submitForm}
           />
           <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-4 px-0.5">
-            <TextButton label="Enter a code" color="textSecondary" onPress={() => openWithLogin("/enter-code")} />
+            <TextButton label="Enter a code" onPress={() => openWithLogin("/enter-code")} />
             <TextButton label="Forgot password?" onPress={() => openWithLogin("/forgot-password")} />
           </View>
           <SubmitButton label="Sign in" />
