@@ -4,7 +4,7 @@ import { OptionSheet } from "../overlays/OptionSheet";
 import { useThemePreference } from "../theme/ThemeProvider";
 
 export const THEME_OPTIONS = [
-  { value: "system", label: "System", subtitle: "Follows your phone's setting", icon: "phone-portrait-outline" },
+  { value: "system", label: "System", subtitle: "Same as your phone", icon: "phone-portrait-outline" },
   { value: "light", label: "Light", icon: "sunny-outline" },
   { value: "dark", label: "Dark", icon: "moon-outline" },
 ];

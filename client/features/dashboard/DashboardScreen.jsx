@@ -63,18 +63,17 @@ function Overview() {
 
 function Onboarding() {
   const hasCustomers = useRecords("customers").length > 0;
+  const hasJobs = useRecords("jobs").length > 0;
   const openWork = useOpenWork();
 
   return (
     <>
-      {hasCustomers ? (
+      {hasCustomers ? <NoInvoicesState /> : <NoCustomersState />}
+      {hasJobs && (
         <>
-          <NoInvoicesState />
           <OpenWorkStats openWork={openWork} />
           <OpenWorkLists openWork={openWork} />
         </>
-      ) : (
-        <NoCustomersState />
       )}
       <SetupSteps />
     </>

@@ -13,7 +13,12 @@ export function RankingRow({ title, subtitle, value, share, isLoss, calculation,
     >
       <View>
         <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant={calculation ? "heading" : "body"} numberOfLines={2} className="min-w-[50%] flex-1">
+          <Text
+            variant={calculation ? "heading" : "body"}
+            numberOfLines={2}
+            className="flex-1"
+            style={{ minWidth: "50%" }}
+          >
             {title}
           </Text>
           <Text variant={calculation ? "heading" : "body"} weight="semibold" color={isLoss ? "danger" : "text"}>
