@@ -1,36 +1,27 @@
-import orderBy from "lodash/orderBy";
 import partition from "lodash/partition";
 import { useCallback } from "react";
 
 import { isJobOpen } from "@/domain/jobs";
-import { filterByQuery } from "@/domain/search";
-import { useRecords, useRecordsById } from "@/store/records";
-import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
-import { joinDetails } from "@/utils/text";
+import { useJobSearch } from "@/store/jobSearch";
+import { useRecordsById } from "@/store/records";
 
 import { SearchSheet } from "../overlays/SearchSheet";
 import { JobRow } from "./JobRow";
 
-const sortNewestFirst = memoizeByIdentity((jobs) => orderBy(jobs, "createdAt", "desc"));
-
 /** Calls `onSelect` with the chosen job. `header` goes above the list; further props go to `SearchSheet`. */
 export function JobPickerSheet({ title = "Choose a job", onSelect, ...sheetProps }) {
-  const jobs = useRecords("jobs");
+  const searchJobs = useJobSearch();
   const customersById = useRecordsById("customers");
 
-  const getSearchText = useCallback(
-    (job) => joinDetails(job.title, customersById[job.customerId]?.name, customersById[job.customerId]?.company),
-    [customersById],
-  );
   const findSections = useCallback(
     (query) => {
-      const [openJobs, closedJobs] = partition(filterByQuery(sortNewestFirst(jobs), query, getSearchText), isJobOpen);
+      const [openJobs, closedJobs] = partition(searchJobs(query), isJobOpen);
       return [
         { title: "Open", items: openJobs },
         { title: "Finished", items: closedJobs },
       ];
     },
-    [jobs, getSearchText],
+    [searchJobs],
   );
 
   function selectJob(job) {

@@ -1,5 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 
+import { AccountButton } from "@/components/account/AccountButton";
 import { HasTabBarContext } from "@/components/layout/Screen";
 import { TabBar } from "@/components/layout/TabBar";
 import { TabHeader } from "@/components/layout/TabHeader";
@@ -41,8 +42,15 @@ function renderTabBar(tabBarProps) {
 }
 
 function renderScreenLayout({ options, children }) {
+  // The account button lets a user sign out when the first download fails.
+  const header = (
+    <TabHeader title={options.title}>
+      <AccountButton />
+    </TabHeader>
+  );
+
   return (
-    <RecordsGate header={<TabHeader title={options.title} />} collections={options.collections}>
+    <RecordsGate header={header} collections={options.collections}>
       {children}
     </RecordsGate>
   );
