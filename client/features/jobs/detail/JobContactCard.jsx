@@ -8,7 +8,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { useRecord } from "@/store/records";
 
-/** The customer, site and description of a job. The customer is a link only with `onOpenCustomer`. */
+/** The customer and site of a job. The customer is a link only with `onOpenCustomer`. */
 export function JobContactCard({ job, onOpenCustomer }) {
   const customer = useRecord("customers", job.customerId);
   const { address, accessNote } = job.site;
@@ -18,7 +18,6 @@ export function JobContactCard({ job, onOpenCustomer }) {
       {customer && <JobCustomerRow customer={customer} onPress={onOpenCustomer} />}
       {Boolean(address) && <SiteAddressRow address={address} />}
       {Boolean(accessNote) && <DetailRow icon="key-outline" label="Access note" value={accessNote} />}
-      {Boolean(job.description) && <DetailRow icon="reader-outline" label="Description" value={job.description} />}
     </RowGroup>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
+import { useScrolledTitle } from "@/components/layout/useScrolledTitle";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { MaterialLines } from "@/components/records/MaterialLines";
@@ -18,6 +19,7 @@ import { PriceSuggestionSheets } from "../pricing/PriceSuggestionSheets";
 import { useJobUpdate } from "../useJobUpdate";
 import { buildJobActions } from "./jobActions";
 import { JobContactCard } from "./JobContactCard";
+import { JobDescription } from "./JobDescription";
 import { JobFigures } from "./JobFigures";
 import { JobHeading } from "./JobHeading";
 import { JobMenu } from "./JobMenu";
@@ -28,6 +30,7 @@ import { useJobRecords } from "./useJobRecords";
 export function OwnerJobDetail({ job }) {
   const { currency } = useBusiness();
   const records = useJobRecords(job.id);
+  const { headerTitle, handleScroll } = useScrolledTitle(job.title);
   const updateJob = useJobUpdate(job.id);
   const hoursSheet = useSheet();
   const priceSheet = useSheet();
@@ -41,7 +44,7 @@ export function OwnerJobDetail({ job }) {
   });
 
   const header = (
-    <StackHeader>
+    <StackHeader title={headerTitle}>
       <IconButton icon="create-outline" label="Edit job" onPress={() => router.push(`/jobs/${job.id}/edit`)} />
       <JobMenu job={job} hasInvoices={records.documents.some(({ kind }) => kind === "invoice")} />
     </StackHeader>
@@ -56,6 +59,7 @@ export function OwnerJobDetail({ job }) {
           <ActionTile key={action.label} {...action} />
         ))}
       </View>
+      <JobDescription job={job} />
     </>
   );
   const listFooter = (
@@ -71,7 +75,13 @@ export function OwnerJobDetail({ job }) {
 
   return (
     <Screen header={header} footer={<Button {...primaryAction} />}>
-      <JobRecordList records={records} actions={actions} header={listHeader} footer={listFooter} />
+      <JobRecordList
+        records={records}
+        actions={actions}
+        header={listHeader}
+        footer={listFooter}
+        onScroll={handleScroll}
+      />
       <NewTimeEntrySheet {...hoursSheet.sheetProps} jobId={job.id} />
       <PriceSuggestionSheets {...priceSheet.sheetProps} job={job} />
     </Screen>

@@ -2,6 +2,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
+import { useScrolledTitle } from "@/components/layout/useScrolledTitle";
 import { useSheet } from "@/components/overlays/useSheet";
 import { StatCard } from "@/components/StatCard";
 import { sumHours } from "@/domain/hours";
@@ -10,6 +11,7 @@ import { useViewerId } from "@/store/sessionStore";
 import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";
 import { PlannedHoursLines } from "../hours/PlannedHoursLines";
 import { JobContactCard } from "./JobContactCard";
+import { JobDescription } from "./JobDescription";
 import { JobHeading } from "./JobHeading";
 import { JobRecordList } from "./JobRecordList";
 import { useJobRecords } from "./useJobRecords";
@@ -19,6 +21,7 @@ export function StaffJobDetail({ job }) {
   const { formatNumber } = useFormatter();
   const viewerId = useViewerId();
   const records = useJobRecords(job.id);
+  const { headerTitle, handleScroll } = useScrolledTitle(job.title);
   const { openSheet, sheetProps } = useSheet();
 
   const plannedHours = sumHours(job.plannedHours.filter(({ staffId }) => staffId === viewerId));
@@ -31,16 +34,17 @@ export function StaffJobDetail({ job }) {
       <JobHeading job={job} />
       <JobContactCard job={job} />
       <StatCard stats={stats.filter(Boolean)} />
+      <JobDescription job={job} />
     </>
   );
   const listFooter = job.plannedHours.length > 0 && <PlannedHoursLines lines={job.plannedHours} />;
 
   return (
     <Screen
-      header={<StackHeader title="Job" />}
+      header={<StackHeader title={headerTitle ?? "Job"} />}
       footer={<Button label="Log hours" icon="time-outline" onPress={openSheet} />}
     >
-      <JobRecordList records={records} header={listHeader} footer={listFooter} />
+      <JobRecordList records={records} header={listHeader} footer={listFooter} onScroll={handleScroll} />
       <NewTimeEntrySheet {...sheetProps} jobId={job.id} />
     </Screen>
   );

@@ -7,16 +7,19 @@ import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { useRecord } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
+import { useIsOwner } from "@/store/sessionStore";
 import { joinDetails } from "@/utils/text";
 
 import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
+import { useEntryJobTitle } from "./TimeEntryRow";
 import { useWorker } from "./workers";
 
 /** @param {{ entry: import("@/domain/hours").TimeEntry }} props `entry` is the record as it was when the sheet opened. */
 export function EditTimeEntrySheet({ entry, ...sheetProps }) {
   const { updateRecord, deleteRecord } = useRuntime();
   const { formatDate, formatInputNumber, formatNumber } = useFormatter();
-  const job = useRecord("jobs", entry.jobId);
+  const isOwner = useIsOwner();
+  const jobTitle = useEntryJobTitle(entry);
   const worker = useWorker(entry.staffId);
   const isDeletedElsewhere = !useRecord("timeEntries", entry.id) && sheetProps.isOpen;
 
@@ -49,7 +52,7 @@ export function EditTimeEntrySheet({ entry, ...sheetProps }) {
       secondaryAction={<TextButton label="Delete hours" color="danger" onPress={deleteEntry} />}
     >
       <Text color="textSecondary" className="-mt-2">
-        {joinDetails(worker.label, job?.title)}
+        {joinDetails(isOwner && worker.label, jobTitle)}
       </Text>
       {isDeletedElsewhere && <DeletedRecordBanner />}
       <TimeEntryFields />

@@ -20,25 +20,31 @@ import { useWorker, useWorkerOptions } from "./workers";
  * @param {{ lines: PlannedHoursLine[], onChange?: (lines: PlannedHoursLine[]) => unknown }} props
  */
 export function PlannedHoursLines({ lines, onChange }) {
-  const { value: editedIndex, openSheet, closeSheet, sheetProps } = useSheet();
-  const editedLine = lines[editedIndex];
+  const { value: editedLine, openSheet, closeSheet, sheetProps } = useSheet();
+  // Matched by worker, because another device can add or remove lines while the sheet is open.
+  const isEditedLine = ({ staffId }) => staffId === editedLine?.staffId;
   const workerOptions = useWorkerOptions(editedLine?.staffId);
   const isUnplanned = (option) => lines.every(({ staffId }) => staffId !== option.value);
   const firstUnplannedOption = workerOptions.find(isUnplanned);
 
+  function saveLine(savedLine) {
+    const index = lines.findIndex(isEditedLine);
+    return onChange(index === -1 ? [...lines, savedLine] : lines.with(index, savedLine));
+  }
+
   function removeLine() {
     closeSheet();
-    runWithFeedback(() => onChange(lines.toSpliced(editedIndex, 1)), "Planned hours removed");
+    runWithFeedback(() => onChange(lines.filter((line) => !isEditedLine(line))), "Planned hours removed");
   }
 
   return (
     <>
       <RowGroup title="Planned hours">
         {lines.map((line, index) => (
-          <PlannedHoursRow key={index} line={line} onPress={onChange && (() => openSheet(index))} />
+          <PlannedHoursRow key={index} line={line} onPress={onChange && (() => openSheet(line))} />
         ))}
         {onChange && firstUnplannedOption && lines.length < MAX_LINE_COUNT && (
-          <AddRow label="Plan hours" onPress={() => openSheet(lines.length)} />
+          <AddRow label="Plan hours" onPress={openSheet} />
         )}
       </RowGroup>
       <PlannedHoursSheet
@@ -47,7 +53,7 @@ export function PlannedHoursLines({ lines, onChange }) {
         line={editedLine ?? { staffId: firstUnplannedOption?.value }}
         workerOptions={workerOptions.filter((option) => isUnplanned(option) || option.value === editedLine?.staffId)}
         submitLabel="Save planned hours"
-        onSubmit={(line) => onChange(lines.toSpliced(editedIndex, 1, line))}
+        onSubmit={saveLine}
         secondaryAction={editedLine && <TextButton label="Remove planned hours" color="danger" onPress={removeLine} />}
       />
     </>

@@ -10,6 +10,11 @@ import { joinDetails } from "@/utils/text";
 import { useDayLabel } from "../scheduleLabels";
 import { useWorker } from "./workers";
 
+/** A staff member keeps their time entries after the job has left their device. */
+export function useEntryJobTitle(entry) {
+  return useRecord("jobs", entry.jobId)?.title ?? "Job no longer assigned";
+}
+
 /** A time entry among those of one job, named after its worker. */
 export function WorkerTimeEntryRow({ entry, onPress }) {
   const { label, avatarName } = useWorker(entry.staffId);
@@ -18,9 +23,9 @@ export function WorkerTimeEntryRow({ entry, onPress }) {
   );
 }
 
-/** A time entry among those of one staff member, named after its job. It outlasts their assignment to that job. */
+/** A time entry among those of one staff member, named after its job. */
 export function JobTimeEntryRow({ entry, onPress }) {
-  const title = useRecord("jobs", entry.jobId)?.title ?? "Job no longer assigned";
+  const title = useEntryJobTitle(entry);
   return <TimeEntryRow entry={entry} leading={<IconTile icon="time-outline" />} title={title} onPress={onPress} />;
 }
 

@@ -9,6 +9,7 @@ import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { useSheet } from "@/components/overlays/useSheet";
 import { JobRow } from "@/components/records/JobRow";
+import { ReminderPrompt } from "@/components/records/ReminderPrompt";
 import { SyncNotice } from "@/components/records/SyncNotice";
 import { StatCard } from "@/components/StatCard";
 import { sortTimeEntries, sumHours } from "@/domain/hours";
@@ -57,6 +58,7 @@ export function MyJobsScreen() {
     <>
       <SyncNotice />
       {nextAppointment && <NextAppointmentCard appointment={nextAppointment} isArrivalDue={isArrivalDue} />}
+      <ReminderPrompt />
       <WorkStats timeEntries={timeEntries} openJobCount={openJobs.length} />
       {openJobs.length === 0 && !nextAppointment && (
         <EmptyState

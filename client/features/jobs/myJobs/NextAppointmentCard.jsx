@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
@@ -17,11 +17,15 @@ import { joinDetails, joinLines } from "@/utils/text";
 
 import { useDayLabel, useTimeRangeLabel } from "../scheduleLabels";
 
+// In points at normal font size. Below it, the icon would make the arrival button's label wrap.
+const MIN_WIDTH_FOR_ARRIVAL_ICON = 350;
+
 /** @param {{ appointment: import("@/domain/appointmentInterval").Appointment, isArrivalDue: boolean }} props */
 export function NextAppointmentCard({ appointment, isArrivalDue }) {
   const { markRead, recordArrival } = useAppointmentActions();
   const { title, site, customerId } = useRecord("jobs", appointment.jobId);
   const customer = useRecord("customers", customerId);
+  const { width, fontScale } = useWindowDimensions();
   const shortcuts = [
     site.address && { label: "Directions", icon: "navigate", onPress: () => openDirections(site.address) },
     customer?.phone && { label: "Call", icon: "call", onPress: () => startCall(customer.phone) },
@@ -59,7 +63,7 @@ export function NextAppointmentCard({ appointment, isArrivalDue }) {
             <View className="flex-1">
               <Button
                 label="I've arrived"
-                icon="checkmark"
+                icon={width / fontScale >= MIN_WIDTH_FOR_ARRIVAL_ICON ? "checkmark" : undefined}
                 onPress={() => runWithFeedback(saveArrival, "Arrival recorded")}
               />
             </View>
@@ -84,7 +88,7 @@ function ScheduleLine({ appointment }) {
   return (
     <View className="min-h-[22px] flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
       <Text variant="caption" color="onInverseMuted">
-        {joinDetails(hasStarted ? "Now" : "Next", `${dayLabel} ${timeRangeLabel}`)}
+        {hasStarted ? joinDetails("Now", timeRangeLabel) : joinDetails("Next", `${dayLabel} ${timeRangeLabel}`)}
       </Text>
       {arrivedAt ? (
         <Badge tone="success" icon="checkmark" label={`Arrived ${formatDate(arrivedAt, "time")}`} />

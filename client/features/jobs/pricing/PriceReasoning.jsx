@@ -21,7 +21,7 @@ export function PriceReasoning({ suggestion, hours, marketRate, hasStaff }) {
   return (
     <View className="gap-2.5 rounded-card bg-background p-4">
       <KeyValueRow
-        label={hasStaff ? "Your team's average rate" : "Your hourly rate"}
+        label={hasStaff ? "Team's average rate" : "Your hourly rate"}
         value={formatRate(averageRate)}
         badge={marketRate && averageRate > marketRate.medianHourly && usedRateBadge}
       />

@@ -41,7 +41,7 @@ export function PriceSuggestion({ job, assignedStaff, onClose }) {
           {formatMoney(suggestion.price, currency)}
         </Text>
         <Text color="textSecondary" className="text-center">
-          {`for ${formatNumber(hours)} ${hours === 1 ? "hour" : "hours"} of work. Materials come on top.`}
+          {`for ${formatNumber(hours)} ${hours === 1 ? "hour" : "hours"} of work. Materials\u00A0come\u00A0on\u00A0top.`}
         </Text>
       </View>
       <PriceReasoning suggestion={suggestion} hours={hours} marketRate={marketRate} hasStaff={hasStaff} />

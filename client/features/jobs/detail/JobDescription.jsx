@@ -1,0 +1,14 @@
+import { RowGroup } from "@/components/lists/RowGroup";
+import { Text } from "@/components/Text";
+
+export function JobDescription({ job: { description } }) {
+  return (
+    Boolean(description) && (
+      <RowGroup title="Description">
+        <Text selectable className="px-3.5 py-3">
+          {description}
+        </Text>
+      </RowGroup>
+    )
+  );
+}
