@@ -1,4 +1,5 @@
 import clamp from "lodash/clamp";
+import groupBy from "lodash/groupBy";
 import orderBy from "lodash/orderBy";
 import sumBy from "lodash/sumBy";
 
@@ -28,9 +29,11 @@ export function sumHours(lines) {
   return sumBy(lines, ({ hours }) => Number(toScaledInteger(hours, HOURS_SCALE))) / Number(HOURS_SCALE);
 }
 
-/** Latest first. */
+/** Latest first. Sorting each date separately needs far fewer comparisons for years of entries. */
 export const sortTimeEntries = memoizeByIdentity((entries) =>
-  orderBy(entries, ["date", "createdAt"], ["desc", "desc"]),
+  orderBy(groupBy(entries, "date"), ([entry]) => entry.date, "desc").flatMap((dayEntries) =>
+    orderBy(dayEntries, "createdAt", "desc"),
+  ),
 );
 
 function convertStepsToHours(stepCount) {

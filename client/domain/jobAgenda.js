@@ -1,27 +1,23 @@
 /** What a staff member does next, from their own jobs, appointments and time entries. */
 
-import { endOfWeek, startOfWeek, subDays } from "date-fns";
+import { endOfWeek, startOfDay, startOfWeek, subDays } from "date-fns";
 import keyBy from "lodash/keyBy";
-import orderBy from "lodash/orderBy";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
 import { toCalendarDate } from "@/utils/dates";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
-import { canRecordArrival } from "./appointmentInterval";
+import { canRecordArrival, getAppointmentInterval } from "./appointmentInterval";
 import { sumHours } from "./hours";
 import { partitionAppointments } from "./jobProgress";
-import { isJobOpen } from "./jobs";
+import { isJobOpen, sortJobs } from "./jobs";
 
 // An appointment lasts at most 24 hours, so one that started earlier than this has ended.
 const LOOKBACK_DAY_COUNT = 2;
 
-/** Returns the open and the closed jobs, each newest first. */
-const partitionJobs = memoizeByIdentity((jobsById) => {
-  const jobs = orderBy(Object.values(jobsById), (job) => job.completedAt ?? job.createdAt, "desc");
-  return partition(jobs, isJobOpen);
-});
+/** Returns the open and the closed jobs, each latest first. */
+const partitionJobs = memoizeByIdentity((jobsById) => partition(sortJobs(Object.values(jobsById)), isJobOpen));
 
 /**
  * `suggestedJobId` is the job on which the member most likely logs hours now.
@@ -42,8 +38,8 @@ export function buildAgenda({ jobsById, appointments, timeEntries }, { staffId, 
   );
   const [nextAppointment] = remainingAppointments;
   const nextAppointmentsByJobId = keyBy(remainingAppointments.toReversed(), "jobId");
-  const [newestOpenJobs, closedJobs] = partitionJobs(jobsById);
-  const openJobs = sortBy(newestOpenJobs, (job) => nextAppointmentsByJobId[job.id]?.start);
+  const [latestOpenJobs, closedJobs] = partitionJobs(jobsById);
+  const openJobs = sortBy(latestOpenJobs, (job) => nextAppointmentsByJobId[job.id]?.start);
 
   return {
     nextAppointment,
@@ -68,7 +64,9 @@ function isAppointmentLogged({ jobId, start, arrivals }, timeEntries, staffId) {
 }
 
 function findLatestStartedAppointment(appointments, { staffId, now }) {
-  return sortBy(appointments, "start").findLast(({ start, arrivals }) => new Date(start) <= now || arrivals[staffId]);
+  return sortBy(appointments, "start")
+    .filter((appointment) => getAppointmentInterval(appointment).end > startOfDay(now))
+    .findLast(({ start, arrivals }) => new Date(start) <= now || arrivals[staffId]);
 }
 
 /** `firstWeekday` counts from 0 (Sunday). */

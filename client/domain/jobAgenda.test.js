@@ -51,6 +51,10 @@ test("suggests logging hours on the job whose appointment has just ended", () =>
   expect(buildDayAgenda({ morningFields: { durationMin: 30 } }).suggestedJobId).toBe(morningJob.id);
 });
 
+test("does not suggest yesterday's job for today's hours", () => {
+  expect(buildDayAgenda({ morningFields: { start: "2027-03-14T07:30:00Z" } }).suggestedJobId).toBe(afternoonJob.id);
+});
+
 test.each([
   [1, 2],
   [0, 5],

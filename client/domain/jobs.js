@@ -1,3 +1,7 @@
+import orderBy from "lodash/orderBy";
+
+import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
+
 /** @typedef {import("@/api/schema").components["schemas"]["JobResponse"]} Job */
 
 export const PROJECT_TYPES = {
@@ -20,6 +24,9 @@ export const JOB_STATUSES = {
 export function isJobOpen(job) {
   return job.status === "planned" || job.status === "active";
 }
+
+/** Latest first: a done job by its completion, any other by its creation. */
+export const sortJobs = memoizeByIdentity((jobs) => orderBy(jobs, (job) => job.completedAt ?? job.createdAt, "desc"));
 
 /**
  * A staff member is assigned to a job whose planned hours or appointments name them.

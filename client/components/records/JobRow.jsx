@@ -8,7 +8,7 @@ import { ListRow } from "../lists/ListRow";
 import { UnsyncedMark } from "./UnsyncedMark";
 
 /** @param {{ job: import("@/domain/jobs").Job, subtitle: string }} props */
-export function JobRow({ job, subtitle, onPress = () => router.push(`/jobs/${job.id}`) }) {
+export function JobRow({ job, subtitle, hasStatusBadge = true, onPress = () => router.push(`/jobs/${job.id}`) }) {
   const { icon, tone } = PROJECT_TYPES[job.projectType];
 
   return (
@@ -17,7 +17,7 @@ export function JobRow({ job, subtitle, onPress = () => router.push(`/jobs/${job
       title={job.title}
       titleAccessory={<UnsyncedMark recordId={job.id} />}
       subtitle={subtitle}
-      summary={<Badge {...JOB_STATUSES[job.status]} />}
+      summary={hasStatusBadge && <Badge {...JOB_STATUSES[job.status]} />}
       onPress={onPress}
     />
   );

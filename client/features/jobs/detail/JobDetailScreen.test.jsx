@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { router } from "expo-router";
 
 import {
   buildAppointment,
@@ -27,6 +26,7 @@ const entry = buildTimeEntry({ jobId: job.id, staffId: anna.id, hours: 6, hourly
 
 function renderDetail({ jobFields, ...serverData } = {}) {
   const server = createFakeServer({
+    business: buildBusiness({ defaultMarginPct: 20 }),
     customers: [customer],
     staff: [anna, marek],
     jobs: [{ ...job, ...jobFields }],
@@ -34,15 +34,6 @@ function renderDetail({ jobFields, ...serverData } = {}) {
   });
   server.setHandler("GET /market-rates", () => ({ data: MARKET_RATES }));
   return renderApp(`/jobs/${job.id}`, { server });
-}
-
-/** Returns the URL without opening it, because `/documents/new` replaces itself with the new document. */
-async function readButtonUrl(name) {
-  const pushSpy = jest.spyOn(router, "push").mockImplementation(() => {});
-  await pressButton(name);
-  const [url] = pushSpy.mock.lastCall;
-  pushSpy.mockRestore();
-  return url;
 }
 
 test("the cost so far counts hours at the cost stored with them, plus materials", async () => {
@@ -61,9 +52,11 @@ test("the status menu changes the status", async () => {
 });
 
 test("a done job is invoiced with one tap", async () => {
-  await renderDetail({ jobFields: { status: "done" } });
+  const { server } = await renderDetail({ jobFields: { status: "done" }, timeEntries: [entry] });
 
-  expect(await readButtonUrl("Create invoice")).toBe(`/documents/new?jobId=${job.id}&kind=invoice`);
+  await pressButton("Create invoice");
+
+  expect(server.listRecords("documents")).toMatchObject([{ jobId: job.id, kind: "invoice" }]);
 });
 
 test("a duplicate of a done job is planned, with the same hours and materials", async () => {
@@ -185,12 +178,14 @@ describe("price suggestion", () => {
   });
 
   test("starts a quote at the blended rate", async () => {
-    await renderDetail();
+    const { server } = await renderDetail();
     await pressButton("Suggest price");
 
-    expect(await readButtonUrl("Create quote at this rate (€50.74/h)")).toBe(
-      `/documents/new?jobId=${job.id}&kind=quote&rate=5074`,
-    );
+    await pressButton("Create quote at this rate (€50.74/h)");
+
+    expect(server.listRecords("documents")).toMatchObject([
+      { kind: "quote", labourLines: [{ rate: 5074 }, { rate: 5074 }] },
+    ]);
   });
 
   test("counts staff who are named only by an appointment", async () => {

@@ -1,17 +1,19 @@
 import { router } from "expo-router";
 
+import { useFormatter } from "@/adapters/useFormatter";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { useSheet } from "@/components/overlays/useSheet";
 import { useTeamNames } from "@/components/records/AppointmentRow";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { UnsyncedMark } from "@/components/records/UnsyncedMark";
+import { formatTimeRange } from "@/domain/appointmentInterval";
 import { joinDetails } from "@/utils/text";
 
 import { CollapsibleList } from "../CollapsibleList";
 import { EditTimeEntrySheet } from "../hours/EditTimeEntrySheet";
 import { WorkerTimeEntryRow } from "../hours/TimeEntryRow";
-import { useDayLabel, useTimeRangeLabel } from "../scheduleLabels";
+import { useDayLabel } from "../useDayLabel";
 
 /**
  * A job's appointments, documents and logged hours. Further props go to `GroupedList`.
@@ -54,7 +56,7 @@ export function JobRecordList({ records, actions = {}, ...listProps }) {
 
 function JobAppointmentRow({ appointment, isUpcoming }) {
   const dayLabel = useDayLabel(appointment.start);
-  const timeRangeLabel = useTimeRangeLabel(appointment);
+  const { formatDate } = useFormatter();
   const teamNames = useTeamNames(appointment.staffIds);
 
   return (
@@ -62,7 +64,7 @@ function JobAppointmentRow({ appointment, isUpcoming }) {
       leading={<IconTile icon="calendar-outline" tone={isUpcoming ? "accent" : "neutral"} />}
       title={dayLabel}
       titleAccessory={<UnsyncedMark recordId={appointment.id} />}
-      subtitle={joinDetails(timeRangeLabel, teamNames)}
+      subtitle={joinDetails(formatTimeRange(appointment, formatDate), teamNames)}
       onPress={() => router.push(`/appointments/${appointment.id}`)}
     />
   );

@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
-import { useDayLabel } from "../scheduleLabels";
+import { useDayLabel } from "../useDayLabel";
 import { useWorker } from "./workers";
 
 /** A staff member keeps their time entries after the job has left their device. */

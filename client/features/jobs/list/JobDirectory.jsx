@@ -13,7 +13,7 @@ import { useJobSearch } from "@/store/jobSearch";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
-import { useDayLabel } from "../scheduleLabels";
+import { useDayLabel } from "../useDayLabel";
 
 const STATUS_ORDER = ["active", "planned", "done", "cancelled"];
 
@@ -78,5 +78,5 @@ function groupJobsByStatus(jobs) {
 function DirectoryRow({ job }) {
   const customer = useRecord("customers", job.customerId);
   const completionLabel = useDayLabel(job.completedAt);
-  return <JobRow job={job} subtitle={joinDetails(customer?.name, completionLabel)} />;
+  return <JobRow job={job} subtitle={joinDetails(customer?.name, completionLabel)} hasStatusBadge={false} />;
 }

@@ -23,7 +23,7 @@ import { CollapsibleList } from "../CollapsibleList";
 import { EditTimeEntrySheet } from "../hours/EditTimeEntrySheet";
 import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";
 import { JobTimeEntryRow } from "../hours/TimeEntryRow";
-import { useDayLabel } from "../scheduleLabels";
+import { useDayLabel } from "../useDayLabel";
 import { NextAppointmentCard } from "./NextAppointmentCard";
 
 /** A staff member's home. Their device holds only their own jobs, appointments and time entries. */

@@ -9,13 +9,14 @@ import { openDirections, startCall } from "@/components/deviceActions";
 import { Icon } from "@/components/Icon";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { Text } from "@/components/Text";
+import { formatTimeRange } from "@/domain/appointmentInterval";
 import { useAppointmentActions } from "@/store/appointmentActions";
 import { useNow } from "@/store/clock";
 import { useRecord } from "@/store/records";
 import { useViewerId } from "@/store/sessionStore";
 import { joinDetails, joinLines } from "@/utils/text";
 
-import { useDayLabel, useTimeRangeLabel } from "../scheduleLabels";
+import { useDayLabel } from "../useDayLabel";
 
 // In points at normal font size. Below it, the icon would make the arrival button's label wrap.
 const MIN_WIDTH_FOR_ARRIVAL_ICON = 350;
@@ -82,7 +83,7 @@ function ScheduleLine({ appointment }) {
   const viewerId = useViewerId();
   const hasStarted = new Date(appointment.start) <= useNow();
   const dayLabel = useDayLabel(appointment.start);
-  const timeRangeLabel = useTimeRangeLabel(appointment);
+  const timeRangeLabel = formatTimeRange(appointment, formatDate);
   const arrivedAt = appointment.arrivals[viewerId];
 
   return (

@@ -1,7 +1,6 @@
 import { differenceInCalendarDays, isSameYear, parseISO } from "date-fns";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { getAppointmentInterval } from "@/domain/appointmentInterval";
 import { useToday } from "@/store/clock";
 
 const LABELS_BY_DAY_OFFSET = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
@@ -20,11 +19,4 @@ export function useDayLabel(isoText) {
   const date = parseISO(isoText);
   const dateStyle = isSameYear(date, today) ? "weekday" : "date";
   return LABELS_BY_DAY_OFFSET[differenceInCalendarDays(date, today)] ?? formatDate(date, dateStyle);
-}
-
-/** "08:30–12:30" */
-export function useTimeRangeLabel(appointment) {
-  const { formatDate } = useFormatter();
-  const { start, end } = getAppointmentInterval(appointment);
-  return `${formatDate(start, "time")}–${formatDate(end, "time")}`;
 }
