@@ -20,7 +20,7 @@ export const BILLING_PERIODS = {
 export const PRO_FEATURES = [
   "Unlimited customers and jobs",
   "Unlimited staff, with team invitations",
-  "Quotes and invoices without a watermark",
+  "No watermark on your PDFs",
   "Unlimited reminders",
 ];
 

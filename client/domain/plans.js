@@ -6,6 +6,8 @@ import { formatCount } from "@/utils/text";
 
 /** @typedef {import("@/api/schema").components["schemas"]["BusinessResponse"]} Business */
 
+const COUNTDOWN_DAY_COUNT = 31;
+
 /** @param {Business | undefined} business */
 export function getPlan(business, now) {
   if (business?.trialEndsAt && now < new Date(business.trialEndsAt)) {
@@ -19,7 +21,7 @@ export function hasPaidPeriod(business, now) {
   return Boolean(business?.planRenewsAt) && now < new Date(business.planRenewsAt);
 }
 
-/** True for a bought or granted plan that has not been cancelled, also during its trial. */
+/** True for a plan that renews, also during its trial. A plan that the operator has granted never does. */
 export function isSubscribed(business, now) {
   return hasPaidPeriod(business, now) && !business.cancelAtPeriodEnd;
 }
@@ -38,7 +40,7 @@ export function getRemainingCapacity({ plan, freeLimit = Infinity, records }) {
 }
 
 /**
- * "Free plan", "Trial · 5 days left", "Pro plan" or, after a cancellation, "Pro · 12 days left".
+ * "Free plan", "Trial · 5 days left", "Pro plan" or, near the end of one that does not renew, "Pro · 12 days left".
  *
  * @param {Business} business
  */
@@ -48,7 +50,9 @@ export function describePlan(business, now) {
     return `Trial · ${describeRemainingDays(business.trialEndsAt, now)}`;
   }
   if (plan === "pro") {
-    return business.cancelAtPeriodEnd ? `Pro · ${describeRemainingDays(business.planRenewsAt, now)}` : "Pro plan";
+    const isEndingSoon =
+      business.cancelAtPeriodEnd && differenceInCalendarDays(business.planRenewsAt, now) <= COUNTDOWN_DAY_COUNT;
+    return isEndingSoon ? `Pro · ${describeRemainingDays(business.planRenewsAt, now)}` : "Pro plan";
   }
   return "Free plan";
 }

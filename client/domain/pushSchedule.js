@@ -1,9 +1,11 @@
-import { format } from "date-fns";
+import { format, startOfDay } from "date-fns";
 import countBy from "lodash/countBy";
+import memoize from "lodash/memoize";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
 import { toCalendarDate } from "@/utils/dates";
+import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 import { joinDetails } from "@/utils/text";
 
 import { getReminderDate, getReminderTime } from "./reminders";
@@ -13,6 +15,14 @@ import { getReminderDate, getReminderTime } from "./reminders";
 
 // iOS keeps 64 scheduled notifications and drops the rest.
 const MAX_SCHEDULED_COUNT = 60;
+
+// Most syncs change no appointment, and then need no scan. UTC timestamps order as text, so the scan parses no date.
+const getAppointmentLister = memoizeByIdentity((appointmentsById) =>
+  memoize((minStart) => {
+    const appointments = Object.values(appointmentsById).filter(({ start }) => start >= minStart);
+    return sortBy(appointments, "start");
+  }),
+);
 
 /**
  * Lists the nearest pushes of `kinds`: the server's allocation, corrected for the appointments that have been created,
@@ -29,7 +39,10 @@ export function planPushes({ allocation, records, kinds, now }) {
   const [currentPushes, stalePushes] = partition(futurePushes, (push) => isPushCurrent(push, records));
 
   const allocatedIds = new Set(currentPushes.map((push) => push.appointmentId));
-  const unallocatedAppointments = listUpcomingAppointments(records, now).filter(({ id }) => !allocatedIds.has(id));
+  const upcomingAppointments = getAppointmentLister(records.appointments)(startOfDay(now).toISOString());
+  const unallocatedAppointments = upcomingAppointments.filter(
+    (appointment) => !allocatedIds.has(appointment.id) && hasReminder(appointment, records),
+  );
   const provisionalPushes = selectWithinCapacity(unallocatedAppointments, { allocation, stalePushes, now }).map(
     (appointment) => buildReminder(appointment, records),
   );
@@ -50,15 +63,6 @@ function isPushCurrent(push, records) {
   }
   const appointment = records.appointments[push.appointmentId];
   return hasReminder(appointment, records) && Date.parse(appointment.start) === Date.parse(push.appointmentStart);
-}
-
-function listUpcomingAppointments(records, now) {
-  // UTC timestamps order as text, which saves parsing every appointment's date.
-  const timestamp = now.toISOString();
-  const appointments = Object.values(records.appointments).filter(
-    (appointment) => appointment.start > timestamp && hasReminder(appointment, records),
-  );
-  return sortBy(appointments, "start");
 }
 
 function selectWithinCapacity(appointments, { allocation, stalePushes, now }) {

@@ -3,30 +3,30 @@ import { describePlan, getPlan, isSubscribed } from "./plans";
 /** @typedef {import("@/api/schema").components["schemas"]["BusinessResponse"]} Business */
 
 const ACTIVE_BADGE = { label: "Active", tone: "success" };
-const CANCELLED_BADGE = { label: "Cancelled", tone: "solid" };
 
 /**
- * @param {{ business: Business, now: Date, hasStore: boolean }} state Without a store, no plan renews by itself.
+ * @param {{ business: Business, now: Date }} state
  * @param {import("@/utils/format").Formatter} formatter
  * @returns {{ title: string, message: string, badge: { label: string, tone: string } | null }}
  */
-export function describeSubscription({ business, now, hasStore }, { formatDate }) {
+export function describeSubscription({ business, now }, { formatDate }) {
   const plan = getPlan(business, now);
   const title = describePlan(business, now);
   if (plan === "free") {
     return { title, badge: null, message: describeFreePlan(business, formatDate) };
   }
   if (!isSubscribed(business, now)) {
+    const { endsAt, endLabel } = getLastPeriod(business);
     return {
       title,
-      badge: business.cancelAtPeriodEnd ? CANCELLED_BADGE : null,
-      message: `You go back to the free plan on ${formatDate(getLastPeriod(business).endsAt)}. All your records stay.`,
+      badge: business.cancelAtPeriodEnd ? { label: endLabel, tone: "solid" } : null,
+      message: `You go back to the free plan on ${formatDate(endsAt)}. All your records stay.`,
     };
   }
   const message =
     plan === "trial"
       ? `Your trial continues as Pro on ${formatDate(business.trialEndsAt)}.`
-      : `${hasStore ? "Renews on" : "Runs until"} ${formatDate(business.planRenewsAt)}.`;
+      : `Renews on ${formatDate(business.planRenewsAt)}.`;
   return { title, badge: ACTIVE_BADGE, message };
 }
 
@@ -39,5 +39,8 @@ function describeFreePlan(business, formatDate) {
 
 function getLastPeriod({ trialEndsAt, planRenewsAt }) {
   const isProLast = planRenewsAt && (!trialEndsAt || new Date(planRenewsAt) > new Date(trialEndsAt));
-  return isProLast ? { name: "Pro plan", endsAt: planRenewsAt } : { name: "trial", endsAt: trialEndsAt };
+  // `cancelAtPeriodEnd` is also set on a plan that the operator has granted, which nobody has cancelled.
+  return isProLast
+    ? { name: "Pro plan", endsAt: planRenewsAt, endLabel: "Won't renew" }
+    : { name: "trial", endsAt: trialEndsAt, endLabel: "Cancelled" };
 }

@@ -6,8 +6,8 @@ import { describeSubscription } from "./subscriptionStatus";
 const NOW = new Date("2027-03-15T09:00:00Z");
 const [PAST, SOON, NEXT_YEAR] = ["2027-03-08T09:00:00Z", "2027-03-20T09:00:00Z", "2028-03-13T09:00:00Z"];
 
-function describeBusiness(fields, hasStore = true) {
-  return describeSubscription({ business: buildFreeBusiness(fields), now: NOW, hasStore }, createFormatter("en-GB"));
+function describeBusiness(fields) {
+  return describeSubscription({ business: buildFreeBusiness(fields), now: NOW }, createFormatter("en-GB"));
 }
 
 test.each([
@@ -16,6 +16,7 @@ test.each([
   [{ trialEndsAt: "2027-03-15T20:00:00Z" }, "Trial · ends today"],
   [{ trialEndsAt: "2027-03-15T09:00:00Z" }, "Free plan"],
   [{ trialEndsAt: PAST, planRenewsAt: NEXT_YEAR }, "Pro plan"],
+  [{ planRenewsAt: NEXT_YEAR, cancelAtPeriodEnd: true }, "Pro plan"],
   [{ planRenewsAt: SOON, cancelAtPeriodEnd: true }, "Pro · 5 days left"],
 ])("the title for %j is %s", (fields, expectedTitle) => {
   expect(describeBusiness(fields).title).toBe(expectedTitle);
@@ -32,6 +33,10 @@ test.each([
   expect(describeBusiness(fields).message).toContain(expectedSentence);
 });
 
-test("promises no renewal without a store", () => {
-  expect(describeBusiness({ planRenewsAt: NEXT_YEAR }, false).message).toBe("Runs until 13 Mar 2028.");
+test.each([
+  [{ trialEndsAt: SOON, planRenewsAt: SOON, cancelAtPeriodEnd: true }, "Cancelled"],
+  [{ planRenewsAt: NEXT_YEAR, cancelAtPeriodEnd: true }, "Won't renew"],
+  [{ planRenewsAt: NEXT_YEAR }, "Active"],
+])("the badge for %j is %s", (fields, expectedLabel) => {
+  expect(describeBusiness(fields).badge.label).toBe(expectedLabel);
 });

@@ -14,6 +14,18 @@ for (const [role, logInUser] of Object.entries({ owner: logInDemoOwner, staff: l
   });
 }
 
+test("permission prompt of staff", async ({ page }) => {
+  await signInUser(page, await logInDemoStaffMember());
+  await expect(getButton(page, "Turn on reminders")).toBeVisible();
+  await captureScreen(page, "reminder-prompt");
+});
+
+test("reminder hint", async ({ page, owner }) => {
+  await signInUser(page, owner, "/appointments/new?date=2099-03-16");
+  await expect(getButton(page, "Turn on reminders")).toBeVisible();
+  await captureScreen(page, "reminder-hint");
+});
+
 test("notification settings without permission", async ({ page, owner }) => {
   await signInUser(page, owner, "/notifications");
   await expect(getText(page, "Upgrade")).toBeVisible();

@@ -1,9 +1,8 @@
-import { logInDemoOwner } from "../support/account";
 import { API_URL } from "../support/addresses";
 import { getButton, getText, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { expireTrial, fillCustomerLimit } from "../support/plans";
+import { expireTrial, fillCustomerLimit, grantProPlan } from "../support/plans";
 
 const TRIAL_BUTTON = "Start 7-day free trial";
 
@@ -58,8 +57,10 @@ test("free and cancelled subscription", async ({ page, owner }) => {
   await captureScreen(page, "subscription-cancelled");
 });
 
-test("pro subscription and update banner", async ({ page }) => {
-  await signInUser(page, await logInDemoOwner(), "/subscription");
+test("pro subscription and update banner", async ({ page, owner }) => {
+  await fillCustomerLimit(owner);
+  await grantProPlan(owner);
+  await signInUser(page, owner, "/subscription");
   await expect(getText(page, "Pro plan")).toBeVisible();
   await captureScreen(page, "subscription-pro");
 

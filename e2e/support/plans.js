@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-const TRIAL_DAY_COUNT = 7;
+// A day more than the trial: the app's clock ticks every 30 s, so an end at this very moment would show late.
+const BACKDATE_DAY_COUNT = 8;
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 export function expireTrial(owner) {
-  return owner.post("/dev/subscription/backdate", { days: TRIAL_DAY_COUNT });
+  return owner.post("/dev/subscription/backdate", { days: BACKDATE_DAY_COUNT });
 }
 
 /** A first purchase starts the trial, which continues as pro once it has expired. */

@@ -5,9 +5,10 @@ import { AppState, Linking } from "react-native";
 import { buildAppointment, buildFreeBusiness, buildJob, buildStaffMember } from "@/test/factories";
 import { createFakeAdapters } from "@/test/fakeAdapters";
 import { buildErrorResponse, createFakeServer } from "@/test/fakeServer";
-import { buildAllocation, buildReminderPush, buildTipPush } from "@/test/pushFactories";
+import { buildAllocation, buildCappedAllocation, buildReminderPush, buildTipPush } from "@/test/pushFactories";
 import { buildStaffUser, pressButton, renderApp, settleApp } from "@/test/renderApp";
 
+const STAFF_USER = buildStaffUser(buildStaffMember());
 const JOB = buildJob();
 const APPOINTMENT = buildAppointment({ id: "a1", jobId: JOB.id, start: "2027-03-16T07:30:00Z" });
 const PUSHES = [buildReminderPush(APPOINTMENT), buildTipPush("2027-03-16")];
@@ -52,6 +53,14 @@ describe("scheduling", () => {
     expect(await adapters.push.listScheduledIds()).toEqual(["tip:2027-03-16"]);
   });
 
+  test("cancels all notifications at sign-out", async () => {
+    const { adapters } = await renderWithPushes("/more");
+
+    await pressButton("Sign out");
+
+    expect(adapters.push.listScheduled()).toEqual([]);
+  });
+
   test("keeps the notifications when the app starts offline", async () => {
     const { adapters, server } = await renderWithPushes("/notifications");
     screen.unmount();
@@ -77,6 +86,68 @@ describe("scheduling", () => {
     await renderWithPushes("/", { adapters });
 
     expect(routerScreen).toHavePathname("/appointments/a1");
+  });
+});
+
+describe("booking", () => {
+  const NEW_APPOINTMENT_URL = `/appointments/new?jobId=${JOB.id}&date=2027-03-16`;
+
+  test("schedules a new appointment's reminder offline", async () => {
+    const { adapters, setOnline } = await renderWithPushes(NEW_APPOINTMENT_URL);
+    await setOnline(false);
+
+    await pressButton("Save appointment");
+
+    expect(adapters.push.listScheduled().at(-1)).toMatchObject({
+      at: "2027-03-16T06:00:00.000Z",
+      text: "Tue 16 Mar at 08:00",
+    });
+  });
+
+  test("requests the permission after the first booking", async () => {
+    const { adapters } = await renderWithPushes(NEW_APPOINTMENT_URL, { permission: "undetermined" });
+
+    await pressButton("Save appointment");
+
+    expect(adapters.push.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  test("turns reminders on from the form", async () => {
+    await renderWithPushes(NEW_APPOINTMENT_URL, { permission: "undetermined" });
+
+    await pressButton("Turn on reminders");
+
+    expect(screen.getByText("You get a reminder at 07:00.")).toBeVisible();
+  });
+
+  test("says that a reminder over the free cap is held", async () => {
+    const appointments = ["04", "05", "06"].map((hour) => buildAppointment({ start: `2027-03-16T${hour}:00:00Z` }));
+    const { server, syncApp } = await renderWithPushes(NEW_APPOINTMENT_URL);
+    setAllocation(server, buildCappedAllocation(appointments));
+
+    await syncApp();
+
+    expect(screen.getByText(/so this one waits until the next day/)).toBeVisible();
+  });
+});
+
+describe("the permission prompt of staff", () => {
+  const renderMyJobs = () => renderWithPushes("/my-jobs", { permission: "undetermined", user: STAFF_USER });
+
+  test("schedules the reminders once accepted", async () => {
+    const { adapters } = await renderMyJobs();
+
+    await pressButton("Turn on reminders");
+
+    expect(await adapters.push.listScheduledIds()).toEqual(["reminder:a1"]);
+  });
+
+  test("disappears once declined", async () => {
+    await renderMyJobs();
+
+    await pressButton("No thanks");
+
+    expect(screen.queryByText("Never miss a visit")).toBeNull();
   });
 });
 
@@ -152,7 +223,7 @@ describe("Notifications screen", () => {
   });
 
   test("offers staff no tips", async () => {
-    await renderWithPushes("/notifications", { user: buildStaffUser(buildStaffMember()) });
+    await renderWithPushes("/notifications", { user: STAFF_USER });
 
     expect(screen.getAllByRole("switch")).toEqual([screen.getByLabelText("Reminders")]);
   });

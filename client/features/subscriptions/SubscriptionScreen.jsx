@@ -13,7 +13,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { SyncNotice } from "@/components/records/SyncNotice";
 import { Text } from "@/components/Text";
-import { isSubscribed } from "@/domain/plans";
+import { hasPaidPeriod, isSubscribed } from "@/domain/plans";
 import { describeSubscription } from "@/domain/subscriptionStatus";
 import { useNow } from "@/store/clock";
 import { openPaywall, usePlan } from "@/store/plan";
@@ -47,7 +47,7 @@ export function SubscriptionScreen() {
     <Screen header={<StackHeader title="Subscription" />} footer={footer}>
       <ScrollContent isRefreshable>
         <SyncNotice />
-        <PlanCard {...describeSubscription({ business, now, hasStore }, useFormatter())} />
+        <PlanCard {...describeSubscription({ business, now }, useFormatter())} />
         <UsageList />
         <RowGroup title="Billing">
           {hasStore ? (
@@ -60,7 +60,9 @@ export function SubscriptionScreen() {
               onPress={billingActions.restorePurchase}
             />
           ) : (
-            <OperatorContactRow title={hasSubscription ? "Extend or change your plan" : "Get Crewslate Pro"} />
+            <OperatorContactRow
+              title={hasPaidPeriod(business, now) ? "Extend or change your plan" : "Get Crewslate Pro"}
+            />
           )}
         </RowGroup>
         {hasStore && hasSubscription && (
