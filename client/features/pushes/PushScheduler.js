@@ -51,13 +51,18 @@ function usePushNavigation() {
 /** The appointment form has just named the reminder, so the system's prompt needs no introduction. */
 function usePromptAfterBooking() {
   const { isPromptDue, acceptPrompt } = usePermissionPrompt();
-  const hasBooked = useSyncStore((state) =>
-    state.mutations.some(({ type, collection }) => type === "create" && collection === "appointments"),
-  );
 
   useEffect(() => {
-    if (hasBooked && isPromptDue) {
-      acceptPrompt();
+    if (!isPromptDue) {
+      return undefined;
     }
-  }, [acceptPrompt, hasBooked, isPromptDue]);
+    // A subscription, because the mutation can leave the queue before the next render.
+    const unsubscribe = useSyncStore.subscribe(({ mutations }) => {
+      if (mutations.some(({ type, collection }) => type === "create" && collection === "appointments")) {
+        unsubscribe();
+        acceptPrompt();
+      }
+    });
+    return unsubscribe;
+  }, [acceptPrompt, isPromptDue]);
 }
