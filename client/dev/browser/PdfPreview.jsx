@@ -13,7 +13,7 @@ export function PdfPreview({ html }) {
       {scale > 0 && (
         <iframe
           title="PDF preview"
-          sandbox=""
+          sandbox="allow-same-origin"
           srcDoc={html}
           style={{
             position: "absolute",

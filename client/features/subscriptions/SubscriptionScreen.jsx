@@ -31,7 +31,7 @@ export function SubscriptionScreen() {
   const isFree = usePlan() === "free";
   const billingActions = useBillingActions();
   const { status, paidOffers } = useOffers();
-  const hasStore = status !== "loaded" || paidOffers.length > 0;
+  const hasStore = status === "failed" || paidOffers.length > 0;
   const hasSubscription = isSubscribed(business, now);
   const canUpgrade = isFree || (hasStore && !hasSubscription);
   const hasNotice = billingActions.isActivationPending || billingActions.errorMessage !== null;
@@ -49,22 +49,24 @@ export function SubscriptionScreen() {
         <SyncNotice />
         <PlanCard {...describeSubscription({ business, now }, useFormatter())} />
         <UsageList />
-        <RowGroup title="Billing">
-          {hasStore ? (
-            <ListRow
-              leading={<IconTile icon="refresh" />}
-              title={billingActions.runningAction === "restore" ? "Restoring…" : "Restore purchase"}
-              subtitle="If you've paid and don't see it here"
-              subtitleLineCount={2}
-              trailing={null}
-              onPress={billingActions.restorePurchase}
-            />
-          ) : (
-            <OperatorContactRow
-              title={hasPaidPeriod(business, now) ? "Extend or change your plan" : "Get Crewslate Pro"}
-            />
-          )}
-        </RowGroup>
+        {status !== "loading" && (
+          <RowGroup title="Billing">
+            {hasStore ? (
+              <ListRow
+                leading={<IconTile icon="refresh" />}
+                title={billingActions.runningAction === "restore" ? "Restoring…" : "Restore purchase"}
+                subtitle="If you've already paid"
+                subtitleLineCount={2}
+                trailing={null}
+                onPress={billingActions.restorePurchase}
+              />
+            ) : (
+              <OperatorContactRow
+                title={hasPaidPeriod(business, now) ? "Extend or change your plan" : "Get Crewslate Pro"}
+              />
+            )}
+          </RowGroup>
+        )}
         {hasStore && hasSubscription && (
           <Text variant="caption" color="textMuted" className="px-1">
             Change or cancel under Subscriptions in your phone's app store. You keep Pro until the end of the period,

@@ -42,7 +42,7 @@ export function UpdateBannerLayout({ children }) {
 function UpdateBanner() {
   const storeUrl = useAdapters().storeReview.getStoreUrl();
   if (!storeUrl) {
-    return <Banner icon="arrow-up-circle" message="Crewslate is out of date. Please install the update." />;
+    return <Banner icon="arrow-up-circle" message="Crewslate is out of date. Please update." />;
   }
   const openStore = () => Linking.openURL(storeUrl).catch(() => showErrorToast("Couldn't open your app store."));
   return <Banner icon="arrow-up-circle" message="Crewslate is out of date." actionLabel="Update" onPress={openStore} />;

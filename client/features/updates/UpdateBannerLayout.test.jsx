@@ -15,7 +15,7 @@ test("shows no banner at the minimum version", async () => {
 test("shows the banner below the minimum version", async () => {
   await renderApp("/sync", { adapters: createOutdatedAdapters() });
 
-  expect(screen.getByText("Crewslate is out of date. Please install the update.")).toBeVisible();
+  expect(screen.getByText("Crewslate is out of date. Please update.")).toBeVisible();
 });
 
 test("opens the store page if the app has one", async () => {
