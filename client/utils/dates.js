@@ -1,4 +1,6 @@
-import { formatISO } from "date-fns";
+import { differenceInCalendarDays, formatISO } from "date-fns";
+
+const LABELS_BY_DAY_OFFSET = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
 /**
  * Returns the device's local YYYY-MM-DD.
@@ -7,4 +9,9 @@ import { formatISO } from "date-fns";
  */
 export function toCalendarDate(time) {
   return formatISO(time, { representation: "date" });
+}
+
+/** "Yesterday", "Today" or "Tomorrow". Undefined for any other day. */
+export function getRelativeDayLabel(date, now) {
+  return LABELS_BY_DAY_OFFSET[differenceInCalendarDays(date, now)];
 }

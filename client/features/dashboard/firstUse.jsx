@@ -52,7 +52,7 @@ function useNextInvoiceStep() {
       message: "Then you'll see your revenue here, and which jobs and staff earn the most.",
       label: "Create invoice",
       icon: "add",
-      onPress: () => router.push("/documents/new?kind=invoice"),
+      onPress: () => router.navigate("/documents/new?kind=invoice"),
     };
   }
   return {

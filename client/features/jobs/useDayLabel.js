@@ -1,9 +1,8 @@
-import { differenceInCalendarDays, isSameYear, parseISO } from "date-fns";
+import { isSameYear, parseISO } from "date-fns";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { useToday } from "@/store/clock";
-
-const LABELS_BY_DAY_OFFSET = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
+import { getRelativeDayLabel } from "@/utils/dates";
 
 /**
  * "Today", "Tue 12 Jan", or in another year "12 Jan 2026". Null without `isoText`.
@@ -18,5 +17,5 @@ export function useDayLabel(isoText) {
   }
   const date = parseISO(isoText);
   const dateStyle = isSameYear(date, today) ? "weekday" : "date";
-  return LABELS_BY_DAY_OFFSET[differenceInCalendarDays(date, today)] ?? formatDate(date, dateStyle);
+  return getRelativeDayLabel(date, today) ?? formatDate(date, dateStyle);
 }

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, isSameDay, isSameYear } from "date-fns";
+import { isSameDay, isSameYear } from "date-fns";
 import { View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -10,14 +10,13 @@ import { Text } from "@/components/Text";
 import { formatDuration, formatTimeRange, getAppointmentInterval } from "@/domain/appointmentInterval";
 import { useNow } from "@/store/clock";
 import { joinDetails } from "@/utils/text";
-
-const LABELS_BY_DAY_OFFSET = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
+import { getRelativeDayLabel } from "@/utils/dates";
 
 export function AppointmentSummary({ appointment, job, customer }) {
   const { formatDate } = useFormatter();
   const now = useNow();
   const { start, end } = getAppointmentInterval(appointment);
-  const relativeLabel = start <= now && now < end ? "Now" : LABELS_BY_DAY_OFFSET[differenceInCalendarDays(start, now)];
+  const relativeLabel = start <= now && now < end ? "Now" : getRelativeDayLabel(start, now);
   const yearText = isSameYear(start, now) ? "" : ` ${start.getFullYear()}`;
   const endText = !isSameDay(start, end) && `ends ${formatDate(end, "weekday")}`;
 

@@ -4,7 +4,7 @@ import { findValidDocument } from "@/domain/jobProgress";
 
 /** The owner's actions on `job`, by the names that `getNextActionName` returns. Each holds the props of a button. */
 export function buildJobActions(job, documents, { onChangeStatus, onLogHours, onSuggestPrice }) {
-  const createDocument = (kind) => router.push(`/documents/new?jobId=${job.id}&kind=${kind}`);
+  const createDocument = (kind) => router.navigate(`/documents/new?jobId=${job.id}&kind=${kind}`);
   const openInvoice = () => router.push(`/documents/${findValidDocument(documents, "invoice").id}`);
   const planAppointment = () => router.push(`/appointments/new?jobId=${job.id}`);
 

@@ -28,7 +28,7 @@ export function PriceSuggestion({ job, assignedStaff, onClose }) {
 
   function createQuote() {
     onClose();
-    router.push(`/documents/new?jobId=${job.id}&kind=quote&rate=${suggestion.blendedRate}`);
+    router.navigate(`/documents/new?jobId=${job.id}&kind=quote&rate=${suggestion.blendedRate}`);
   }
 
   return (
