@@ -10,6 +10,9 @@ import { useSyncStore } from "@/store/syncStore";
 import { createFakeAdapters } from "./fakeAdapters";
 import { createFakeServer } from "./fakeServer";
 
+// A test's start URL stands for navigation inside the app, so it keeps its parameters.
+jest.mock("@/app/+native-intent", () => ({}));
+
 /** Monday, 10:00 in Berlin. */
 export const NOW = new Date("2027-03-15T09:00:00Z");
 export const OWNER = {
