@@ -11,7 +11,7 @@ export function Field({ label, isRequired = false, error, hint, children }) {
       </Text>
       {children}
       {error && (
-        <Text variant="caption" color="danger" role="alert" aria-live="polite" className="px-0.5">
+        <Text variant="caption" color="danger" role="alert" accessibilityLiveRegion="polite" className="px-0.5">
           {error}
         </Text>
       )}

@@ -1,7 +1,7 @@
-import { useEffect, useRef } from "react";
-import { Keyboard, TextInput } from "react-native";
+import { useRef } from "react";
 
 import { ScrollContent } from "../layout/ScrollContent";
+import { measureFocusedInput } from "./measureFocusedInput";
 
 // Leaves room for the field's error message.
 const INPUT_MARGIN = 32;
@@ -11,28 +11,27 @@ export function FormContent({ children }) {
   const scrollViewRef = useRef(null);
   const scrollOffsetRef = useRef(0);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener("keyboardDidShow", () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      const viewport = scrollViewRef.current.getNativeScrollRef();
-      if (!input || !viewport.contains(input)) {
-        return;
-      }
-      const hiddenHeight =
-        input.getBoundingClientRect().bottom + INPUT_MARGIN - viewport.getBoundingClientRect().bottom;
-      if (hiddenHeight > 0) {
-        scrollViewRef.current.scrollTo({ y: scrollOffsetRef.current + hiddenHeight });
+  function revealFocusedInput({ nativeEvent }) {
+    const viewportHeight = nativeEvent.layout.height;
+    measureFocusedInput(scrollViewRef.current, ({ bottom }) => {
+      const minScrollOffset = bottom + INPUT_MARGIN - viewportHeight;
+      if (minScrollOffset > scrollOffsetRef.current) {
+        scrollViewRef.current.scrollTo({ y: minScrollOffset });
       }
     });
-    return () => subscription.remove();
-  }, []);
+  }
 
   function recordScrollOffset({ nativeEvent }) {
     scrollOffsetRef.current = nativeEvent.contentOffset.y;
   }
 
   return (
-    <ScrollContent ref={scrollViewRef} onScroll={recordScrollOffset} scrollEventThrottle={16}>
+    <ScrollContent
+      ref={scrollViewRef}
+      onLayout={revealFocusedInput}
+      onScroll={recordScrollOffset}
+      scrollEventThrottle={16}
+    >
       {children}
     </ScrollContent>
   );

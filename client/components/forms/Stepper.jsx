@@ -18,7 +18,7 @@ export function Stepper({ label, text, onDecrease, onIncrease, onPressText }) {
           onPress={onPressText}
         />
       ) : (
-        <Text variant="heading" aria-live="polite" className="min-w-11 text-center">
+        <Text variant="heading" accessibilityLiveRegion="polite" className="min-w-11 text-center">
           {text}
         </Text>
       )}

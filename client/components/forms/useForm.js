@@ -38,8 +38,12 @@ export function useForm({ initialValues: initialValuesOption, schema, onSubmit, 
     } catch (error) {
       isLockedRef.current = false;
       const message = describeError(error, errorMessages);
+      const refusedField =
+        error.code === "invalid_input" && Object.keys(error.fields).find((name) => name in initialValues);
       if (errorFields[error.code]) {
         setFieldError(errorFields[error.code], message);
+      } else if (refusedField) {
+        setFieldError(refusedField, "This wasn't accepted. Check it and try again.");
       } else {
         setSubmitError(message);
       }

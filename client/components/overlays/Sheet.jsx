@@ -1,20 +1,23 @@
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "expo-router";
-import { useEffect, useRef, useState } from "react";
-import { Animated, Keyboard, useWindowDimensions, View } from "react-native";
+import { useRef, useState } from "react";
+import { Animated, useWindowDimensions, View } from "react-native";
 import { Modalize } from "react-native-modalize";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADII, SCREEN_PADDING } from "@/config/theme";
 
+import { measureFocusedInput } from "../forms/measureFocusedInput";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { useColors } from "../theme/useColors";
 import { useIsTopOverlay } from "./useIsTopOverlay";
+import { useModalizeVisibility } from "./useModalizeVisibility";
 
 const ANIMATION_DURATION_MS = 220;
 const TOP_MARGIN = 24;
+const INPUT_LABEL_HEIGHT = 40;
 
 /**
  * A bottom sheet above the navigator and the tab bar. Its `children` mount when it opens, outside the screen's React
@@ -23,10 +26,10 @@ const TOP_MARGIN = 24;
  * @param {object} props
  * @param {string} [props.title] Adds a heading with a close button. Without it, pass `label` for screen readers.
  * @param {boolean} [props.isFullHeight] For content that scrolls by itself, such as a list.
- * @param {boolean} [props.isLocked] Leaves closing to `onClose`: a swipe or a tap outside does nothing.
+ * @param {boolean} [props.isLocked] Leaves closing to `onClose`: not to a swipe, a tap outside or another screen.
  */
 export function Sheet({ isOpen, ...panelProps }) {
-  const isVisible = useIsFocused() && isOpen;
+  const isVisible = (useIsFocused() || Boolean(panelProps.isLocked)) && isOpen;
   const [isMounted, setIsMounted] = useState(false);
   if (isVisible && !isMounted) {
     setIsMounted(true);
@@ -42,46 +45,28 @@ export function Sheet({ isOpen, ...panelProps }) {
 }
 
 function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = false, onClose, onHidden, children }) {
-  const modalRef = useRef(null);
+  const { modalRef, requestClose, handleCloseStart, handleClosed } = useModalizeVisibility({
+    isVisible,
+    onClose,
+    onHidden,
+  });
+  const scrollViewRef = useRef(null);
   const isTopOverlay = useIsTopOverlay(isVisible);
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
   const animationConfig = { timing: { duration: useReducedMotion() ? 0 : ANIMATION_DURATION_MS } };
 
-  // Modalize keeps the callbacks of the render in which it opened or started to close.
-  const latestPropsRef = useRef(null);
-  useEffect(() => {
-    latestPropsRef.current = { isVisible, onClose };
-  });
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (isVisible) {
-      modalRef.current.open();
-    } else {
-      modalRef.current.close();
-    }
-  }, [isVisible]);
-
-  function requestClose() {
-    if (latestPropsRef.current.isVisible) {
-      latestPropsRef.current.onClose();
-    }
-    return true;
-  }
-
-  function handleClosed() {
-    // The sheet may have been opened again during its closing animation.
-    if (latestPropsRef.current.isVisible) {
-      requestAnimationFrame(() => modalRef.current?.open());
-    } else {
-      onHidden();
-    }
+  // The keyboard shortens the sheet. The focused input goes to the top, which leaves most room for the button below it.
+  function scrollToFocusedInput() {
+    measureFocusedInput(scrollViewRef.current, ({ top }) =>
+      scrollViewRef.current.scrollTo({ y: top - INPUT_LABEL_HEIGHT }),
+    );
   }
 
   const content = (
     <View
+      collapsable={false}
       role="dialog"
       aria-label={label}
       onAccessibilityEscape={requestClose}
@@ -101,12 +86,15 @@ function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = 
   );
   const contentProps = isFullHeight
     ? { modalHeight: maxHeight, customRenderer: <Animated.View style={{ flex: 1 }}>{content}</Animated.View> }
-    : { adjustToContentHeight: true, disableScrollIfPossible: false, children: content };
+    : { adjustToContentHeight: true, disableScrollIfPossible: false, contentRef: scrollViewRef, children: content };
 
   return (
     <View
+      // A phone would flatten this view, and Modalize's zIndex would then cover dialogs, toasts and later sheets.
+      collapsable={false}
       // A modal view hides its siblings from screen readers, and so would hide a dialog above it.
       accessibilityViewIsModal={isTopOverlay}
+      importantForAccessibility={isTopOverlay ? "auto" : "no-hide-descendants"}
       className="absolute inset-0"
       style={{ pointerEvents: isVisible ? "auto" : "box-only" }}
     >
@@ -122,7 +110,8 @@ function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = 
         scrollViewProps={isFullHeight ? undefined : { keyboardShouldPersistTaps: "handled" }}
         openAnimationConfig={animationConfig}
         closeAnimationConfig={animationConfig}
-        onClose={requestClose}
+        onLayout={scrollToFocusedInput}
+        onClose={handleCloseStart}
         onBackButtonPress={requestClose}
         onClosed={handleClosed}
         overlayStyle={{ backgroundColor: colors.scrim }}

@@ -1,6 +1,6 @@
 import { Toast } from "@gluestack-ui/themed";
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -44,7 +44,7 @@ export async function runWithFeedback(action, successMessage) {
 
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET + (Keyboard.isVisible() ? Keyboard.metrics().height : 0);
 
   useEffect(() => hideToast, []);
   useEffect(() => {
