@@ -7,6 +7,7 @@ import uniq from "lodash/uniq";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
 import { getAppointmentInterval, overlapsSlot } from "./appointmentInterval";
+import { buildChangedGroups, diffRecords, listRecords } from "./recordGroups";
 
 /** @typedef {import("./appointmentInterval").Appointment} Appointment */
 /**
@@ -46,14 +47,14 @@ export function updateAppointmentIndex(index, appointmentsById) {
   if (appointmentsById === index.appointmentsById) {
     return index;
   }
-  const appointments = Object.values(appointmentsById);
-  const changes = findChanges(index, { appointments, appointmentsById });
+  const diff = diffRecords(index.appointmentsById, appointmentsById);
+  const updateGroups = (groups, listKeys) => ({ ...groups, ...buildChangedGroups(groups, diff, listKeys) });
   return {
-    appointments,
+    appointments: listRecords(appointmentsById),
     appointmentsById,
-    appointmentsByDay: updateGroups(index.appointmentsByDay, changes, listAppointmentDays),
-    unreadByViewerId: updateGroups(index.unreadByViewerId, changes, ({ unreadBy }) => unreadBy),
-    unreadByViewerDay: updateGroups(index.unreadByViewerDay, changes, listViewerDayKeys),
+    appointmentsByDay: updateGroups(index.appointmentsByDay, listAppointmentDays),
+    unreadByViewerId: updateGroups(index.unreadByViewerId, ({ unreadBy }) => unreadBy),
+    unreadByViewerDay: updateGroups(index.unreadByViewerDay, listViewerDayKeys),
   };
 }
 
@@ -88,32 +89,6 @@ export function listUpcomingAppointments(index, staffId, now) {
 
 function collectAppointments(index, dayNumbers) {
   return uniq(dayNumbers.flatMap((dayNumber) => index.appointmentsByDay[dayNumber] ?? []));
-}
-
-/** An edit counts as a removal and an addition. */
-function findChanges(previous, next) {
-  const addedAppointments = next.appointments.filter(
-    (appointment) => previous.appointmentsById[appointment.id] !== appointment,
-  );
-  const replacedAppointments = addedAppointments.flatMap(({ id }) => previous.appointmentsById[id] ?? []);
-  const createdCount = addedAppointments.length - replacedAppointments.length;
-  // The counts show whether a second scan can find anything.
-  const hasDeletions = previous.appointments.length + createdCount > next.appointments.length;
-  const deletedAppointments = hasDeletions ? previous.appointments.filter(({ id }) => !next.appointmentsById[id]) : [];
-  return { addedAppointments, removedAppointments: new Set([...replacedAppointments, ...deletedAppointments]) };
-}
-
-function updateGroups(groups, { removedAppointments, addedAppointments }, listKeys) {
-  const changedGroups = {};
-  function getChangedGroup(key) {
-    changedGroups[key] ??= (groups[key] ?? []).filter((appointment) => !removedAppointments.has(appointment));
-    return changedGroups[key];
-  }
-  removedAppointments.forEach((appointment) => listKeys(appointment).forEach(getChangedGroup));
-  addedAppointments.forEach((appointment) =>
-    listKeys(appointment).forEach((key) => getChangedGroup(key).push(appointment)),
-  );
-  return { ...groups, ...changedGroups };
 }
 
 function listViewerDayKeys(appointment) {

@@ -2,6 +2,8 @@
 
 import groupBy from "lodash/groupBy";
 
+import { sortByDay } from "@/utils/sortByDay";
+
 import { DOCUMENT_STATUSES, isInvoiced, isOpenQuote, isOverdue, isUnpaid } from "./documentStatus";
 
 /** @typedef {import("./documentStatus").Document} Document */
@@ -32,16 +34,16 @@ export function filterDocuments(documents, { filter, month, today }) {
 }
 
 /**
- * By `issuedAt`, then `createdAt`. Sorting each day by itself takes far fewer comparisons than one sort of all.
+ * By `issuedAt`, then `createdAt`.
  *
  * @param {Document[]} documents
  */
 export function sortNewestFirst(documents) {
-  const documentsByDate = groupBy(documents, "issuedAt");
-  return Object.keys(documentsByDate)
-    .sort()
-    .reverse()
-    .flatMap((date) => documentsByDate[date].sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1)));
+  return sortByDay(
+    documents,
+    ({ issuedAt }) => issuedAt,
+    ({ createdAt }) => createdAt,
+  );
 }
 
 /**

@@ -1,6 +1,5 @@
-import orderBy from "lodash/orderBy";
-
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
+import { sortByDay } from "@/utils/sortByDay";
 
 /** @typedef {import("@/api/schema").components["schemas"]["JobResponse"]} Job */
 
@@ -25,8 +24,11 @@ export function isJobOpen(job) {
   return job.status === "planned" || job.status === "active";
 }
 
+const getSortTimestamp = (job) => job.completedAt ?? job.createdAt;
+const getSortDate = (job) => getSortTimestamp(job).slice(0, "YYYY-MM-DD".length);
+
 /** Latest first: a done job by its completion, any other by its creation. */
-export const sortJobs = memoizeByIdentity((jobs) => orderBy(jobs, (job) => job.completedAt ?? job.createdAt, "desc"));
+export const sortJobs = memoizeByIdentity((jobs) => sortByDay(jobs, getSortDate, getSortTimestamp));
 
 /**
  * A staff member is assigned to a job whose planned hours or appointments name them.

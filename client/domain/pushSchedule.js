@@ -8,6 +8,7 @@ import { toCalendarDate } from "@/utils/dates";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 import { joinDetails } from "@/utils/text";
 
+import { listRecords } from "./recordGroups";
 import { getReminderDate, getReminderTime } from "./reminders";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
@@ -19,7 +20,7 @@ const MAX_SCHEDULED_COUNT = 60;
 // Most syncs change no appointment, and then need no scan. UTC timestamps order as text, so the scan parses no date.
 const getAppointmentLister = memoizeByIdentity((appointmentsById) =>
   memoize((minStart) => {
-    const appointments = Object.values(appointmentsById).filter(({ start }) => start >= minStart);
+    const appointments = listRecords(appointmentsById).filter(({ start }) => start >= minStart);
     return sortBy(appointments, "start");
   }),
 );

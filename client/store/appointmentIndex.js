@@ -1,4 +1,9 @@
-import { EMPTY_APPOINTMENT_INDEX, getUnreadAppointments, updateAppointmentIndex } from "@/domain/appointmentIndex";
+import {
+  EMPTY_APPOINTMENT_INDEX,
+  getDayAppointments,
+  getUnreadAppointments,
+  updateAppointmentIndex,
+} from "@/domain/appointmentIndex";
 
 import { useViewerId } from "./sessionStore";
 import { useSyncStore } from "./syncStore";
@@ -18,6 +23,11 @@ function selectAppointmentIndex(state) {
 /** The one index that all screens share. */
 export function useAppointmentIndex() {
   return useSyncStore(selectAppointmentIndex);
+}
+
+/** The appointments of the YYYY-MM-DD `date`, unordered. */
+export function useDayAppointments(date) {
+  return useSyncStore((state) => getDayAppointments(selectAppointmentIndex(state), date));
 }
 
 /** The appointments that the signed-in user has not opened, unordered. */

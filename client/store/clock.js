@@ -28,6 +28,11 @@ export function useNow() {
   return useClockStore((state) => state.now);
 }
 
+/** The primitive `selectValue(now)`. A tick renders the caller again only if that value changes. */
+export function useClockValue(selectValue) {
+  return useClockStore((state) => selectValue(state.now));
+}
+
 /** The device's YYYY-MM-DD. */
 export function useToday() {
   return useClockStore((state) => state.today);

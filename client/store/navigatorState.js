@@ -1,4 +1,5 @@
-import { useSegments } from "expo-router";
+import { useIsFocused, useSegments } from "expo-router";
+import { useState } from "react";
 
 import { useUser } from "./sessionStore";
 
@@ -6,4 +7,15 @@ import { useUser } from "./sessionStore";
 export function useIsNavigatorReady() {
   const [firstSegment] = useSegments();
   return useUser() !== null && firstSegment !== undefined && firstSegment !== "(auth)";
+}
+
+/** `value`, or while the screen is covered, its last one. A covered list thus does no work for each edit above it. */
+export function useValueWhileFocused(value) {
+  // The callbacks allow `value` to be a function.
+  const [displayedValue, setDisplayedValue] = useState(() => value);
+  const isFocused = useIsFocused();
+  if (isFocused && displayedValue !== value) {
+    setDisplayedValue(() => value);
+  }
+  return displayedValue;
 }

@@ -3,12 +3,13 @@ import { router } from "expo-router";
 import { countLimitedRecords, getPlan, getRemainingCapacity } from "@/domain/plans";
 
 import { useAppConfig } from "./appConfig";
-import { useNow } from "./clock";
+import { useClockValue } from "./clock";
 import { useBusiness, useRecords } from "./records";
 
 /** @returns {"free" | "trial" | "pro"} */
 export function usePlan() {
-  return getPlan(useBusiness(), useNow());
+  const business = useBusiness();
+  return useClockValue((now) => getPlan(business, now));
 }
 
 /**

@@ -1,17 +1,12 @@
 /** Hooks that read the local copy. None of them waits for the network. */
 
-import castArray from "lodash/castArray";
-import groupBy from "lodash/groupBy";
-import memoize from "lodash/memoize";
 import { useShallow } from "zustand/react/shallow";
 
+import { listRecords } from "@/domain/recordGroups";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";
-import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
+import { listRecordsWhere } from "./recordIndexes";
 import { useSyncStore } from "./syncStore";
-
-const listRecords = memoizeByIdentity(Object.values);
-const getGrouper = memoizeByIdentity((recordsById) => memoize((field) => groupBy(listRecords(recordsById), field)));
 
 /** For event handlers. Components use the hooks. */
 export function getRecords() {
@@ -34,11 +29,7 @@ export function useRecords(collection) {
 
 /** The records whose `field` equals `value`, or one of an array of values, from an index that all callers share. */
 export function useRecordsWhere(collection, field, value) {
-  function selectRecords(state) {
-    const recordsByValue = getGrouper(state.records[collection])(field);
-    return castArray(value).flatMap((fieldValue) => recordsByValue[fieldValue] ?? []);
-  }
-  return useSyncStore(useShallow(selectRecords));
+  return useSyncStore(useShallow((state) => listRecordsWhere(state.records, collection, field, value)));
 }
 
 /**

@@ -24,6 +24,10 @@ const splitMutations = memoizeByIdentity((mutations) => {
   return { rejectedMutations, pendingMutations, pendingIds: new Set(pendingMutations.map(({ recordId }) => recordId)) };
 });
 
+export function selectPendingMutations(state) {
+  return splitMutations(state.mutations).pendingMutations;
+}
+
 function selectIsOffline(state) {
   return !state.isConnected || isConnectionError(state.syncError);
 }
@@ -47,7 +51,7 @@ export function useSyncStatus() {
       isOffline: selectIsOffline(state),
       hasServerError: state.syncError !== null && !selectIsOffline(state),
       isStorageFull: state.isStorageFull,
-      pendingMutations: splitMutations(state.mutations).pendingMutations,
+      pendingMutations: selectPendingMutations(state),
       rejectedMutations: splitMutations(state.mutations).rejectedMutations,
     })),
   );

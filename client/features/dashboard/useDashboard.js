@@ -7,10 +7,10 @@ import { useServerResource } from "@/store/useServerResource";
 
 /** The server's figures, as a `useServerResource` result that follows the records while the screen is focused. */
 export function useDashboard() {
-  const cursor = useSyncStore((state) => state.cursor);
+  const isFocused = useIsFocused();
+  const today = useToday();
   // Each page of a long pull moves the cursor, so the request waits for the end of the sync.
-  const isSyncing = useSyncStore((state) => state.isSyncing);
-  const isEnabled = useIsFocused() && !isSyncing;
+  const refreshKey = useSyncStore(({ cursor, isSyncing }) => (isFocused && !isSyncing ? `${cursor} ${today}` : null));
 
-  return useServerResource("dashboard", fetchDashboard, { refreshKey: `${cursor} ${useToday()}`, isEnabled });
+  return useServerResource("dashboard", fetchDashboard, { refreshKey, isEnabled: refreshKey !== null });
 }

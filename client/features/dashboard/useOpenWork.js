@@ -1,9 +1,9 @@
 import sortBy from "lodash/sortBy";
 import { useMemo } from "react";
 
-import { getDayAppointments, sortByStart } from "@/domain/appointmentIndex";
+import { sortByStart } from "@/domain/appointmentIndex";
 import { isOpenQuote, isOverdue, sumDocuments } from "@/domain/documentStatus";
-import { useAppointmentIndex } from "@/store/appointmentIndex";
+import { useDayAppointments } from "@/store/appointmentIndex";
 import { useToday } from "@/store/clock";
 import { useBusiness, useRecordsWhere } from "@/store/records";
 
@@ -11,7 +11,7 @@ import { useBusiness, useRecordsWhere } from "@/store/records";
 export function useOpenWork() {
   const today = useToday();
   const { currency } = useBusiness();
-  const appointments = sortByStart(getDayAppointments(useAppointmentIndex(), today));
+  const appointments = sortByStart(useDayAppointments(today));
   const sentDocuments = useRecordsWhere("documents", "status", "sent");
 
   return useMemo(() => {

@@ -1,8 +1,14 @@
 import { useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import { applyCurrentCopies } from "@/domain/documentCopies";
-import { useBusiness, useRecord, useRecordsById } from "@/store/records";
-import { useSyncStatus } from "@/store/syncStore";
+import { useBusiness, useRecord } from "@/store/records";
+import { selectPendingMutations, useSyncStore } from "@/store/syncStore";
+
+function selectSources(state) {
+  const { jobs, customers } = state.records;
+  return { jobsById: jobs, customersById: customers, pendingMutations: selectPendingMutations(state) };
+}
 
 /**
  * The document as it is shown, printed and sent: a draft follows its job, customer and business, offline too.
@@ -12,12 +18,11 @@ import { useSyncStatus } from "@/store/syncStore";
 export function useDocument(documentId) {
   const document = useRecord("documents", documentId);
   const business = useBusiness();
-  const jobsById = useRecordsById("jobs");
-  const customersById = useRecordsById("customers");
-  const { pendingMutations } = useSyncStatus();
+  // Only a draft subscribes, so that other documents' rows do not render again for every mutation.
+  const sources = useSyncStore(useShallow((state) => (document?.status === "draft" ? selectSources(state) : null)));
 
   return useMemo(
-    () => document && applyCurrentCopies(document, { business, jobsById, customersById, pendingMutations }),
-    [document, business, jobsById, customersById, pendingMutations],
+    () => document && applyCurrentCopies(document, { business, ...sources }),
+    [document, business, sources],
   );
 }

@@ -1,5 +1,6 @@
 import { subMilliseconds } from "date-fns";
 import { router } from "expo-router";
+import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -25,7 +26,7 @@ const TIME_STYLE = { fontVariant: ["tabular-nums"] };
  *
  * @param {{ appointment: import("@/domain/appointmentInterval").Appointment, date?: string }} props
  */
-export function AgendaRow({ appointment, date = toCalendarDate(appointment.start) }) {
+export const AgendaRow = memo(function AgendaRow({ appointment, date = toCalendarDate(appointment.start) }) {
   const { formatDate } = useFormatter();
   const { fontScale } = useWindowDimensions();
   const job = useRecord("jobs", appointment.jobId);
@@ -71,4 +72,4 @@ export function AgendaRow({ appointment, date = toCalendarDate(appointment.start
       onPress={() => router.push(`/appointments/${appointment.id}`)}
     />
   );
-}
+});

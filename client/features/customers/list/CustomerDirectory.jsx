@@ -10,7 +10,8 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { CustomerRow } from "@/components/records/CustomerRow";
 import { getSectionLetter } from "@/domain/search";
 import { useToday } from "@/store/clock";
-import { useBusiness, useRecords } from "@/store/records";
+import { useValueWhileFocused } from "@/store/navigatorState";
+import { useBusiness, useRecords, useRecordsWhere } from "@/store/records";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 import { formatCount } from "@/utils/text";
 
@@ -74,8 +75,8 @@ export function CustomerDirectory({ customers }) {
 }
 
 function useOpenItems() {
-  const jobs = useRecords("jobs");
-  const documents = useRecords("documents");
+  const jobs = useValueWhileFocused(useRecords("jobs"));
+  const documents = useValueWhileFocused(useRecordsWhere("documents", "status", "sent"));
   const { currency } = useBusiness();
   const today = useToday();
   return useMemo(() => summarizeOpenItems({ jobs, documents, currency, today }), [jobs, documents, currency, today]);

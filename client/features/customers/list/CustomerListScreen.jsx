@@ -1,4 +1,4 @@
-import { router, useIsFocused } from "expo-router";
+import { router } from "expo-router";
 import { memo, useState } from "react";
 import { View } from "react-native";
 
@@ -11,6 +11,7 @@ import { SearchBar } from "@/components/layout/SearchBar";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { SyncNotice } from "@/components/records/SyncNotice";
 import { useCustomerSearchIndex } from "@/store/customerSearchIndex";
+import { useValueWhileFocused } from "@/store/navigatorState";
 import { usePlanLimit } from "@/store/plan";
 import { formatCount } from "@/utils/text";
 
@@ -20,13 +21,7 @@ import { CustomerSearchResults } from "./CustomerSearchResults";
 
 /** While it is covered, the list keeps its customers: an import would otherwise rebuild it for each page of changes. */
 export function CustomerListScreen() {
-  const latestIndex = useCustomerSearchIndex();
-  const isFocused = useIsFocused();
-  const [displayedIndex, setDisplayedIndex] = useState(latestIndex);
-  if (isFocused && displayedIndex !== latestIndex) {
-    setDisplayedIndex(latestIndex);
-  }
-  return <CustomerList searchIndex={displayedIndex} />;
+  return <CustomerList searchIndex={useValueWhileFocused(useCustomerSearchIndex())} />;
 }
 
 const CustomerList = memo(function CustomerList({ searchIndex }) {

@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { useSheet } from "@/components/overlays/useSheet";
 
 import { PREVIEW_ROW_COUNT, SectionCard } from "../SectionCard";
@@ -5,7 +7,7 @@ import { JobProfitSheet, JobRankingRow } from "./jobRanking";
 import { StaffProfitSheet, StaffRankingRow } from "./staffRanking";
 
 /** @param {{ dashboard: import("@/domain/dashboard").Dashboard }} props */
-export function RankingCards({ dashboard }) {
+export const RankingCards = memo(function RankingCards({ dashboard }) {
   const { staffRanking, jobRanking } = dashboard;
   const staffSheet = useSheet();
   const jobSheet = useSheet();
@@ -37,4 +39,4 @@ export function RankingCards({ dashboard }) {
       {jobSheet.value && <JobProfitSheet {...jobSheet.sheetProps} dashboard={dashboard} entry={jobSheet.value} />}
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 import maxBy from "lodash/maxBy";
 import sumBy from "lodash/sumBy";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Pressable, View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -17,7 +17,7 @@ import { RevenueSheet } from "./RevenueSheet";
 import { TrendChart } from "./TrendChart";
 
 /** @param {{ dashboard: import("@/domain/dashboard").Dashboard }} props */
-export function RevenueCard({ dashboard }) {
+export const RevenueCard = memo(function RevenueCard({ dashboard }) {
   const { trend, currency, today } = dashboard;
   const { formatDate, formatWholeMoney } = useFormatter();
   const { openSheet, sheetProps } = useSheet();
@@ -64,7 +64,7 @@ export function RevenueCard({ dashboard }) {
       <RevenueSheet {...sheetProps} title={title} dashboard={dashboard} entry={selectedEntry} />
     </Card>
   );
-}
+});
 
 /** The current month's comparison where there is one, and otherwise the number of invoices. */
 function MonthBadge({ dashboard, entry }) {

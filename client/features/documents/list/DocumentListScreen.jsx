@@ -1,5 +1,5 @@
-import { router, useIsFocused, useLocalSearchParams } from "expo-router";
-import { useMemo, useState } from "react";
+import { router, useLocalSearchParams } from "expo-router";
+import { memo, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -17,6 +17,7 @@ import { filterDocuments, groupByMonth, sortNewestFirst, SUM_FILTERS } from "@/d
 import { DOCUMENT_KINDS } from "@/domain/documentStatus";
 import { filterByQuery } from "@/domain/search";
 import { useToday } from "@/store/clock";
+import { useValueWhileFocused } from "@/store/navigatorState";
 import { useRecords } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
@@ -37,7 +38,7 @@ export function DocumentListScreen() {
   const month = Object.hasOwn(SUM_FILTERS, filter) && MONTH_PATTERN.test(monthParameter) ? monthParameter : undefined;
   const [searchText, setSearchText] = useState(null);
   const query = searchText?.trim() ?? "";
-  const documents = useDocumentsWhileFocused();
+  const documents = useValueWhileFocused(useRecords("documents"));
   const { listedDocuments, sections } = useDocumentSections(documents, { filter, month, query });
   const { openSheet, sheetProps } = useSheet();
 
@@ -85,16 +86,6 @@ export function DocumentListScreen() {
   );
 }
 
-/** The tab stays mounted under the editor, where each change would otherwise sort and sum all documents again. */
-function useDocumentsWhileFocused() {
-  const currentDocuments = useRecords("documents");
-  const [documents, setDocuments] = useState(currentDocuments);
-  if (useIsFocused() && documents !== currentDocuments) {
-    setDocuments(currentDocuments);
-  }
-  return documents;
-}
-
 function useDocumentSections(documents, { filter, month, query }) {
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -111,7 +102,7 @@ function useDocumentSections(documents, { filter, month, query }) {
   }, [sortedDocuments, filter, month, query, today, formatDate]);
 }
 
-function DocumentListRow({ documentId }) {
+const DocumentListRow = memo(function DocumentListRow({ documentId }) {
   const { formatDate } = useFormatter();
   const document = useDocument(documentId);
   if (!document) {
@@ -122,7 +113,7 @@ function DocumentListRow({ documentId }) {
     : joinDetails(DOCUMENT_KINDS[document.kind].label, "number pending");
 
   return <DocumentRow document={document} title={document.recipient.name} subtitle={subtitle} />;
-}
+});
 
 function FirstUse({ onCreate }) {
   return (

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/Button";
@@ -10,6 +10,7 @@ import { JobRow } from "@/components/records/JobRow";
 import { SyncNotice } from "@/components/records/SyncNotice";
 import { JOB_STATUSES } from "@/domain/jobs";
 import { useJobSearch } from "@/store/jobSearch";
+import { useValueWhileFocused } from "@/store/navigatorState";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
@@ -22,7 +23,7 @@ export function JobDirectory() {
   const listRef = useRef(null);
   const [query, setQuery] = useState("");
   const [statusFilter, setStatusFilter] = useState("all");
-  const searchJobs = useJobSearch();
+  const searchJobs = useValueWhileFocused(useJobSearch());
   const allSections = useMemo(() => groupJobsByStatus(searchJobs(query)), [searchJobs, query]);
   const sections = useMemo(
     () => allSections.filter(({ status }) => statusFilter === "all" || status === statusFilter),
@@ -75,8 +76,8 @@ function groupJobsByStatus(jobs) {
   }));
 }
 
-function DirectoryRow({ job }) {
+const DirectoryRow = memo(function DirectoryRow({ job }) {
   const customer = useRecord("customers", job.customerId);
   const completionLabel = useDayLabel(job.completedAt);
   return <JobRow job={job} subtitle={joinDetails(customer?.name, completionLabel)} hasStatusBadge={false} />;
-}
+});
