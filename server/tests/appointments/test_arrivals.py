@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.records import patch_record
+from tests.support.records import get_json, patch_record
 from tests.support.work_records import create_appointment, log_in_staff_member
 
 ARRIVAL_TIME = "2027-03-15T08:35:00Z"
@@ -44,9 +44,10 @@ async def test_arrivals_of_two_members_are_both_kept(
     appointment = await create_appointment(owner_client, job, staffIds=[member["id"], colleague["id"]])
     await post_arrival(await log_in_staff_member(await client_factory(), colleague), appointment)
 
-    response = await post_arrival(staff_client, appointment)
+    await post_arrival(staff_client, appointment)
 
-    assert set(response.json()["arrivals"]) == {member["id"], colleague["id"]}
+    stored_appointment = await get_json(owner_client, f"/appointments/{appointment['id']}")
+    assert set(stored_appointment["arrivals"]) == {member["id"], colleague["id"]}
 
 
 async def test_corrected_start_keeps_the_arrival(owner_client, staff_client, appointment, member):

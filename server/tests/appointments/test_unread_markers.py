@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.records import build_idempotency_header, patch_record
+from tests.support.records import build_idempotency_header, get_json, patch_record
 
 
 @pytest.fixture
@@ -27,8 +27,10 @@ async def test_new_appointment_is_unread_by_owner_and_staff(appointment, owner_i
     assert appointment["unreadBy"] == [owner_id, member["id"]]
 
 
-async def test_staff_read_keeps_the_owners_marker(staff_client, appointment, owner_id):
-    assert (await mark_read(staff_client, appointment))["unreadBy"] == [owner_id]
+async def test_staff_read_keeps_the_owners_marker(owner_client, staff_client, appointment, owner_id):
+    await mark_read(staff_client, appointment)
+
+    assert (await get_json(owner_client, f"/appointments/{appointment['id']}"))["unreadBy"] == [owner_id]
 
 
 async def test_owner_read_keeps_the_staff_marker(owner_client, appointment, member):
@@ -54,15 +56,15 @@ async def test_update_with_the_same_values_keeps_it_read(owner_client, read_appo
     assert appointment["unreadBy"] == []
 
 
-async def test_read_of_the_previous_start_is_ignored(owner_client, staff_client, appointment, owner_id, member):
+async def test_read_of_the_previous_start_is_ignored(owner_client, staff_client, appointment, member):
     await update_appointment(owner_client, appointment, start="2027-03-17T08:00:00Z")
 
-    assert (await mark_read(staff_client, appointment))["unreadBy"] == [owner_id, member["id"]]
+    assert (await mark_read(staff_client, appointment))["unreadBy"] == [member["id"]]
 
 
-async def test_replayed_read_keeps_a_newer_marker(owner_client, staff_client, appointment, owner_id, member):
+async def test_replayed_read_keeps_a_newer_marker(owner_client, staff_client, appointment, member):
     headers = build_idempotency_header()
     await mark_read(staff_client, appointment, headers)
     await update_appointment(owner_client, appointment, durationMin=60)
 
-    assert (await mark_read(staff_client, appointment, headers))["unreadBy"] == [owner_id, member["id"]]
+    assert (await mark_read(staff_client, appointment, headers))["unreadBy"] == [member["id"]]

@@ -34,7 +34,10 @@ class AppointmentUpdate(RecordUpdate):
 
 
 class AppointmentResponse(RecordResponse):
-    """`unreadBy` holds staff ids and the owner's user id. `arrivals` maps a staff id to the arrival time."""
+    """`unreadBy` holds staff ids and the owner's user id. `arrivals` maps a staff id to the arrival time.
+
+    A staff member receives only their own entry of each.
+    """
 
     job_id: UUID
     staff_ids: list[UUID]

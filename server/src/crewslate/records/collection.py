@@ -16,10 +16,14 @@ from crewslate.records.transaction import RequestTransaction
 
 @dataclass(frozen=True, kw_only=True)
 class StaffAccess:
-    """`build_filter` takes a staff id and selects the records which that member may see."""
+    """`build_filter` takes a staff id and selects the records which that member may see.
+
+    `redact_response` takes a response and a staff id, and removes in place the values which that member may not see.
+    """
 
     response_schema: type[RecordResponse]
     build_filter: Callable[[UUID], ColumnElement[bool]]
+    redact_response: Callable[[Any, UUID], None] | None = None
     is_writable: bool = False
 
 
@@ -44,6 +48,12 @@ class Collection(Generic[RecordT]):
         if caller.is_owner:
             return self.response_schema
         return self.staff_access.response_schema if self.staff_access else RecordResponse
+
+    def build_response(self, caller: Caller, record: RecordT | dict[Any, object]) -> RecordResponse:
+        response = self.get_response_schema(caller).model_validate(record)
+        if caller.staff_id and self.staff_access and self.staff_access.redact_response:
+            self.staff_access.redact_response(response, caller.staff_id)
+        return response
 
     def build_visibility_filter(self, caller: Caller) -> ColumnElement[bool]:
         if caller.staff_id is None:

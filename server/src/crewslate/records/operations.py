@@ -22,13 +22,6 @@ async def get_visible_record(
     return record
 
 
-async def build_response(
-    collection: Collection[RecordT], session: AsyncSession, caller: Caller, record: RecordT
-) -> RecordResponse:
-    await session.flush()  # Applies the column defaults of a new record.
-    return collection.get_response_schema(caller).model_validate(record)
-
-
 async def list_page(
     collection: Collection[RecordT], session: AsyncSession, caller: Caller, page_token: UUID | None, page_size: int
 ) -> dict[str, object]:
@@ -39,9 +32,8 @@ async def list_page(
     if page_token:
         query = query.where(model.id >= page_token)
     records = (await session.scalars(query.order_by(model.id).limit(page_size + 1))).all()
-    response_schema = collection.get_response_schema(caller)
     return {
-        "items": [response_schema.model_validate(record) for record in records[:page_size]],
+        "items": [collection.build_response(caller, record) for record in records[:page_size]],
         "next_page_token": records[page_size].id if len(records) > page_size else None,
     }
 
@@ -56,7 +48,8 @@ async def create_record(
         record = await get_visible_record(collection, session, caller, payload.id)
     else:
         record = await collection.create_record(transaction, payload)
-    return await build_response(collection, session, caller, record)
+        await session.flush()  # Applies the column defaults.
+    return collection.build_response(caller, record)
 
 
 async def update_record(
@@ -65,7 +58,7 @@ async def update_record(
     record = await get_visible_record(collection, transaction.session, transaction.caller, record_id)
     if not transaction.is_replay:
         await collection.update_record(transaction, record, payload)
-    return await build_response(collection, transaction.session, transaction.caller, record)
+    return collection.build_response(transaction.caller, record)
 
 
 async def delete_record(
@@ -77,4 +70,4 @@ async def delete_record(
         await collection.delete_record(transaction, record)
     if record.deleted_at:
         return None
-    return await build_response(collection, transaction.session, transaction.caller, record)
+    return collection.build_response(transaction.caller, record)

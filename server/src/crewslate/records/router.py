@@ -43,7 +43,7 @@ def _add_read_routes(router: APIRouter, collection: Collection[Any]) -> None:
     @router.get("/{record_id}", response_model=response_model, dependencies=guards)
     async def get_record(record_id: UUID, caller: Member, session: Snapshot) -> object:
         record = await operations.get_visible_record(collection, session, caller, record_id)
-        return await operations.build_response(collection, session, caller, record)
+        return collection.build_response(caller, record)
 
 
 def _add_write_routes(router: APIRouter, collection: Collection[Any]) -> None:

@@ -98,7 +98,7 @@ async def _read_collection_changes(
     changes = CollectionChanges(records=[], removed_ids=[])
     for is_visible, record_id, *values in rows:
         if is_visible:
-            changes.records.append(response_schema.model_validate(dict(zip(field_aliases, values, strict=True))))
+            changes.records.append(collection.build_response(caller, dict(zip(field_aliases, values, strict=True))))
         else:
             changes.removed_ids.append(record_id)
     return changes
