@@ -1,8 +1,11 @@
 """The connection pool and its transactions."""
 
+import asyncio
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
 from functools import partial
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 import asyncpg
 from sqlalchemy import AdaptedConnection, event, make_url
@@ -24,7 +27,6 @@ def create_engine(database_url: str) -> AsyncEngine:
         async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
         pool_size=POOL_SIZE,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
     event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
@@ -41,18 +43,41 @@ class Database:
     def __init__(self, engine: AsyncEngine) -> None:
         self.engine = engine
         self._snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
+        self._connection_semaphore = asyncio.Semaphore(POOL_SIZE)
+        self._lock_by_business_id: WeakValueDictionary[UUID, asyncio.Lock] = WeakValueDictionary()
+
+    def get_writer_lock(self, business_id: UUID) -> asyncio.Lock:
+        """Return the lock on which this process's writers of `business_id` wait without holding a connection."""
+        return self._lock_by_business_id.setdefault(business_id, asyncio.Lock())
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[AsyncSession]:
         """Yield a session that commits on exit and rolls back on an exception."""
-        async with _open_session(self.engine) as session:
+        async with self._reserve_connection(), _open_session(self.engine) as session:
             yield session
 
     @asynccontextmanager
     async def open_snapshot(self) -> AsyncIterator[AsyncSession]:
         """Yield a session whose statements all read the same committed state."""
-        async with _open_session(self._snapshot_engine) as session:
+        async with self._reserve_connection(), _open_session(self._snapshot_engine) as session:
             yield session
+
+    @asynccontextmanager
+    async def _reserve_connection(self) -> AsyncIterator[None]:
+        """Serve waiters in FIFO order.
+
+        The pool alone gives a returned connection to any task that asks before the first waiter resumes, and moves
+        that waiter to the end of the queue. Under load, some requests then wait many times longer than the median.
+        """
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._connection_semaphore.acquire()
+        except TimeoutError as error:
+            raise DatabaseUnavailableError(f"no database connection within {POOL_TIMEOUT_SECONDS} s") from error
+        try:
+            yield
+        finally:
+            self._connection_semaphore.release()
 
 
 @asynccontextmanager

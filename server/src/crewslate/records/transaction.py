@@ -43,7 +43,7 @@ async def open_tenant_transaction(adapters: StorageAdapters, business_id: UUID) 
     The lock orders revisions by commit and frees plan limits and document numbers of races. Other writes of the
     business wait for it, so password hashing, mail and file parsing belong outside.
     """
-    async with adapters.database.open_transaction() as session:
+    async with adapters.database.get_writer_lock(business_id), adapters.database.open_transaction() as session:
         business = await session.get(Business, business_id, with_for_update={"key_share": True})
         if business is None:
             raise NotFoundError(f"business {business_id} does not exist")
