@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from dataclasses import replace
 from datetime import datetime
+from functools import cache
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import ColumnElement, and_, or_, select, union_all
+from sqlalchemy import ColumnElement, Executable, and_, bindparam, func, or_, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewslate.businesses.models import Business
@@ -41,7 +42,7 @@ async def read_changes(
 
     changes_by_collection = {}
     if end_revision > cursor.revision:
-        for collection in readable_collections:
+        for collection in await _list_changed_collections(session, caller, readable_collections, cursor):
             changes = await _read_collection_changes(session, caller, collection, cursor, end_revision)
             if changes.records or changes.removed_ids:
                 changes_by_collection[to_camel(collection.name)] = changes
@@ -56,6 +57,26 @@ async def read_changes(
         resync_required=not is_cursor_valid,
         server_time=now,
     )
+
+
+async def _list_changed_collections(
+    session: AsyncSession, caller: Caller, collections: Sequence[Collection[Record]], cursor: Cursor
+) -> list[Collection[Record]]:
+    """Most pulls follow a single write, so this one query saves the queries of all other collections."""
+    query = _build_latest_revisions_query(tuple(collection.model for collection in collections))
+    revisions = (await session.execute(query, {"business_id": caller.business_id})).one()
+    return [
+        collection for collection, revision in zip(collections, revisions, strict=True) if revision > cursor.revision
+    ]
+
+
+@cache
+def _build_latest_revisions_query(models: tuple[type[Record], ...]) -> Executable:
+    queries = [
+        select(func.coalesce(func.max(model.revision), 0)).where(model.business_id == bindparam("business_id"))
+        for model in models
+    ]
+    return select(*(query.scalar_subquery() for query in queries))
 
 
 async def _find_page_end(
