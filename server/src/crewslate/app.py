@@ -78,6 +78,7 @@ def build_api() -> FastAPI:
         lifespan=_run_background_tasks,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
+    app.state.upload_lock = asyncio.Lock()
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)

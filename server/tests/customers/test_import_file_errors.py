@@ -2,10 +2,12 @@ from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
+from openpyxl.xml.constants import ARC_CONTENT_TYPES, ARC_SHARED_STRINGS, SHARED_STRINGS, SHEET_MAIN_NS
 
 from tests.customers.import_support import build_workbook, post_preview, preview_customers, save_workbook
 
 MEBIBYTE = 1024 * 1024
+SHEET_PART_NAME = "xl/worksheets/sheet1.xml"
 WORKBOOK = save_workbook(build_workbook([["Name", "Phone"], ["Petra", "030 1"]]))
 
 
@@ -17,10 +19,31 @@ def build_archive(content_by_name):
     return stream.getvalue()
 
 
-def replace_workbook_xml(old_xml, new_xml):
+def read_workbook_parts():
     with ZipFile(BytesIO(WORKBOOK)) as archive:
-        assert old_xml in archive.read("xl/worksheets/sheet1.xml")
-        return build_archive({name: archive.read(name).replace(old_xml, new_xml) for name in archive.namelist()})
+        return {name: archive.read(name) for name in archive.namelist()}
+
+
+def replace_workbook_xml(old_xml, new_xml):
+    parts = read_workbook_parts()
+    assert any(old_xml in xml for xml in parts.values())
+    return build_archive({name: xml.replace(old_xml, new_xml) for name, xml in parts.items()})
+
+
+def insert_workbook_xml(xml, before):
+    return replace_workbook_xml(before, xml + before)
+
+
+def build_shared_string_workbook(strings, row_count=1, column_count=1):
+    """Every cell refers to the first of `strings`."""
+    row = "<row>" + '<c t="s"><v>0</v></c>' * column_count + "</row>"
+    items = "".join(f"<si><t>{text}</t></si>" for text in strings)
+    override = f'<Override PartName="/{ARC_SHARED_STRINGS}" ContentType="{SHARED_STRINGS}"/></Types>'
+    parts = read_workbook_parts()
+    parts[ARC_CONTENT_TYPES] = parts[ARC_CONTENT_TYPES].replace(b"</Types>", override.encode())
+    parts[ARC_SHARED_STRINGS] = f'<sst xmlns="{SHEET_MAIN_NS}">{items}</sst>'
+    parts[SHEET_PART_NAME] = f'<worksheet xmlns="{SHEET_MAIN_NS}"><sheetData>{row * row_count}</sheetData></worksheet>'
+    return build_archive(parts)
 
 
 BAD_FILES = {
@@ -35,7 +58,20 @@ BAD_FILES = {
     "truncated XLSX": (lambda: WORKBOOK[:2000], "file_unreadable"),
     "over 20 MB": (lambda: b"x" * (20 * MEBIBYTE + 1), "file_too_large"),
     "zip bomb": (lambda: build_archive({"xl/sharedStrings.xml": bytes(61 * MEBIBYTE)}), "file_too_large"),
-    "3 million cells": (lambda: replace_workbook_xml(b"</row>", b"<c/>" * 1_500_000 + b"</row>"), "file_too_large"),
+    "row of 100,000 cells": (lambda: insert_workbook_xml(b"<c/>" * 100_000, b"</row>"), "file_too_large"),
+    "150,000 styles": (lambda: insert_workbook_xml(b"<xf/>" * 150_000, b"</cellXfs>"), "file_too_large"),
+    "600,000 row attributes": (
+        lambda: insert_workbook_xml(b'<row a="" b="" c="" d="" e="" f=""/>' * 100_000, b"</sheetData>"),
+        "file_too_large",
+    ),
+    "XML entity": (lambda: insert_workbook_xml(b'<!DOCTYPE a [<!ENTITY b "c">]>', b"<worksheet "), "file_unreadable"),
+    "400,001 shared strings": (lambda: build_shared_string_workbook(["Name"] * 400_001), "file_too_large"),
+    "long string in each row": (lambda: build_shared_string_workbook(["x" * 30_000], row_count=700), "file_too_large"),
+    "long string in each column": (
+        lambda: build_shared_string_workbook(["x" * 30_000], column_count=34),
+        "too_many_columns",
+    ),
+    "801,000 filled cells": (lambda: (b"x," * 100 + b"\n") * 8010, "file_too_large"),
     "20,001 rows": (lambda: b"Name\n" + b"Petra\n" * 20_001, "too_many_rows"),
     "20,001 cards": (lambda: b"BEGIN:VCARD\nFN:Petra\nEND:VCARD\n" * 20_001, "too_many_rows"),
     "huge row index": (lambda: replace_workbook_xml(b'<row r="2"', b'<row r="2000000000"'), "too_many_rows"),

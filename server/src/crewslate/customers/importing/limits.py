@@ -7,13 +7,13 @@ from crewslate.core.errors import InvalidInputError
 MAX_FILE_BYTES = 20 * 1024 * 1024
 # Larger than a file, because JSON repeats the field names in each row.
 MAX_BODY_BYTES = 2 * MAX_FILE_BYTES
-MAX_UNCOMPRESSED_BYTES = 3 * MAX_FILE_BYTES
-# openpyxl holds a whole row in memory, at hundreds of bytes for each element.
-MAX_XML_ELEMENT_COUNT = 2_500_000
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 2_000
 # Checked before a row is split into cells. The largest customer that the export writes has less than half of it.
 MAX_ROW_LENGTH = 1_000_000
+# A cell takes about 100 bytes beside its text, and the cells of a workbook can repeat one long shared string.
+MAX_FILLED_CELL_COUNT = 800_000
+MAX_TEXT_LENGTH = MAX_FILE_BYTES
 # These two count empty rows and cells too, which a small file can declare in any number.
 MAX_SCANNED_ROW_COUNT = 1_048_576
 MAX_SCANNED_CELL_COUNT = MAX_FILE_BYTES

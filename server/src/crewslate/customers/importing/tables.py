@@ -39,7 +39,7 @@ class Table:
 
 def iterate_table_rows(raw_rows: Iterable[list[str] | str]) -> Iterator[TableRow]:
     """Yield the non-empty rows. A `str` in `raw_rows` is a line that could not be split into cells."""
-    cell_count = 0
+    cell_count = filled_cell_count = text_length = 0
     for row_number, raw_row in enumerate(raw_rows, start=1):
         cell_count += len(raw_row)
         limits.check_limit("too_many_rows", "row_count with empty rows", row_number, limits.MAX_SCANNED_ROW_COUNT)
@@ -50,6 +50,10 @@ def iterate_table_rows(raw_rows: Iterable[list[str] | str]) -> Iterator[TableRow
         if any(raw_row[limits.MAX_COLUMN_COUNT :]):
             limits.check_limit("too_many_columns", "column_count", len(raw_row), limits.MAX_COLUMN_COUNT)
         if cells := {index: text for index, cell in enumerate(raw_row) if (text := cell.strip())}:
+            filled_cell_count += len(cells)
+            text_length += sum(map(len, cells.values()))
+            limits.check_limit("file_too_large", "filled_cell_count", filled_cell_count, limits.MAX_FILLED_CELL_COUNT)
+            limits.check_limit("file_too_large", "text_length", text_length, limits.MAX_TEXT_LENGTH)
             yield TableRow(row_number, cells)
 
 

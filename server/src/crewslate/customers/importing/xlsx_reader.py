@@ -1,20 +1,16 @@
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import closing
 from io import BytesIO
-from zipfile import ZipFile, ZipInfo
+from zipfile import ZipFile
 
 from openpyxl import load_workbook
 from openpyxl.cell import Cell, MergedCell
 from openpyxl.utils.escape import unescape
 from openpyxl.worksheet.worksheet import Worksheet
 
-from crewslate.customers.importing.limits import (
-    MAX_UNCOMPRESSED_BYTES,
-    MAX_XML_ELEMENT_COUNT,
-    ImportFileError,
-    check_limit,
-)
+from crewslate.customers.importing.limits import MAX_ROW_LENGTH, ImportFileError, check_limit
 from crewslate.customers.importing.tables import Table, TableRow, build_table, iterate_table_rows, score_rows
+from crewslate.customers.importing.xlsx_validation import validate_workbook
 
 _MAX_SEARCHED_SHEET_COUNT = 10
 
@@ -23,7 +19,7 @@ def read_xlsx_table(content: bytes) -> tuple[Table, list[str]]:
     """Return the visible sheet that most resembles a table of customers, and the names of the other sheets."""
     try:
         with ZipFile(BytesIO(content)) as archive:
-            _check_archive(archive)
+            validate_workbook(archive)
         with closing(load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)) as workbook:
             sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
             best_sheet = max(sheets[:_MAX_SEARCHED_SHEET_COUNT], key=lambda sheet: score_rows(_iterate_rows(sheet)))
@@ -35,28 +31,16 @@ def read_xlsx_table(content: bytes) -> tuple[Table, list[str]]:
         raise ImportFileError("file_unreadable", f"XLSX file is damaged: {type(error).__name__}") from error
 
 
-def _check_archive(archive: ZipFile) -> None:
-    entries = archive.infolist()
-    if not any(entry.filename.startswith("xl/") for entry in entries):
-        raise ImportFileError("file_type_unsupported", "file must be CSV, XLSX or vCard, got another ZIP archive")
-    # `zipfile` reads no more than an entry's declared size, so a false declaration does not evade the limit.
-    check_limit(
-        "file_too_large", "uncompressed_bytes", sum(entry.file_size for entry in entries), MAX_UNCOMPRESSED_BYTES
-    )
-    element_count = sum(_count_xml_elements(archive, entry) for entry in entries)
-    check_limit("file_too_large", "xml_element_count", element_count, MAX_XML_ELEMENT_COUNT)
-
-
-def _count_xml_elements(archive: ZipFile, entry: ZipInfo) -> int:
-    with archive.open(entry) as file:
-        xml = file.read(entry.file_size)
-    return xml.count(b"<") - xml.count(b"</")
-
-
 def _iterate_rows(sheet: Worksheet) -> Iterator[TableRow]:
     # Declared dimensions can be too small, which drops cells, or huge, which pads every row.
     sheet.reset_dimensions()  # type: ignore[attr-defined]  # The read-only worksheet class is not public.
-    return iterate_table_rows(["" if cell.value is None else _format_cell(cell) for cell in row] for row in sheet.rows)
+    return iterate_table_rows(map(_format_row, sheet.rows))
+
+
+def _format_row(row: Sequence[Cell | MergedCell]) -> list[str]:
+    row_length = sum(len(cell.value) for cell in row if isinstance(cell.value, str))
+    check_limit("too_many_columns", "row_length", row_length, MAX_ROW_LENGTH)
+    return ["" if cell.value is None else _format_cell(cell) for cell in row]
 
 
 def _format_cell(cell: Cell | MergedCell) -> str:
