@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.records import FUTURE_TIME, create_job, get_json, patch_record
+from tests.support.records import FUTURE_TIME, create_job, get_cursor, get_json, patch_record
 from tests.support.work_records import build_time_entry_payload, create_time_entry
 
 
@@ -55,6 +55,30 @@ async def test_first_default_rate_applies_to_the_owners_earlier_hours(owner_clie
     await patch_record(owner_client, "/businesses/me", defaultHourlyRate=5500)
 
     assert await get_hourly_cost(owner_client, entry) == 5500
+
+
+async def test_owners_hours_cost_nothing_while_the_default_rate_is_unset(owner_client, job):
+    assert (await create_time_entry(owner_client, job))["hourlyCost"] == 0
+
+
+async def test_first_default_rate_applies_to_hours_that_are_restored_later(owner_client, job):
+    entry = await create_time_entry(owner_client, job)
+    await owner_client.delete(f"/customers/{job['customerId']}")
+    await patch_record(owner_client, "/businesses/me", defaultHourlyRate=5500)
+
+    await owner_client.post(f"/customers/{job['customerId']}/restore")
+
+    assert await get_hourly_cost(owner_client, entry) == 5500
+
+
+async def test_hours_repriced_by_the_first_default_rate_reach_the_change_feed(owner_client, job):
+    await create_time_entry(owner_client, job)
+    cursor = await get_cursor(owner_client)
+
+    await patch_record(owner_client, "/businesses/me", defaultHourlyRate=5500)
+
+    [entry] = (await get_json(owner_client, "/changes", cursor=cursor))["collections"]["timeEntries"]["records"]
+    assert entry["hourlyCost"] == 5500
 
 
 async def test_hours_for_a_deleted_job_are_410(owner_client, job):

@@ -1,7 +1,9 @@
+from sqlalchemy import select
+
 from crewslate.businesses.schemas import BusinessUpdate
 from crewslate.documents.copies import update_draft_copies
 from crewslate.documents.models import Issuer
-from crewslate.records.service import apply_update, list_records
+from crewslate.records.service import apply_update
 from crewslate.records.transaction import Transaction
 from crewslate.time_entries.models import TimeEntry
 
@@ -18,5 +20,9 @@ async def update_business(transaction: Transaction, payload: BusinessUpdate) -> 
 
 async def _backfill_owner_hourly_cost(transaction: Transaction, hourly_cost: int) -> None:
     """Hours that the owner logged while `default_hourly_rate` was unset would otherwise cost nothing forever."""
-    for entry in await list_records(transaction, TimeEntry, TimeEntry.staff_id.is_(None), TimeEntry.hourly_cost == 0):
+    # Includes tombstones, because restoring their customer brings them back.
+    query = select(TimeEntry).filter_by(
+        business_id=transaction.business.id, staff_id=None, hourly_cost=0, erased_at=None
+    )
+    for entry in await transaction.session.scalars(query):
         entry.hourly_cost = hourly_cost
