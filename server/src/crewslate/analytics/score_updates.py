@@ -1,5 +1,6 @@
 """Recomputes the scores after the write that invalidated them, because that is too slow for the tenant lock."""
 
+import logging
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -11,6 +12,8 @@ from crewslate.records.service import list_records
 from crewslate.records.transaction import Transaction, open_tenant_transaction, run_after_commit
 from crewslate.staff.models import StaffMember
 
+logger = logging.getLogger(__name__)
+
 
 def invalidate_scores(transaction: Transaction) -> None:
     transaction.business.score_invalidation_id = uuid4()
@@ -18,6 +21,14 @@ def invalidate_scores(transaction: Transaction) -> None:
 
 
 async def update_scores(adapters: StorageAdapters, business_id: UUID) -> None:
+    """An error fails neither the committed write nor other businesses' updates. `update_stale_scores` retries."""
+    try:
+        await _recompute_scores(adapters, business_id)
+    except Exception:
+        logger.exception("score update of business_id=%s failed", business_id)
+
+
+async def _recompute_scores(adapters: StorageAdapters, business_id: UUID) -> None:
     async with adapters.database.open_snapshot() as session:
         business = await session.get(Business, business_id)
         if business is None or business.score_invalidation_id is None:
