@@ -1,5 +1,5 @@
 import asyncio
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 from apscheduler.events import EVENT_JOB_ERROR, EVENT_JOB_EXECUTED
@@ -21,8 +21,6 @@ async def test_scheduler_runs_its_four_jobs_without_an_error(owner_client, adapt
     job_events = asyncio.Queue()
     with run_scheduler(adapters) as scheduler:
         scheduler.add_listener(job_events.put_nowait, EVENT_JOB_EXECUTED | EVENT_JOB_ERROR)
-        for job in scheduler.get_jobs():
-            job.modify(next_run_time=datetime.now(UTC))
         exceptions = [(await asyncio.wait_for(job_events.get(), TIMEOUT_SECONDS)).exception for _ in range(4)]
 
     assert exceptions == [None, None, None, None]

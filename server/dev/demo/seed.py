@@ -88,6 +88,5 @@ async def _seed_demo_business(settings: Settings, adapters: StorageAdapters) -> 
         demo_jobs = generate_history(context.get_date(0)) + read_jobs()
         seeded_jobs = [(await seed_job(context, demo_job), demo_job) for demo_job in demo_jobs]
         await seed_documents(context, seeded_jobs)
-        # Statuses come last, because each invoice sent for a done job would recompute all scores.
         for job, demo_job in seeded_jobs:
             await seed_job_status(context, job, demo_job)

@@ -4,9 +4,10 @@ from datetime import date, datetime, time, timedelta
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
-from crewslate.accounts.models import User, UserSession
+from crewslate.accounts.models import UserSession
+from crewslate.accounts.service import find_owner
 from crewslate.businesses.models import Business
 from crewslate.core.context import StorageAdapters
 from crewslate.core.errors import InvalidInputError, NotFoundError
@@ -15,8 +16,7 @@ from crewslate.records.transaction import open_tenant_transaction
 
 async def set_plan(adapters: StorageAdapters, owner_email: str, last_pro_date: date | None) -> None:
     """Grant the pro plan through `last_pro_date` in the business's time zone. None returns it to the free plan."""
-    async with adapters.database.open_snapshot() as session:
-        owner = await session.scalar(select(User).where(User.email == owner_email.lower(), User.staff_id.is_(None)))
+    owner = await find_owner(adapters, owner_email.lower())
     if owner is None:
         raise NotFoundError(f"no owner has the e-mail address {owner_email}")
 

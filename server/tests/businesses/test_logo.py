@@ -11,7 +11,7 @@ from tests.support.images import PNG_CONTENT, encode_image
 from tests.support.records import get_cursor
 
 PATH = "/businesses/me/logo"
-MEGABYTE = 1024 * 1024
+MEBIBYTE = 1024 * 1024
 
 
 async def put_logo(client, content=PNG_CONTENT):
@@ -80,7 +80,7 @@ async def test_failed_transaction_leaves_no_file(settings, adapters):
 
 
 async def test_logo_at_both_limits_is_accepted(owner_client):
-    content = encode_image(size=(5000, 5000), mode="1").ljust(5 * MEGABYTE, b"\0")
+    content = encode_image(size=(5000, 5000), mode="1").ljust(5 * MEBIBYTE, b"\0")
 
     assert (await put_logo(owner_client, content)).status_code == 200
 
@@ -88,7 +88,7 @@ async def test_logo_at_both_limits_is_accepted(owner_client):
 @pytest.mark.parametrize(
     ("content", "expected_code"),
     [
-        pytest.param(PNG_CONTENT.ljust(5 * MEGABYTE + 1, b"\0"), "logo_too_large", id="over 5 MB"),
+        pytest.param(PNG_CONTENT.ljust(5 * MEBIBYTE + 1, b"\0"), "logo_too_large", id="over 5 MB"),
         pytest.param(encode_image(size=(5001, 5000), mode="1"), "logo_too_many_pixels", id="over 25 megapixels"),
         pytest.param(b"", "logo_not_an_image", id="empty"),
         pytest.param(b"<svg></svg>", "logo_not_an_image", id="SVG"),

@@ -7,7 +7,3 @@ async def get_document(client, document):
 
 async def patch_document(client, document, **fields):
     return await patch_record(client, f"/documents/{document['id']}", **fields)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]

@@ -3,9 +3,10 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.documents.support import get_error, patch_document
+from tests.documents.support import patch_document
 from tests.support.accounts import log_in_client
 from tests.support.records import create_job, create_record, get_json
+from tests.support.responses import get_error
 from tests.support.work_records import build_document_payload, create_document
 
 

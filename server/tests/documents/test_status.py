@@ -1,7 +1,8 @@
 import pytest
 
-from tests.documents.support import get_document, get_error, patch_document
+from tests.documents.support import get_document, patch_document
 from tests.support.records import build_idempotency_header, patch_record
+from tests.support.responses import get_error
 from tests.support.work_records import create_document, get_document_content, post_status, send_document
 
 

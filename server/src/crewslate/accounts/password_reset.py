@@ -10,7 +10,7 @@ from crewslate.accounts.credentials import replace_password
 from crewslate.accounts.models import PasswordCode, User
 from crewslate.accounts.passwords import hash_password
 from crewslate.accounts.schemas import PasswordResetConfirmation, SessionResponse
-from crewslate.accounts.service import build_login_throttle_key
+from crewslate.accounts.service import build_login_throttle_key, find_owner
 from crewslate.accounts.sessions import start_session
 from crewslate.accounts.throttle import count_attempt, reset_attempts
 from crewslate.core.context import Adapters
@@ -45,8 +45,7 @@ async def check_reset_request(adapters: Adapters, email: str) -> None:
 
 async def send_reset_code(settings: Settings, adapters: Adapters, email: str) -> None:
     """Run this after the response: its duration and its errors would reveal whether an owner has `email`."""
-    async with adapters.database.open_snapshot() as session:
-        owner = await session.scalar(select(User).where(User.email == email, User.staff_id.is_(None)))
+    owner = await find_owner(adapters, email)
     if owner is None:
         return
     code = generate_code()

@@ -48,6 +48,11 @@ async def register_owner(settings: Settings, adapters: StorageAdapters, payload:
         return start_session(settings, session, owner, now)
 
 
+async def find_owner(adapters: StorageAdapters, email: str) -> User | None:
+    async with adapters.database.open_snapshot() as session:
+        return (await session.scalars(select(User).where(User.email == email, User.staff_id.is_(None)))).one_or_none()
+
+
 def build_login_throttle_key(email: str) -> str:
     return f"login:{email}"
 

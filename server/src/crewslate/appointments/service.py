@@ -10,7 +10,7 @@ from crewslate.records.transaction import RequestTransaction, Transaction
 from crewslate.staff.models import StaffMember
 
 # After a move, an arrival further than this from the appointment was for the previous time.
-ARRIVAL_TOLERANCE = timedelta(hours=3)
+STALE_ARRIVAL_THRESHOLD = timedelta(hours=3)
 
 
 async def create_appointment(transaction: Transaction, payload: AppointmentCreate) -> Appointment:
@@ -69,7 +69,7 @@ def _remove_stale_arrivals(appointment: Appointment) -> None:
 def _is_arrival_stale(appointment: Appointment, arrived_at: datetime) -> bool:
     has_moved = "start" in appointment.field_updated_at
     end = appointment.start + timedelta(minutes=appointment.duration_min)
-    return has_moved and not appointment.start - ARRIVAL_TOLERANCE <= arrived_at <= end + ARRIVAL_TOLERANCE
+    return has_moved and not appointment.start - STALE_ARRIVAL_THRESHOLD <= arrived_at <= end + STALE_ARRIVAL_THRESHOLD
 
 
 def _mark_unread(transaction: Transaction, appointment: Appointment) -> None:

@@ -55,7 +55,7 @@ async def open_tenant_transaction(adapters: StorageAdapters, business_id: UUID) 
         await session.flush()
         if business.revision != initial_revision:
             await adapters.change_notifier.publish_change(session, business_id)
-    for callback in session.info.get(_COMMIT_CALLBACKS_KEY, ()):
+    for callback in session.info.pop(_COMMIT_CALLBACKS_KEY, ()):
         await callback(adapters, business_id)
 
 
