@@ -14,6 +14,7 @@ MAX_ROW_LENGTH = 1_000_000
 # A cell takes about 100 bytes beside its text, and the cells of a workbook can repeat one long shared string.
 MAX_FILLED_CELL_COUNT = 800_000
 MAX_TEXT_LENGTH = MAX_FILE_BYTES
+MAX_VCARD_VALUE_COUNT = 2_000_000
 # These two count empty rows and cells too, which a small file can declare in any number.
 MAX_SCANNED_ROW_COUNT = 1_048_576
 MAX_SCANNED_CELL_COUNT = MAX_FILE_BYTES

@@ -11,7 +11,13 @@ from vobject.base import ContentLine, VObjectError, getLogicalLines, textLineToC
 from vobject.icalendar import stringToTextValues
 
 from crewslate.customers.importing.addresses import format_address
-from crewslate.customers.importing.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT, check_limit, check_row_count
+from crewslate.customers.importing.limits import (
+    MAX_COLUMN_COUNT,
+    MAX_ROW_COUNT,
+    MAX_VCARD_VALUE_COUNT,
+    check_limit,
+    check_row_count,
+)
 from crewslate.customers.importing.sources import SourceRow, SourceValue
 
 # Concatenated files can have a byte order mark before each card.
@@ -28,6 +34,8 @@ def read_vcards(text: str, country_code: str) -> tuple[list[SourceRow], list[str
     """Return one row for each card, and the names of the properties that no customer field receives."""
     card_texts = CARD_START_PATTERN.split(re.sub(r"\r+\n?", "\n", text), maxsplit=MAX_ROW_COUNT + 1)[1:]
     check_row_count(len(card_texts))
+    # An upper bound, because one of these characters precedes each value.
+    check_limit("file_too_large", "value_count", sum(map(text.count, ":;,")), MAX_VCARD_VALUE_COUNT)
     rows = []
     property_names: set[str] = set()
     for row_number, card_text in enumerate(card_texts, start=1):
