@@ -6,6 +6,7 @@ import { SCREEN_PADDING } from "@/config/theme";
 
 import { useContentBottomPadding } from "../layout/Screen";
 import { useSyncRefreshControl } from "../layout/useSyncRefreshControl";
+import { LayoutGate } from "./LayoutGate";
 import { RowDivider } from "./RowGroup";
 import { SectionHeader } from "./SectionHeader";
 
@@ -37,7 +38,7 @@ export function GroupedList({
       const index = entries.findIndex((entry) => entry.isSectionStart && entry.title === title);
       listRef.current.scrollToIndex({ index, animated: false });
     },
-    scrollToTop: () => listRef.current.scrollToOffset({ offset: 0, animated: false }),
+    scrollToTop: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
   }));
 
   function renderEntry({ item: entry, index }) {
@@ -58,23 +59,25 @@ export function GroupedList({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={entries}
-      renderItem={renderEntry}
-      keyExtractor={getEntryKey}
-      getItemType={getEntryType}
-      ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-      ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
-      ListEmptyComponent={emptyState}
-      contentContainerStyle={{ paddingLeft: SCREEN_PADDING, paddingRight, paddingBottom }}
-      // Otherwise a record that is added at the top would appear above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      refreshControl={refreshControl}
-      onScroll={onScroll}
-    />
+    <LayoutGate>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={getEntryKey}
+        getItemType={getEntryType}
+        ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+        ListFooterComponent={footer ? <View className="gap-3 pt-3">{footer}</View> : null}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={{ paddingLeft: SCREEN_PADDING, paddingRight, paddingBottom }}
+        // Otherwise a record that is added at the top would appear above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={refreshControl}
+        onScroll={onScroll}
+      />
+    </LayoutGate>
   );
 }
 
