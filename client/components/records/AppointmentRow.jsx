@@ -1,25 +1,32 @@
 import { router } from "expo-router";
 
 import { useFormatter } from "@/adapters/useFormatter";
+import { formatTimeRange } from "@/domain/appointmentInterval";
+import { JOB_STATUSES } from "@/domain/jobs";
 import { useRecord, useRecordsById } from "@/store/records";
 import { getFirstName, joinDetails } from "@/utils/text";
 
+import { Badge } from "../Badge";
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
+import { useDateTimeLabel } from "./dateLabels";
 import { UnsyncedMark } from "./UnsyncedMark";
 
-/** @param {{ appointment: import("@/api/schema").components["schemas"]["AppointmentResponse"] }} props */
-export function AppointmentRow({ appointment }) {
+/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment, hasDate?: boolean }} props */
+export function AppointmentRow({ appointment, hasDate = true }) {
   const { formatDate } = useFormatter();
   const job = useRecord("jobs", appointment.jobId);
-  const startText = `${formatDate(appointment.start, "weekday")}, ${formatDate(appointment.start, "time")}`;
+  const startLabel = useDateTimeLabel(appointment.start);
+  const timeText = hasDate ? startLabel : formatTimeRange(appointment, formatDate);
 
   return (
     <ListRow
       leading={<IconTile icon="calendar-outline" tone="accent" />}
       title={job?.title ?? "Appointment"}
       titleAccessory={<UnsyncedMark recordId={appointment.id} />}
-      subtitle={joinDetails(startText, useTeamNames(appointment.staffIds))}
+      subtitle={joinDetails(timeText, useTeamNames(appointment.staffIds))}
+      subtitleLineCount={2}
+      summary={job?.status === "cancelled" && <Badge {...JOB_STATUSES.cancelled} />}
       onPress={() => router.push(`/appointments/${appointment.id}`)}
     />
   );

@@ -5,6 +5,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { useSheet } from "@/components/overlays/useSheet";
 import { useTeamNames } from "@/components/records/AppointmentRow";
+import { useDayLabel } from "@/components/records/dateLabels";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { UnsyncedMark } from "@/components/records/UnsyncedMark";
 import { formatTimeRange } from "@/domain/appointmentInterval";
@@ -13,7 +14,6 @@ import { joinDetails } from "@/utils/text";
 import { CollapsibleList } from "../CollapsibleList";
 import { EditTimeEntrySheet } from "../hours/EditTimeEntrySheet";
 import { WorkerTimeEntryRow } from "../hours/TimeEntryRow";
-import { useDayLabel } from "../useDayLabel";
 
 /**
  * A job's appointments, documents and logged hours. Further props go to `GroupedList`.

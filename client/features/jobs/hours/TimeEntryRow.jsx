@@ -2,12 +2,12 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
+import { useDayLabel } from "@/components/records/dateLabels";
 import { UnsyncedMark } from "@/components/records/UnsyncedMark";
 import { Text } from "@/components/Text";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
-import { useDayLabel } from "../useDayLabel";
 import { useWorker } from "./workers";
 
 /** A staff member keeps their time entries after the job has left their device. */

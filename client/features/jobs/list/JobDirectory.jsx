@@ -6,6 +6,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { FilterChips } from "@/components/FilterChips";
 import { SearchField } from "@/components/forms/SearchField";
 import { GroupedList } from "@/components/lists/GroupedList";
+import { useDayLabel } from "@/components/records/dateLabels";
 import { JobRow } from "@/components/records/JobRow";
 import { SyncNotice } from "@/components/records/SyncNotice";
 import { JOB_STATUSES } from "@/domain/jobs";
@@ -13,8 +14,6 @@ import { useJobSearch } from "@/store/jobSearch";
 import { useValueWhileFocused } from "@/store/navigatorState";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
-
-import { useDayLabel } from "../useDayLabel";
 
 const STATUS_ORDER = ["active", "planned", "done", "cancelled"];
 

@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { useSheet } from "@/components/overlays/useSheet";
+import { useDateTimeLabel } from "@/components/records/dateLabels";
 import { JobRow } from "@/components/records/JobRow";
 import { ReminderPrompt } from "@/components/records/ReminderPrompt";
 import { SyncNotice } from "@/components/records/SyncNotice";
@@ -23,7 +24,6 @@ import { CollapsibleList } from "../CollapsibleList";
 import { EditTimeEntrySheet } from "../hours/EditTimeEntrySheet";
 import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";
 import { JobTimeEntryRow } from "../hours/TimeEntryRow";
-import { useDayLabel } from "../useDayLabel";
 import { NextAppointmentCard } from "./NextAppointmentCard";
 
 /** A staff member's home. Their device holds only their own jobs, appointments and time entries. */
@@ -109,13 +109,11 @@ function WorkStats({ timeEntries, openJobCount }) {
 }
 
 function AssignedJobRow({ job, nextAppointment }) {
-  const { formatDate, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
   const customer = useRecord("customers", job.customerId);
   const loggedHours = sumHours(useRecordsWhere("timeEntries", "jobId", job.id));
-  const dayLabel = useDayLabel(nextAppointment?.start);
-  const progressText = nextAppointment
-    ? `${dayLabel} ${formatDate(nextAppointment.start, "time")}`
-    : loggedHours > 0 && `${formatNumber(loggedHours)} h logged`;
+  const startLabel = useDateTimeLabel(nextAppointment?.start);
+  const progressText = startLabel ?? (loggedHours > 0 && `${formatNumber(loggedHours)} h logged`);
 
   return <JobRow job={job} subtitle={joinDetails(progressText, customer?.name)} />;
 }

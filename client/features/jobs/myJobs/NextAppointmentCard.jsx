@@ -8,6 +8,7 @@ import { Card } from "@/components/Card";
 import { openDirections, startCall } from "@/components/deviceActions";
 import { Icon } from "@/components/Icon";
 import { runWithFeedback } from "@/components/overlays/toast";
+import { useDayLabel } from "@/components/records/dateLabels";
 import { Text } from "@/components/Text";
 import { formatTimeRange } from "@/domain/appointmentInterval";
 import { useAppointmentActions } from "@/store/appointmentActions";
@@ -15,8 +16,6 @@ import { useNow } from "@/store/clock";
 import { useRecord } from "@/store/records";
 import { useViewerId } from "@/store/sessionStore";
 import { joinDetails, joinLines } from "@/utils/text";
-
-import { useDayLabel } from "../useDayLabel";
 
 // In points at normal font size. Below it, the icon would make the arrival button's label wrap.
 const MIN_WIDTH_FOR_ARRIVAL_ICON = 350;

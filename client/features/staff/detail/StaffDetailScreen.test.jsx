@@ -21,7 +21,7 @@ test("shows the three parts of the score", async () => {
 test("lists the member's upcoming appointments", async () => {
   await renderApp(url, { staff: [anna], appointments: [buildAppointment({ staffIds: [anna.id] })] });
 
-  expect(screen.getByText("Tue 16 Mar, 08:30 · Anna")).toBeOnTheScreen();
+  expect(screen.getByText("Tue 16 Mar 08:30 · Anna")).toBeOnTheScreen();
 });
 
 test("an unknown id says that the member was not found", async () => {

@@ -19,3 +19,10 @@ export function useDayLabel(isoText) {
   const dateStyle = isSameYear(date, today) ? "weekday" : "date";
   return getRelativeDayLabel(date, today) ?? formatDate(date, dateStyle);
 }
+
+/** "Today 08:30". Null without the ISO `timestamp`. */
+export function useDateTimeLabel(timestamp) {
+  const { formatDate } = useFormatter();
+  const dayLabel = useDayLabel(timestamp);
+  return dayLabel && `${dayLabel} ${formatDate(timestamp, "time")}`;
+}
