@@ -8,10 +8,11 @@ import { useColors } from "./theme/useColors";
 
 export function Badge({ label, tone = "neutral", icon, trailingIcon }) {
   const { background, foreground } = TONES[tone];
+  const borderClassName = tone === "neutral" ? "border-control-border" : "border-transparent";
 
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 rounded-full px-2 py-[3px]"
+      className={`max-w-full flex-row items-center gap-1 rounded-full border px-[7px] py-0.5 ${borderClassName}`}
       style={{ backgroundColor: useColors()[background] }}
     >
       {icon && <Icon name={icon} size={13} color={foreground} />}

@@ -9,9 +9,10 @@ import { useColors } from "./theme/useColors";
 /** An inline message. With `onPress` it is one button that ends in `actionLabel` or a chevron. */
 export function Banner({ message, icon = "information-circle-outline", tone = "accent", actionLabel, onPress }) {
   const { background, foreground } = TONES[tone];
+  const borderClassName = tone === "neutral" ? "border-control-border" : "border-transparent";
   const content = (
     <View
-      className="min-h-11 flex-row items-center gap-2 rounded-input px-3 py-2"
+      className={`min-h-11 flex-row items-center gap-2 rounded-input border px-[11px] py-2 ${borderClassName}`}
       style={{ backgroundColor: useColors()[background] }}
     >
       <Icon name={icon} size={18} color={foreground} />

@@ -7,23 +7,23 @@ import { useColors } from "./theme/useColors";
 
 const VARIANTS = {
   primary: { background: "accent", border: "accent", foreground: "onAccent" },
-  secondary: { background: "surface", border: "border", foreground: "text" },
+  secondary: { background: "surface", border: "controlBorder", foreground: "text" },
   danger: { background: "dangerContainer", border: "dangerContainer", foreground: "danger" },
+  disabled: { background: "surfaceVariant", border: "border", foreground: "textMuted" },
 };
 
 /** Fills its parent's width. A screen has one primary button. */
 export function Button({ label, icon, variant = "primary", isLoading = false, isDisabled = false, onPress }) {
   const colors = useColors();
-  const { background, border, foreground } = VARIANTS[variant];
-  const isInactive = isDisabled || isLoading;
+  const { background, border, foreground } = VARIANTS[isDisabled ? "disabled" : variant];
 
   return (
     <GluestackButton
       aria-label={label}
       aria-busy={isLoading}
-      isDisabled={isInactive}
+      isDisabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={{ backgroundColor: colors[background], borderColor: colors[border], ...(isInactive && { opacity: 0.5 }) }}
+      style={{ backgroundColor: colors[background], borderColor: colors[border] }}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} color={foreground} />}

@@ -10,7 +10,7 @@ import { Text } from "./Text";
  */
 export function Chip({ label, accessibilityLabel = label, icon, trailingIcon, role = "button", isSelected, onPress }) {
   const color = isSelected ? "background" : "textSecondary";
-  const pillClassName = isSelected ? "border-text bg-text" : "border-border bg-surface";
+  const pillClassName = isSelected ? "border-text bg-text" : "border-control-border bg-surface";
 
   return (
     <Pressable

@@ -3,7 +3,7 @@ import { Pressable } from "react-native";
 import { Icon } from "./Icon";
 
 const VARIANTS = {
-  outline: { className: "border border-border bg-surface", color: "text" },
+  outline: { className: "border border-control-border bg-surface", color: "text" },
   primary: { className: "bg-accent", color: "onAccent" },
   plain: { className: "", color: "textMuted" },
 };

@@ -19,6 +19,7 @@ const COLOR_PAIRS = [
   { foreground: "textMuted", background: "surfaceVariant" },
   { foreground: "accentText", background: "background" },
   { foreground: "onInverseMuted", background: "surfaceInverse" },
+  { foreground: "onInverse", background: "toast" },
 ];
 
 describe.each(["light", "dark"])("the %s theme", (colorScheme) => {

@@ -24,6 +24,6 @@ export function getFirstName(name) {
 
 /** The first letters of the first and the last word. */
 export function getInitials(name) {
-  const letters = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  const letters = name.split(/\s+/).flatMap((word) => word.match(/\p{L}/u) ?? []);
   return (letters.length > 1 ? letters[0] + letters.at(-1) : (letters[0] ?? "#")).toUpperCase();
 }

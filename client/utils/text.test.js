@@ -5,6 +5,7 @@ test.each([
   ["Roth, Weber & Partner", "RP"],
   ["özlem", "Ö"],
   ["🌿 Aurora", "A"],
+  ["WEG Lindenstraße 112", "WL"],
   ["???", "#"],
 ])("the initials of %s are %s", (name, expected) => {
   expect(getInitials(name)).toBe(expected);

@@ -26,12 +26,7 @@ export function FormContent({ children }) {
   }
 
   return (
-    <ScrollContent
-      ref={scrollViewRef}
-      onLayout={revealFocusedInput}
-      onScroll={recordScrollOffset}
-      scrollEventThrottle={16}
-    >
+    <ScrollContent ref={scrollViewRef} onLayout={revealFocusedInput} onScroll={recordScrollOffset}>
       {children}
     </ScrollContent>
   );

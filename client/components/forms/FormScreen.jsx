@@ -1,22 +1,33 @@
 import { Screen } from "../layout/Screen";
 import { StackHeader } from "../layout/StackHeader";
+import { OfflineBanner } from "../records/OfflineBanner";
 import { useDiscardGuard } from "./discardGuard";
 import { Form } from "./Form";
 import { FormContent } from "./FormContent";
 import { SubmitButton } from "./SubmitButton";
 
-/** @param {{ form: ReturnType<typeof import("./useForm").useForm> }} props `children` are the fields. */
-export function FormScreen({ form, title, submitLabel, submitVariant, headerActions, children }) {
+/**
+ * @param {object} props `children` are the fields.
+ * @param {ReturnType<typeof import("./useForm").useForm>} props.form
+ * @param {string} [props.offlineActivity] For a form that needs a connection, the `activity` of its `OfflineBanner`.
+ */
+export function FormScreen({ form, title, submitLabel, submitVariant, offlineActivity, headerActions, children }) {
   useDiscardGuard(form.hasUnsavedChanges);
   const header = (
     <StackHeader title={title} isModal>
       {headerActions}
     </StackHeader>
   );
+  const footer = (
+    <>
+      {offlineActivity && <OfflineBanner activity={offlineActivity} />}
+      <SubmitButton label={submitLabel} variant={submitVariant} />
+    </>
+  );
 
   return (
     <Form form={form}>
-      <Screen header={header} footer={<SubmitButton label={submitLabel} variant={submitVariant} />}>
+      <Screen header={header} footer={footer}>
         <FormContent>{children}</FormContent>
       </Screen>
     </Form>

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_PADDING } from "@/config/theme";
 
+import { ToastFooterOffset } from "../overlays/toast";
+
 const FOOTER_PADDING = 12;
 
 /** True inside the tab navigator, whose bar already covers the bottom inset. */
@@ -18,7 +20,8 @@ export function useContentBottomPadding() {
 /** The frame of every screen: safe areas, a fixed `header`, and a `footer` that stays above the keyboard. */
 export function Screen({ header, footer, children }) {
   const insets = useSafeAreaInsets();
-  const bottomInset = useContext(HasTabBarContext) ? 0 : insets.bottom;
+  const hasTabBar = useContext(HasTabBarContext);
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
 
   return (
     <View className="flex-1 bg-background">
@@ -38,6 +41,7 @@ export function Screen({ header, footer, children }) {
             style={{ paddingTop: FOOTER_PADDING, paddingBottom: FOOTER_PADDING + bottomInset }}
           >
             {footer}
+            {hasTabBar && <ToastFooterOffset />}
           </View>
         )}
       </KeyboardAvoidingView>

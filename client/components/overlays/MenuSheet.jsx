@@ -1,3 +1,5 @@
+import { useEffect, useRef } from "react";
+
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
 import { RowGroup } from "../lists/RowGroup";
@@ -8,6 +10,21 @@ import { Sheet } from "./Sheet";
  * @param {({ label: string, subtitle?: string, icon: string, tone?: string, onPress: () => void } | false)[]} props.items
  */
 export function MenuSheet({ items, ...sheetProps }) {
+  // A ref, because the second tap of a double tap can arrive before the next render.
+  const isLockedRef = useRef(false);
+  useEffect(() => {
+    isLockedRef.current = !sheetProps.isOpen;
+  });
+
+  function selectItem(onPress) {
+    if (isLockedRef.current) {
+      return;
+    }
+    isLockedRef.current = true;
+    sheetProps.onClose();
+    onPress();
+  }
+
   return (
     <Sheet {...sheetProps}>
       <RowGroup>
@@ -20,10 +37,7 @@ export function MenuSheet({ items, ...sheetProps }) {
             subtitle={subtitle}
             subtitleLineCount={2}
             trailing={null}
-            onPress={() => {
-              sheetProps.onClose();
-              onPress();
-            }}
+            onPress={() => selectItem(onPress)}
           />
         ))}
       </RowGroup>

@@ -20,10 +20,22 @@ export function SearchSheet({ title, isOpen, onClose, ...listProps }) {
   );
 }
 
-function SearchableList({ searchLabel, findSections, renderRow, header, emptyTitle }) {
+function SearchableList({
+  searchLabel,
+  findSections,
+  renderRow,
+  header,
+  emptyIcon = "search-outline",
+  emptyTitle,
+  emptyMessage,
+}) {
   const [query, setQuery] = useState("");
   const sections = useMemo(() => findSections(query), [findSections, query]);
-  const emptyState = <EmptyState icon="search-outline" tone="neutral" title={query ? "No matches" : emptyTitle} />;
+  const emptyState = query ? (
+    <EmptyState icon="search-outline" tone="neutral" title="No matches" message="Try fewer letters." />
+  ) : (
+    <EmptyState icon={emptyIcon} tone="neutral" title={emptyTitle} message={emptyMessage} />
+  );
 
   return (
     <>

@@ -7,6 +7,8 @@ import { Button } from "../Button";
 import { Text } from "../Text";
 import { useIsTopOverlay } from "./useIsTopOverlay";
 
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 const useDialogStore = create(() => ({ request: null }));
 
 /**
@@ -38,7 +40,7 @@ export function DialogHost() {
       <AlertDialogBackdrop />
       <AlertDialogContent role="alertdialog" aria-label={title}>
         <ScrollView alwaysBounceVertical={false}>
-          <Text variant="title" role="heading">
+          <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? "figure" : "title"} weight="bold" role="heading">
             {title}
           </Text>
           {message && (

@@ -1,4 +1,5 @@
 import { Toast } from "@gluestack-ui/themed";
+import { useFocusEffect } from "expo-router";
 import { useEffect } from "react";
 import { AccessibilityInfo, Keyboard, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
@@ -12,10 +13,12 @@ import { Text } from "../Text";
 
 const BASE_DURATION_MS = 1800;
 const DURATION_PER_CHARACTER_MS = 50;
-// Clears the tab bar and a footer with one button.
+// Clears either the tab bar or a footer with one button.
 const BOTTOM_OFFSET = 88;
+// Clears both.
+const RAISED_BOTTOM_OFFSET = 156;
 
-const useToastStore = create(() => ({ toast: null }));
+const useToastStore = create(() => ({ toast: null, bottomOffset: BOTTOM_OFFSET }));
 const hideToast = () => useToastStore.setState({ toast: null });
 
 /** Confirms that something has happened. */
@@ -42,9 +45,20 @@ export async function runWithFeedback(action, successMessage) {
   return true;
 }
 
+function raiseToasts() {
+  useToastStore.setState({ bottomOffset: RAISED_BOTTOM_OFFSET });
+  return () => useToastStore.setState({ bottomOffset: BOTTOM_OFFSET });
+}
+
+/** While its screen has the focus, keeps toasts clear of a footer above the tab bar. Renders nothing. */
+export function ToastFooterOffset() {
+  useFocusEffect(raiseToasts);
+  return null;
+}
+
 export function ToastHost() {
-  const toast = useToastStore((state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET + (Keyboard.isVisible() ? Keyboard.metrics().height : 0);
+  const { toast, bottomOffset } = useToastStore();
+  const bottom = useSafeAreaInsets().bottom + bottomOffset + (Keyboard.isVisible() ? Keyboard.metrics().height : 0);
 
   useEffect(() => hideToast, []);
   useEffect(() => {

@@ -12,7 +12,7 @@ export function OfflineBanner({ activity }) {
         tone="neutral"
         icon="cloud-offline-outline"
         message={`You're offline. ${activity} needs a connection.`}
-        actionLabel="Retry"
+        actionLabel="Try again"
         onPress={requestSync}
       />
     )

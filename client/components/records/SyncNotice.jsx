@@ -30,6 +30,6 @@ function getNotice({ isOffline, hasServerError, isStorageFull, pendingMutations,
   const effect =
     pendingMutations.length > 0
       ? `${formatCount(pendingMutations.length, "change")} will sync later.`
-      : "You can keep working.";
+      : "Keep working.";
   return { tone: "neutral", icon: "cloud-offline-outline", message: `${cause} ${effect}` };
 }

@@ -3,7 +3,7 @@ import mapValues from "lodash/mapValues";
 
 import { COLORS, FONTS, RADII, TEXT_SIZES } from "@/config/theme";
 
-const buildRing = (color) => ({ borderColor: color, boxShadow: `0 0 0 1px ${color}` });
+export const buildRing = (color) => ({ borderColor: color, boxShadow: `0 0 0 1px ${color}` });
 
 const buildComponentStyles = (colors) => ({
   Button: {
@@ -23,7 +23,7 @@ const buildComponentStyles = (colors) => ({
     flexDirection: "row",
     borderWidth: 1,
     borderRadius: RADII.input,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     backgroundColor: colors.surface,
     ":focus": buildRing(colors.accent),
     ":invalid": { ...buildRing(colors.danger), ":focus": buildRing(colors.danger) },
@@ -60,7 +60,7 @@ const buildComponentStyles = (colors) => ({
     borderWidth: 1,
     borderRadius: RADII.button,
     borderColor: colors.inverseControl,
-    backgroundColor: colors.surfaceInverse,
+    backgroundColor: colors.toast,
   },
 });
 
