@@ -2,6 +2,7 @@ import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
 import { getAppointmentInterval } from "./appointmentInterval";
+import { isJobOpen } from "./jobs";
 
 /**
  * Splits `appointments` into those that have not ended, soonest first, and the others, latest first.
@@ -27,6 +28,9 @@ export function findValidDocument(documents, kind) {
  * @param {import("./jobs").Job} job
  */
 export function getNextActionName(job, { upcomingAppointments, pastAppointments, timeEntries, documents }) {
+  if (isJobOpen(job) && timeEntries.length > 0 && upcomingAppointments.length === 0) {
+    return "completeJob";
+  }
   switch (job.status) {
     case "planned":
       if (upcomingAppointments.length + pastAppointments.length + timeEntries.length > 0) {
@@ -34,7 +38,7 @@ export function getNextActionName(job, { upcomingAppointments, pastAppointments,
       }
       return findValidDocument(documents, "quote") ? "planAppointment" : "createQuote";
     case "active":
-      return timeEntries.length > 0 && upcomingAppointments.length === 0 ? "completeJob" : "logHours";
+      return "logHours";
     case "done":
       return findValidDocument(documents, "invoice") ? "openInvoice" : "createInvoice";
     default:

@@ -10,6 +10,8 @@ test.each([
   ["planned", "no records", "createQuote", {}],
   ["planned", "a quote", "planAppointment", { documents: [buildDocument({ kind: "quote" })] }],
   ["planned", "an appointment", "startJob", { upcomingAppointments }],
+  ["planned", "hours and an upcoming appointment", "startJob", { timeEntries, upcomingAppointments }],
+  ["planned", "hours only", "completeJob", { timeEntries }],
   ["active", "no records", "logHours", {}],
   ["active", "hours and an upcoming appointment", "logHours", { timeEntries, upcomingAppointments }],
   ["active", "hours only", "completeJob", { timeEntries }],

@@ -11,7 +11,7 @@ const SCORE_PARTS = [
     field: "onTimeShare",
     maxPoints: 50,
     label: "On time",
-    explanation: `Arriving no more than ${ON_TIME_TOLERANCE_MIN} minutes late. A visit with no recorded arrival counts half.`,
+    explanation: `Arriving no more than ${ON_TIME_TOLERANCE_MIN} minutes late. An appointment with no recorded arrival counts half.`,
   },
   {
     field: "marginPercentile",
@@ -42,7 +42,11 @@ export function listScoreParts(member) {
   }));
 }
 
-/** Negative for an early arrival. Rounded up, because one second past the tolerance is late on the server. */
+/**
+ * Negative for an early arrival. Rounded up, because one second past the tolerance is late on the server.
+ *
+ * @param {import("./appointmentInterval").Appointment} appointment
+ */
 export function getArrivalDelayMin(appointment, arrivedAt) {
   return differenceInMinutes(arrivedAt, appointment.start, { roundingMethod: "ceil" });
 }

@@ -4,8 +4,6 @@ import { useMemo } from "react";
 import { useRuntime } from "./runtime";
 import { useViewerId } from "./sessionStore";
 
-export { canRecordArrival } from "@/domain/appointmentInterval";
-
 /** @typedef {import("@/api/schema").components["schemas"]["AppointmentResponse"]} Appointment */
 
 /** The signed-in user's own markers on an appointment. Both are queued, so they work offline. */
@@ -35,6 +33,8 @@ export function useAppointmentActions() {
           payload: { arrivedAt },
           // The first arrival counts.
           optimisticFields: { arrivals: { [viewerId]: arrivedAt, ...arrivals } },
+          // No retry can succeed once the appointment has been deleted or reassigned.
+          isDiscardable: true,
         });
       },
     }),

@@ -1,7 +1,9 @@
 /** The copies of appointments in the phone's own calendar. Their event ids are valid on this phone only. */
 
+import isEmpty from "lodash/isEmpty";
 import isEqual from "lodash/isEqual";
 import omit from "lodash/omit";
+import omitBy from "lodash/omitBy";
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -10,29 +12,47 @@ import { createMutex } from "@/utils/mutex";
 import { joinDetails, joinLines } from "@/utils/text";
 
 import { getRecords } from "./records";
-import { userValues, useUserValue } from "./storedValues";
+import { useSessionStore, useUser } from "./sessionStore";
+import { deviceValues, useDeviceValue, userValues, useUserValue } from "./storedValues";
 import { useSyncStore } from "./syncStore";
 
-// Holds `{ eventId, details }` by appointment id. `details` is what was last written to the event.
-const VALUE_NAME = "deviceEvents";
+// Event ids by user id and appointment id. A device value, because the events outlast an expired session.
+const EVENT_IDS_VALUE_NAME = "deviceEventIds";
+// What was last written to each event, by appointment id. A user value, because it holds customer data.
+const DETAILS_VALUE_NAME = "deviceEventDetails";
 
 // Two concurrent saves of one appointment would each create an event.
 const runExclusive = createMutex();
-const getStoredEvents = () => userValues.useStore.getState()[VALUE_NAME] ?? {};
+const getUserId = () => useSessionStore.getState().user?.id;
+const getEventIdsByUserId = () => deviceValues.useStore.getState()[EVENT_IDS_VALUE_NAME] ?? {};
+const getEventIds = (userId) => getEventIdsByUserId()[userId] ?? {};
+const getWrittenDetails = () => userValues.useStore.getState()[DETAILS_VALUE_NAME] ?? {};
 
 /** Creates the appointment's event, or updates the one that exists. The caller has obtained the permission. */
 export function saveDeviceEvent(deviceCalendar, appointmentId) {
-  return runExclusive(() => writeEvent(deviceCalendar, appointmentId));
+  const userId = getUserId();
+  return runExclusive(() => writeEvent(deviceCalendar, userId, appointmentId));
+}
+
+/** Deletes every event that `userId` has added on this phone. */
+export function deleteDeviceEvents(deviceCalendar, userId) {
+  return runExclusive(async () => {
+    for (const appointmentId of Object.keys(getEventIds(userId))) {
+      await deleteEvent(deviceCalendar, userId, appointmentId);
+    }
+  });
 }
 
 /** @returns {"missing" | "outdated" | "current"} */
 export function useDeviceEventStatus(appointmentId) {
-  const storedEvent = useUserValue(VALUE_NAME)?.[appointmentId];
+  const userId = useUser()?.id;
+  const eventId = useDeviceValue(EVENT_IDS_VALUE_NAME)?.[userId]?.[appointmentId];
+  const writtenDetails = useUserValue(DETAILS_VALUE_NAME)?.[appointmentId];
   return useSyncStore(({ records }) => {
-    if (!storedEvent || !records.appointments[appointmentId]) {
+    if (!eventId || !records.appointments[appointmentId]) {
       return "missing";
     }
-    return isEqual(storedEvent.details, buildEventDetails(records, appointmentId)) ? "current" : "outdated";
+    return isEqual(writtenDetails, buildEventDetails(records, appointmentId)) ? "current" : "outdated";
   });
 }
 
@@ -40,28 +60,30 @@ export function useDeviceEventStatus(appointmentId) {
 export function useDeviceEventSync() {
   const { deviceCalendar } = useAdapters();
 
-  useEffect(
-    () =>
-      useSyncStore.subscribe((state, previousState) => {
-        if (state.records !== previousState.records || state.isSyncing !== previousState.isSyncing) {
-          // After a failure, such as a revoked permission, the status stays "outdated" and the next sync tries again.
-          runExclusive(() => reconcileEvents(deviceCalendar)).catch(() => {});
-        }
-      }),
-    [deviceCalendar],
-  );
+  useEffect(() => {
+    // After a failure, such as a revoked permission, the status stays "outdated" and the next sync tries again.
+    const requestReconciliation = () => runExclusive(() => reconcileEvents(deviceCalendar)).catch(() => {});
+
+    // The first pull after a sign-in can finish before this hook mounts.
+    requestReconciliation();
+    return useSyncStore.subscribe((state, previousState) => {
+      if (state.records !== previousState.records || state.isSyncing !== previousState.isSyncing) {
+        requestReconciliation();
+      }
+    });
+  }, [deviceCalendar]);
 }
 
 async function reconcileEvents(deviceCalendar) {
-  for (const [appointmentId, { eventId, details }] of Object.entries(getStoredEvents())) {
+  const userId = getUserId();
+  for (const appointmentId of Object.keys(getEventIds(userId))) {
     const state = useSyncStore.getState();
     if (state.records.appointments[appointmentId]) {
-      if (!isEqual(details, buildEventDetails(state.records, appointmentId))) {
-        await writeEvent(deviceCalendar, appointmentId);
+      if (!isEqual(getWrittenDetails()[appointmentId], buildEventDetails(state.records, appointmentId))) {
+        await writeEvent(deviceCalendar, userId, appointmentId);
       }
     } else if (isRemovalCertain(state, appointmentId)) {
-      await deviceCalendar.deleteEvent(eventId);
-      await userValues.setValue(VALUE_NAME, omit(getStoredEvents(), appointmentId));
+      await deleteEvent(deviceCalendar, userId, appointmentId);
     }
   }
 }
@@ -72,11 +94,22 @@ function isRemovalCertain({ mutations, isSyncing, syncError, lastSyncedAt }, app
   return isFullySynced || mutations.some(({ type, recordId }) => type === "delete" && recordId === appointmentId);
 }
 
-async function writeEvent(deviceCalendar, appointmentId) {
+async function writeEvent(deviceCalendar, userId, appointmentId) {
   const details = buildEventDetails(getRecords(), appointmentId);
-  const previousEventId = getStoredEvents()[appointmentId]?.eventId ?? null;
+  const previousEventId = getEventIds(userId)[appointmentId] ?? null;
   const eventId = await deviceCalendar.saveEvent({ eventId: previousEventId, ...details });
-  await userValues.setValue(VALUE_NAME, { ...getStoredEvents(), [appointmentId]: { eventId, details } });
+  await storeEventIds(userId, { ...getEventIds(userId), [appointmentId]: eventId });
+  await userValues.setValue(DETAILS_VALUE_NAME, { ...getWrittenDetails(), [appointmentId]: details });
+}
+
+async function deleteEvent(deviceCalendar, userId, appointmentId) {
+  await deviceCalendar.deleteEvent(getEventIds(userId)[appointmentId]);
+  await storeEventIds(userId, omit(getEventIds(userId), appointmentId));
+  await userValues.setValue(DETAILS_VALUE_NAME, omit(getWrittenDetails(), appointmentId));
+}
+
+function storeEventIds(userId, eventIds) {
+  return deviceValues.setValue(EVENT_IDS_VALUE_NAME, omitBy({ ...getEventIdsByUserId(), [userId]: eventIds }, isEmpty));
 }
 
 /** Leaves out the access note: it can hold a gate code, and device calendars are often shared. */

@@ -5,6 +5,7 @@ import { createApiClient } from "@/api/client";
 import { buildStorageKey } from "@/sync/storageKeys";
 import { createMutex } from "@/utils/mutex";
 
+import { deleteDeviceEvents } from "./deviceEvents";
 import { useSessionStore } from "./sessionStore";
 import { deviceValues, userValues } from "./storedValues";
 import { startSyncSession } from "./syncSession";
@@ -45,12 +46,13 @@ export function createRuntime({ adapters, apiUrl }) {
     useSessionStore.setState({ user, hasExpired: false });
   }
 
-  /** An expired session keeps its mutation queue for that user's next sign-in. */
+  /** An expired session keeps its mutation queue and device calendar events for that user's next sign-in. */
   async function closeSession({ hasExpired }) {
     if (!syncSession) {
       return;
     }
     const { engine, stopSession } = syncSession;
+    const { user } = useSessionStore.getState();
     syncSession = null;
     useSessionStore.setState({ user: null, hasExpired });
     await stopSession();
@@ -59,6 +61,8 @@ export function createRuntime({ adapters, apiUrl }) {
       await userValues.eraseValues();
       if (!hasExpired) {
         await engine.eraseQueue();
+        // A revoked calendar permission must not prevent the sign-out.
+        await deleteDeviceEvents(adapters.deviceCalendar, user.id).catch(() => {});
       }
       await storage.removeItem(USER_STORAGE_KEY);
     } finally {

@@ -46,7 +46,7 @@ test("an owner with no staff plans a job for a new customer and logs hours", asy
   await fillFields(page, { Name: "Ben Okafor", Address: "Weserstraße 5, Berlin" });
   await getButton(page, "Save customer").click();
   await getButton(page, "Plan hours").click();
-  await fillFields(page, { "Estimated hours": "6" });
+  await fillFields(page, { "Planned hours": "6" });
   await getButton(page, "Save planned hours").click();
   await getButton(page, "Save job").click();
 

@@ -20,7 +20,7 @@ test("acceptance check 6: a new login and its password open the staff tabs", asy
   await signInUser(page, owner, "/staff");
   await getButton(page, "New staff member").click();
   await fillFields(page, { Name: "Anna Becker", "Login name": "anna.b", ...AMOUNTS });
-  await getButton(page, "Create login").click();
+  await getButton(page, "Save staff member").click();
   await expect(getButton(page, "Copy login: anna.b@staff.crewslate.example")).toBeVisible();
   const passwordLabel = await getButton(page, /^Copy password: /).getAttribute("aria-label");
 
@@ -33,7 +33,7 @@ test("a login that another business uses is refused, and the form keeps its valu
   await signInUser(page, owner, "/staff/new");
   await fillFields(page, { Name: "Anna Becker", ...AMOUNTS });
 
-  await getButton(page, "Create login").click();
+  await getButton(page, "Save staff member").click();
 
   await expect(getText(page, /^Login already taken/)).toBeVisible();
   await expect(getField(page, "Login name")).toHaveValue("anna.becker");

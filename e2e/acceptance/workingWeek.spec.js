@@ -74,7 +74,7 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
       "Hourly cost": "25",
       "Hourly rate": "50",
     });
-    await getButton(page, "Create login").click();
+    await getButton(page, "Save staff member").click();
     const readCredential = async (name) => (await getButton(page, name).getAttribute("aria-label")).split(": ")[1];
 
     await staffPage.goto("/");
@@ -94,7 +94,7 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
     await fillFields(page, { Title: "Stairwell lighting" });
     await pressButtons(page, [/^Customer:/, /^Birgit Müller/, "Plan hours"]);
     await page.getByRole("radio", { name: "Anna Becker" }).click();
-    await fillFields(page, { "Estimated hours": "8" });
+    await fillFields(page, { "Planned hours": "8" });
     await pressButtons(page, ["Save planned hours", "Add material"]);
     await fillFields(page, { "Material name": "LED fitting", Quantity: "4", "Unit price": "25" });
     await pressButtons(page, ["Save material", "Save job"]);
@@ -119,9 +119,7 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
   });
 
   await test.step("the owner plans an appointment for the planned staff member", async () => {
-    await pressButtons(page, ["Back", "Plan appointment"]);
-    await page.getByRole("radio", { name: "8 h" }).click();
-    await getButton(page, "Save appointment").click();
+    await pressButtons(page, ["Back", "Plan appointment", "Save appointment"]);
 
     await expect(getButton(staffPage, "I've arrived")).toBeVisible();
   });
@@ -146,8 +144,7 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
   });
 
   await test.step("the owner marks the job as done and invoices the quote", async () => {
-    await getButton(page, /^Status: /).click();
-    await page.getByRole("radio", { name: "Done" }).click();
+    await getButton(page, "Mark as done").click();
     await expect(getButton(page, "Status: Done")).toBeVisible();
     await pressButtons(page, ["Create invoice", /^Accepted quote/, "Generate PDF"]);
 

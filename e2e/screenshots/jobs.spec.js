@@ -83,7 +83,7 @@ test("first job", async ({ page, owner }) => {
   await captureScreen(page, "jobs-detail-new");
 
   await getButton(page, "Suggest price").click();
-  await fillFields(page, { "Estimated hours": "6" });
+  await fillFields(page, { "Planned hours": "6" });
   await captureScreen(page, "jobs-price-hours");
 
   await getButton(page, "Continue").click();

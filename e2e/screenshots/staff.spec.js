@@ -30,7 +30,7 @@ test("first staff member on the free plan", async ({ page, context, owner }) => 
 
   await getButton(page, "Add staff member").click();
   await context.setOffline(true);
-  await getButton(page, "Create login").click();
+  await getButton(page, "Save staff member").click();
   await captureScreen(page, "staff-form-errors-offline");
   await context.setOffline(false);
 
@@ -42,7 +42,7 @@ test("first staff member on the free plan", async ({ page, context, owner }) => 
   await page.getByRole("checkbox", { name: "Repair" }).click();
   await captureScreen(page, "staff-form");
 
-  await getButton(page, "Create login").click();
+  await getButton(page, "Save staff member").click();
   await expect(getButton(page, "Copy both")).toBeVisible();
   await captureScreen(page, "staff-password-sheet");
 

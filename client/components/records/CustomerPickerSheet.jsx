@@ -6,7 +6,11 @@ import { useCustomerSearchIndex } from "@/store/customerSearchIndex";
 import { SearchSheet } from "../overlays/SearchSheet";
 import { CustomerRow } from "./CustomerRow";
 
-/** Calls `onSelect` with the chosen customer. `header` goes above the list; further props go to `SearchSheet`. */
+/**
+ * Calls `onSelect` with the chosen customer. `header` goes above the list; further props go to `SearchSheet`.
+ *
+ * @param {{ onSelect: (customer: import("@/api/schema").components["schemas"]["CustomerResponse"]) => void }} props
+ */
 export function CustomerPickerSheet({ title = "Choose a customer", excludedId, onSelect, ...sheetProps }) {
   const searchIndex = useCustomerSearchIndex();
   const findSections = useCallback(

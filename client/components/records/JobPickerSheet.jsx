@@ -8,7 +8,11 @@ import { useRecordsById } from "@/store/records";
 import { SearchSheet } from "../overlays/SearchSheet";
 import { JobRow } from "./JobRow";
 
-/** Calls `onSelect` with the chosen job. `header` goes above the list; further props go to `SearchSheet`. */
+/**
+ * Calls `onSelect` with the chosen job. `header` goes above the list; further props go to `SearchSheet`.
+ *
+ * @param {{ onSelect: (job: import("@/domain/jobs").Job) => void }} props
+ */
 export function JobPickerSheet({ title = "Choose a job", onSelect, ...sheetProps }) {
   const searchJobs = useJobSearch();
   const customersById = useRecordsById("customers");
@@ -34,7 +38,9 @@ export function JobPickerSheet({ title = "Choose a job", onSelect, ...sheetProps
       {...sheetProps}
       title={title}
       searchLabel="Search jobs"
+      emptyIcon="construct-outline"
       emptyTitle="No jobs yet"
+      emptyMessage="Appointments, quotes and invoices start from a job."
       findSections={findSections}
       renderRow={(job) => (
         <JobRow job={job} subtitle={customersById[job.customerId]?.name} onPress={() => selectJob(job)} />

@@ -43,6 +43,8 @@ export function CredentialsSheet({ credentials, ...sheetProps }) {
 }
 
 function CredentialRow({ label, value }) {
+  // The zero-width space lets a login wrap before its "@" and not inside a word.
+  const displayText = value.replace("@", "\u200B@");
   return (
     <Pressable
       role="button"
@@ -54,7 +56,7 @@ function CredentialRow({ label, value }) {
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
-        <Text weight="semibold">{value}</Text>
+        <Text weight="semibold">{displayText}</Text>
       </View>
       <Icon name="copy-outline" color="accentText" />
     </Pressable>

@@ -40,7 +40,7 @@ export function StaffListScreen() {
   );
   const emptyState = (
     <EmptyState
-      icon="people-outline"
+      icon="id-card-outline"
       title="No staff yet"
       message="Everyone gets their own login to see where to go and log their hours. They never see your prices."
     >
@@ -81,7 +81,6 @@ function StaffRow({ member }) {
       title={member.name}
       titleAccessory={<UnsyncedMark recordId={member.id} />}
       subtitle={joinDetails(`${formatMoney(member.hourlyRate, currency)}/h`, skillsText)}
-      subtitleLineCount={2}
       summary={member.active && <Badge tone={scoreTone} label={`Score ${member.score}`} />}
       onPress={() => router.push(`/staff/${member.id}`)}
     />

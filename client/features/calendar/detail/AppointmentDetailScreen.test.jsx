@@ -1,8 +1,11 @@
 import { screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
+import { USER_STORAGE_KEY } from "@/store/runtime";
+import { useSyncStore } from "@/store/syncStore";
 import { buildAppointment, buildCustomer, buildJob, buildStaffMember } from "@/test/factories";
 import { buildErrorResponse, createFakeServer } from "@/test/fakeServer";
-import { buildStaffUser, OWNER, pressButton, renderApp } from "@/test/renderApp";
+import { buildSession, buildStaffUser, fillField, OWNER, pressButton, renderApp, settleApp } from "@/test/renderApp";
 
 const anna = buildStaffMember();
 const birgit = buildCustomer({ phone: "+49 171 3920045" });
@@ -52,6 +55,23 @@ describe("a staff member", () => {
     expect(screen.getByText("Gate code 4711")).toBeOnTheScreen();
   });
 
+  test("sees no status for a colleague", async () => {
+    const marek = buildStaffMember({ name: "Marek Nowak" });
+    const appointments = [{ ...appointment, staffIds: [anna.id, marek.id] }];
+    await renderApp(url, { ...records, staff: [anna, marek], appointments, user });
+
+    expect(screen.getAllByText("No arrival recorded")).toHaveLength(1);
+  });
+
+  test("is left with no sync error when the server refuses the arrival", async () => {
+    const { server } = await renderApp(url, { ...records, user });
+    server.setHandler(`POST ${url}/arrival`, () => buildErrorResponse(410, "record_deleted"));
+
+    await pressButton("I've arrived");
+
+    expect(useSyncStore.getState().mutations).toEqual([]);
+  });
+
   test("cannot edit or delete", async () => {
     await renderApp(url, { ...records, user });
 
@@ -87,8 +107,13 @@ describe("device calendar", () => {
   async function renderWithEvent() {
     const app = await renderApp("/calendar", records);
     await pressButton(/Stairwell lighting/);
-    await pressButton(/Add to device calendar/);
+    await pressButton(/Add to phone calendar/);
     return { ...app, deviceCalendar: app.adapters.deviceCalendar };
+  }
+
+  async function signOut() {
+    await settleApp(() => router.navigate("/more"));
+    await pressButton("Sign out");
   }
 
   test("gets the job, time and site, without the access note", async () => {
@@ -109,7 +134,7 @@ describe("device calendar", () => {
   test("keeps one event when it is added twice", async () => {
     const { deviceCalendar } = await renderWithEvent();
 
-    await pressButton(/In your device calendar/);
+    await pressButton(/In your phone calendar/);
 
     expect(deviceCalendar.listEvents()).toHaveLength(1);
   });
@@ -154,6 +179,39 @@ describe("device calendar", () => {
     expect(deviceCalendar.listEvents()).toHaveLength(1);
   });
 
+  test("follows a move after a forced sign-out and a new sign-in", async () => {
+    const { deviceCalendar, server, syncApp } = await renderWithEvent();
+    server.setHandler("GET /changes", () => buildErrorResponse(401, "not_authenticated"));
+    server.setHandler("POST /auth/refresh", () => buildErrorResponse(401, "not_authenticated"));
+    await syncApp();
+    server.removeHandler("GET /changes");
+    server.setHandler("POST /auth/login", () => ({ data: buildSession() }));
+    server.putRecord("appointments", movedAppointment);
+
+    await fillField("E-mail or staff login", OWNER.email);
+    await fillField("Password", "correct horse");
+    await pressButton("Sign in");
+
+    expect(deviceCalendar.listEvents()).toMatchObject([{ eventId: "event-1", start: "2027-03-18T09:00:00.000Z" }]);
+  });
+
+  test("loses the event at a voluntary sign-out", async () => {
+    const { deviceCalendar } = await renderWithEvent();
+
+    await signOut();
+
+    expect(deviceCalendar.listEvents()).toEqual([]);
+  });
+
+  test("a revoked permission does not prevent the sign-out", async () => {
+    const { adapters, deviceCalendar } = await renderWithEvent();
+    deviceCalendar.setPermission(false);
+
+    await signOut();
+
+    expect(await adapters.storage.getItem(USER_STORAGE_KEY)).toBeNull();
+  });
+
   test("offers an update that a revoked permission has prevented", async () => {
     const { deviceCalendar, server, syncApp } = await renderWithEvent();
     deviceCalendar.setPermission(false);
@@ -161,7 +219,7 @@ describe("device calendar", () => {
     server.putRecord("appointments", movedAppointment);
     await syncApp();
 
-    expect(screen.getByText("Update device calendar")).toBeOnTheScreen();
+    expect(screen.getByText("Update phone calendar")).toBeOnTheScreen();
   });
 
   test.each([
@@ -171,7 +229,7 @@ describe("device calendar", () => {
     const { adapters } = await renderApp(url, records);
     adapters.deviceCalendar[setterName](false);
 
-    await pressButton(/Add to device calendar/);
+    await pressButton(/Add to phone calendar/);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });

@@ -12,6 +12,10 @@ import { useNow } from "@/store/clock";
 import { joinDetails } from "@/utils/text";
 import { getRelativeDayLabel } from "@/utils/dates";
 
+// At a larger scale, "8:30 AM–12:30 PM" does not fit on one line.
+const MAX_TIME_FONT_SCALE = 1.1;
+
+/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment }} props */
 export function AppointmentSummary({ appointment, job, customer }) {
   const { formatDate } = useFormatter();
   const now = useNow();
@@ -33,7 +37,13 @@ export function AppointmentSummary({ appointment, job, customer }) {
           {relativeLabel && <Badge tone="solid" label={relativeLabel} />}
         </View>
         <View className="flex-row flex-wrap items-baseline gap-x-2.5">
-          <Text variant="display" color="onInverse">
+          <Text
+            variant="display"
+            color="onInverse"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+          >
             {formatTimeRange(appointment, formatDate)}
           </Text>
           <Text color="onInverseMuted">{joinDetails(formatDuration(appointment.durationMin), endText)}</Text>

@@ -4,6 +4,7 @@ import { confirmAction } from "@/components/overlays/dialog";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useRuntime } from "@/store/runtime";
 
+/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment }} props */
 export function DeleteAppointmentButton({ appointment }) {
   const { deleteRecord } = useRuntime();
 

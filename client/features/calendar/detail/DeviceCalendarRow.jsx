@@ -10,19 +10,19 @@ const ROWS_BY_STATUS = {
   missing: {
     icon: "calendar-outline",
     tone: "accent",
-    title: "Add to device calendar",
+    title: "Add to phone calendar",
     subtitle: "See it next to your other plans",
   },
   outdated: {
     icon: "refresh",
     tone: "accent",
-    title: "Update device calendar",
+    title: "Update phone calendar",
     subtitle: "This appointment has changed",
   },
   current: {
     icon: "checkmark",
     tone: "success",
-    title: "In your device calendar",
+    title: "In your phone calendar",
     subtitle: "Kept up to date when you open the app",
   },
 };

@@ -16,9 +16,9 @@ export function JobDetails({ job, customer }) {
   return (
     <>
       <View className="flex-row gap-2">
-        <ActionTile label="Directions" icon="navigate" isDisabled={!address} onPress={() => openDirections(address)} />
         <ActionTile label="Call" icon="call" isDisabled={!phone} onPress={() => startCall(phone)} />
-        <ActionTile label="Open job" icon="construct" onPress={() => router.push(`/jobs/${job.id}`)} />
+        <ActionTile label="Directions" icon="navigate" isDisabled={!address} onPress={() => openDirections(address)} />
+        <ActionTile label="Job" icon="construct" onPress={() => router.push(`/jobs/${job.id}`)} />
         {isOwner && (
           <ActionTile label="Customer" icon="person" onPress={() => router.push(`/customers/${job.customerId}`)} />
         )}

@@ -35,6 +35,8 @@ function ArrivalRow({ appointment, staffId }) {
   const member = useRecord("staff", staffId);
   const isOwner = useIsOwner();
   const isViewer = useViewerId() === staffId;
+  // Staff receive only their own entry of `arrivals` and `unreadBy`.
+  const isStatusKnown = isOwner || isViewer;
   const hasStarted = useNow() >= new Date(appointment.start);
   const arrivedAt = appointment.arrivals[staffId];
   const name = member?.name ?? "Team member";
@@ -56,7 +58,7 @@ function ArrivalRow({ appointment, staffId }) {
     <ListRow
       leading={<Avatar name={name} />}
       title={isViewer ? `${name} (you)` : name}
-      subtitle={describeStatus()}
+      subtitle={isStatusKnown && describeStatus()}
       summary={arrivedAt && <PunctualityBadge delayMin={getArrivalDelayMin(appointment, arrivedAt)} />}
       onPress={isOwner && member ? () => router.push(`/staff/${staffId}`) : undefined}
     />

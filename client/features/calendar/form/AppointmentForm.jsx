@@ -1,6 +1,7 @@
 import { addMinutes } from "date-fns";
 import isEqual from "lodash/isEqual";
 import pickBy from "lodash/pickBy";
+import { useWindowDimensions } from "react-native";
 
 import { DateField } from "@/components/forms/DateField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -10,7 +11,7 @@ import { ReminderHint } from "@/components/records/ReminderHint";
 
 import {
   appointmentSchema,
-  buildApiFields,
+  buildAppointmentFields,
   buildFormValues,
   getDurationMin,
   getStart,
@@ -20,14 +21,21 @@ import { DurationField } from "./DurationField";
 import { JobField } from "./JobField";
 import { TeamPanel } from "./TeamPanel";
 
-/** `onSave` receives the API fields, and those that differ from `appointment`. A new `appointment` has no `id`. */
-export function AppointmentForm({ title, appointment, notice, onSave }) {
+// Below this width, in points at normal font size, an icon would make the half-width date wrap.
+const MIN_WIDTH_FOR_ICONS = 350;
+
+/**
+ * `onSave` receives the API fields, and those that differ from `appointment`. A new `appointment` has no `id`.
+ *
+ * @param {{ appointment: Partial<import("@/domain/appointmentInterval").Appointment> }} props
+ */
+export function AppointmentForm({ title, appointment, leadingContent, onSave }) {
   const form = useForm({
     initialValues: buildFormValues(appointment),
     schema: appointmentSchema,
     onSubmit(values) {
-      const fields = buildApiFields(values);
-      const previousFields = buildApiFields(buildFormValues(appointment));
+      const fields = buildAppointmentFields(values);
+      const previousFields = buildAppointmentFields(buildFormValues(appointment));
       return onSave(
         fields,
         pickBy(fields, (value, name) => !isEqual(value, previousFields[name])),
@@ -37,14 +45,16 @@ export function AppointmentForm({ title, appointment, notice, onSave }) {
   const start = getStart(form.values);
   const durationMin = getDurationMin(form.values);
   const end = isValidDuration(durationMin) ? addMinutes(start, durationMin) : null;
+  const { width, fontScale } = useWindowDimensions();
+  const iconProps = width / fontScale < MIN_WIDTH_FOR_ICONS ? { icon: null } : {};
 
   return (
     <FormScreen form={form} title={title} submitLabel="Save appointment">
-      {notice}
+      {leadingContent}
       <JobField />
       <Columns>
-        <DateField name="date" label="Date" />
-        <DateField name="time" label="Start" mode="time" />
+        <DateField name="date" label="Date" {...iconProps} />
+        <DateField name="time" label="Start" mode="time" {...iconProps} />
       </Columns>
       <DurationField start={start} end={end} />
       <TeamPanel

@@ -10,10 +10,10 @@ const sara = buildStaffMember({ name: "Sara Kaya", score: 78 });
 const lighting = buildJob({ title: "Stairwell lighting", plannedHours: [{ staffId: anna.id, hours: 8 }] });
 const oven = buildJob({ title: "Oven circuit fault", projectType: "repair" });
 // 08:30 to 12:30 in Berlin.
-const ovenVisit = buildAppointment({ jobId: oven.id, staffIds: [sara.id], start: "2027-03-16T07:30:00Z" });
+const ovenAppointment = buildAppointment({ jobId: oven.id, staffIds: [sara.id], start: "2027-03-16T07:30:00Z" });
 const records = { staff: [anna, sara], jobs: [lighting, oven] };
 const newUrl = `/appointments/new?jobId=${lighting.id}&date=2027-03-16`;
-const editUrl = `/appointments/${ovenVisit.id}/edit`;
+const editUrl = `/appointments/${ovenAppointment.id}/edit`;
 
 const getStaffRow = (name) => screen.getByRole("checkbox", { name });
 const sendPickerEvent = (...event) => settleApp(() => fireEvent(screen.getByTestId("date-picker"), ...event));
@@ -76,7 +76,7 @@ test("refuses a time that the clock change skips", async () => {
 });
 
 test("on the day of the clock change, 02:30 of another day is shown as 02:30", async () => {
-  const appointments = [{ ...ovenVisit, start: "2027-03-30T00:30:00Z" }];
+  const appointments = [{ ...ovenAppointment, start: "2027-03-30T00:30:00Z" }];
   await renderApp(editUrl, { ...records, appointments, now: new Date("2027-03-28T09:00:00Z") });
 
   expect(screen.getByRole("button", { name: "Start: 02:30" })).toBeOnTheScreen();
@@ -87,7 +87,30 @@ test("requires a job of this business", async () => {
 
   await pressButton("Save appointment");
 
-  expect(screen.getByText("Choose the job.")).toBeOnTheScreen();
+  expect(screen.getByText("An appointment needs a job.")).toBeOnTheScreen();
+});
+
+test("refuses a job that was deleted while the form was open", async () => {
+  const { server, syncApp } = await renderApp(newUrl, records);
+  server.removeRecord("jobs", lighting.id);
+  await syncApp();
+
+  await pressButton("Save appointment");
+
+  expect(screen.getByText("An appointment needs a job.")).toBeOnTheScreen();
+});
+
+test.each([
+  [[], 60],
+  [[1, 2.5], 150],
+  [[24], 480],
+])("planned hours of %j give a default duration of %i minutes", async (hoursList, expectedDurationMin) => {
+  const plannedHours = hoursList.map((hours) => ({ staffId: null, hours }));
+  const { server } = await renderApp(newUrl, { jobs: [{ ...lighting, plannedHours }] });
+
+  await pressButton("Save appointment");
+
+  expect(server.listRecords("appointments")[0].durationMin).toBe(expectedDurationMin);
 });
 
 test.each([
@@ -109,6 +132,7 @@ test.each([
 test("saves a typed duration", async () => {
   const { server } = await renderApp(newUrl, records);
   await pressControl("radio", "Other");
+  await fillField("Hours", "1");
   await fillField("Minutes", "45");
 
   await pressButton("Save appointment");
@@ -140,12 +164,12 @@ test("coming back from the job form selects its job and keeps the date", async (
 });
 
 test("an edit sends only the changed field", async () => {
-  const { server } = await renderApp(editUrl, { ...records, appointments: [ovenVisit] });
+  const { server } = await renderApp(editUrl, { ...records, appointments: [ovenAppointment] });
   await pressControl("radio", "2 h");
 
   await pressButton("Save appointment");
 
-  expect(server.listRequestBodies(`PATCH /appointments/${ovenVisit.id}`)).toEqual([
+  expect(server.listRequestBodies(`PATCH /appointments/${ovenAppointment.id}`)).toEqual([
     { durationMin: 120, updatedAt: expect.any(String) },
   ]);
 });
@@ -158,34 +182,42 @@ describe("team panel", () => {
   });
 
   test("names a busy member's conflict", async () => {
-    await renderApp(newUrl, { ...records, appointments: [ovenVisit] });
+    await renderApp(newUrl, { ...records, appointments: [ovenAppointment] });
 
     expect(getStaffRow(/Sara Kaya/)).toHaveTextContent(/08:30–12:30 · Oven circuit fault/);
   });
 
   test("a busy member can be chosen", async () => {
-    await renderApp(newUrl, { ...records, appointments: [ovenVisit] });
+    await renderApp(newUrl, { ...records, appointments: [ovenAppointment] });
 
     await pressControl("checkbox", /Sara Kaya/);
 
     expect(getStaffRow(/Sara Kaya/)).toBeChecked();
   });
 
+  test("choosing a busy member warns of the double booking", async () => {
+    await renderApp(newUrl, { ...records, appointments: [ovenAppointment] });
+
+    await pressControl("checkbox", /Sara Kaya/);
+
+    expect(screen.getByText("Sara is already booked at this time.")).toBeOnTheScreen();
+  });
+
   test("a cancelled job causes no conflict", async () => {
     const jobs = [lighting, { ...oven, status: "cancelled" }];
-    await renderApp(newUrl, { ...records, jobs, appointments: [ovenVisit] });
+    await renderApp(newUrl, { ...records, jobs, appointments: [ovenAppointment] });
 
     expect(getStaffRow(/Sara Kaya/)).toHaveTextContent(/Free/);
   });
 
   test("the edited appointment does not conflict with itself", async () => {
-    await renderApp(editUrl, { ...records, appointments: [ovenVisit] });
+    await renderApp(editUrl, { ...records, appointments: [ovenAppointment] });
 
     expect(getStaffRow(/Sara Kaya/)).toHaveTextContent(/Free/);
   });
 
   test("a deactivated member can be taken off the appointment", async () => {
-    await renderApp(editUrl, { ...records, staff: [{ ...sara, active: false }], appointments: [ovenVisit] });
+    await renderApp(editUrl, { ...records, staff: [{ ...sara, active: false }], appointments: [ovenAppointment] });
 
     await pressControl("checkbox", /Sara Kaya/);
 

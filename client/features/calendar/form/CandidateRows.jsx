@@ -26,7 +26,7 @@ export function FreeCandidateRow({ candidate: { member, hasSkill }, projectType,
       title={member.name}
       titleAccessory={hasBadge && <Badge tone="success" label={BEST_MATCH_LABEL} />}
       subtitle={joinDetails(isBestMatch && !hasBadge && BEST_MATCH_LABEL, "Free", skillText, `Score ${member.score}`)}
-      subtitleLineCount={2}
+      subtitleLineCount={3}
     />
   );
 }
@@ -44,7 +44,7 @@ export function BusyCandidateRow({ candidate: { member, conflicts }, ...rowProps
       leading={<Avatar name={member.name} tone="neutral" />}
       title={member.name}
       subtitle={joinDetails(formatTimeRange(firstConflict, formatDate), job?.title, moreText)}
-      subtitleLineCount={2}
+      subtitleLineCount={3}
     />
   );
 }

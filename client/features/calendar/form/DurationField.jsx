@@ -5,6 +5,7 @@ import { ChipField } from "@/components/forms/ChipField";
 import { TextField } from "@/components/forms/TextField";
 import { useFormField } from "@/components/forms/useFormField";
 import { Columns } from "@/components/layout/Columns";
+import { Text } from "@/components/Text";
 import { formatDuration } from "@/domain/appointmentInterval";
 
 import { CUSTOM_DURATION, DURATION_PRESETS_MIN } from "./appointmentSchema";
@@ -26,12 +27,17 @@ export function DurationField({ start, end }) {
 
   return (
     <>
-      <ChipField name="durationPreset" label="Duration" options={DURATION_OPTIONS} hint={end && describeEnd()} />
+      <ChipField name="durationPreset" label="Duration" options={DURATION_OPTIONS} hint={!isCustom && describeEnd()} />
       {isCustom && (
         <Columns>
           <TextField name="hours" label="Hours" keyboard="integer" suffix="h" maxLength={4} />
           <TextField name="minutes" label="Minutes" keyboard="integer" suffix="min" maxLength={4} />
         </Columns>
+      )}
+      {isCustom && end && (
+        <Text variant="caption" color="textMuted" className="-mt-2 px-0.5">
+          {describeEnd()}
+        </Text>
       )}
     </>
   );

@@ -29,7 +29,7 @@ export function EditAppointmentScreen() {
     <AppointmentForm
       title="Edit appointment"
       appointment={appointment}
-      notice={isDeleted && <DeletedRecordBanner />}
+      leadingContent={isDeleted && <DeletedRecordBanner />}
       onSave={updateAppointment}
     />
   );

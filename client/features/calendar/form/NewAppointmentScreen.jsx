@@ -11,7 +11,7 @@ import { toCalendarDate } from "@/utils/dates";
 
 import { useDateParameter } from "../useDateParameter";
 import { AppointmentForm } from "./AppointmentForm";
-import { DEFAULT_DURATION_MIN, getDefaultStart, listPlannedStaffIds } from "./appointmentSchema";
+import { getDefaultDurationMin, getDefaultStart, listPlannedStaffIds } from "./appointmentSchema";
 
 /** With the `returnTo` parameter, it goes back to that path with the new appointment's `date`. */
 export function NewAppointmentScreen() {
@@ -23,7 +23,7 @@ export function NewAppointmentScreen() {
   const appointment = {
     jobId: job?.id ?? null,
     start: getDefaultStart(useDateParameter(), useNow()),
-    durationMin: DEFAULT_DURATION_MIN,
+    durationMin: getDefaultDurationMin(job),
     staffIds: listPlannedStaffIds(job, useRecordsById("staff")),
   };
 

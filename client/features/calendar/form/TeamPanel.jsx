@@ -3,6 +3,7 @@ import xor from "lodash/xor";
 import { useState } from "react";
 
 import { Avatar } from "@/components/Avatar";
+import { Banner } from "@/components/Banner";
 import { useFormField } from "@/components/forms/useFormField";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
@@ -12,6 +13,7 @@ import { listOverlappingAppointments } from "@/domain/appointmentIndex";
 import { rankTeam } from "@/domain/teamRanking";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
 import { useRecords, useRecordsById } from "@/store/records";
+import { formatList, getFirstName } from "@/utils/text";
 
 import { BusyCandidateRow, FreeCandidateRow } from "./CandidateRows";
 
@@ -27,6 +29,7 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
   );
   const { freeCandidates, busyCandidates, bestCandidate } = rankTeam({ staff, projectType, overlappingAppointments });
   const deactivatedMembers = staff.filter(({ id, active }) => !active && initialValues.staffIds.includes(id));
+  const doubleBookedMembers = busyCandidates.map(({ member }) => member).filter(({ id }) => staffIds.includes(id));
 
   const getSelectionProps = ({ id }) => ({
     isSelected: staffIds.includes(id),
@@ -35,6 +38,7 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
 
   return (
     <>
+      {doubleBookedMembers.length > 0 && <DoubleBookingBanner members={doubleBookedMembers} />}
       {!staff.some(({ active }) => active) && (
         <RowGroup title="Team">
           <ListRow
@@ -84,6 +88,12 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
       )}
     </>
   );
+}
+
+function DoubleBookingBanner({ members }) {
+  const namesText = formatList(members.map(({ name }) => getFirstName(name)));
+  const verb = members.length === 1 ? "is" : "are";
+  return <Banner icon="alert-circle-outline" message={`${namesText} ${verb} already booked at this time.`} />;
 }
 
 /** Once it is being saved, a new appointment would be reported as a conflict with itself. */

@@ -1,21 +1,23 @@
 import { format, parseISO, setHours } from "date-fns";
 import clamp from "lodash/clamp";
+import max from "lodash/max";
 import uniq from "lodash/uniq";
 import { array, mixed, object, string } from "yup";
 
 import { MAX_DURATION_MIN } from "@/domain/appointmentInterval";
+import { buildRecordIdSchema } from "@/store/recordIdSchema";
 import { toCalendarDate } from "@/utils/dates";
 
 export const DURATION_PRESETS_MIN = [30, 60, 120, 240, 480];
 export const CUSTOM_DURATION = "custom";
-export const DEFAULT_DURATION_MIN = 60;
+const DEFAULT_DURATION_MIN = 60;
 const DEFAULT_START_HOUR = 8;
 const LAST_HOUR = 23;
 
-const wholeNumberSchema = string().trim().matches(/^\d*$/, "Enter a whole number.");
+const integerTextSchema = string().trim().matches(/^\d*$/, "Enter a whole number.");
 
 export const appointmentSchema = object({
-  jobId: string().required("Choose the job."),
+  jobId: buildRecordIdSchema("jobs", "An appointment needs a job."),
   // The range of the server's `Timestamp`.
   date: string().test("range", "Choose a date from 1971 to 2199.", (date) => date >= "1971" && date < "2199-12-31"),
   time: string().test(
@@ -25,12 +27,12 @@ export const appointmentSchema = object({
   ),
   durationPreset: mixed(),
   hours: buildCustomDurationSchema(
-    wholeNumberSchema.test("range", "Enter 1 minute to 24 hours.", (_, { parent }) => {
+    integerTextSchema.test("range", "Enter 1 minute to 24 hours.", (_, { parent }) => {
       const durationMin = getDurationMin(parent);
       return !Number.isInteger(durationMin) || isValidDuration(durationMin);
     }),
   ),
-  minutes: buildCustomDurationSchema(wholeNumberSchema),
+  minutes: buildCustomDurationSchema(integerTextSchema),
   staffIds: array(string()),
 });
 
@@ -51,7 +53,7 @@ export function buildFormValues({ jobId, start, durationMin, staffIds }) {
   };
 }
 
-export function buildApiFields(values) {
+export function buildAppointmentFields(values) {
   const { jobId, staffIds } = values;
   return { jobId, start: getStart(values).toISOString(), durationMin: getDurationMin(values), staffIds };
 }
@@ -79,4 +81,14 @@ export function getDefaultStart(date, now) {
 /** @param {import("@/domain/jobs").Job | undefined} job */
 export function listPlannedStaffIds(job, staffById) {
   return uniq(job?.plannedHours.map(({ staffId }) => staffId)).filter((staffId) => staffById[staffId]?.active);
+}
+
+/**
+ * The longest line of the job's planned hours, up to one working day.
+ *
+ * @param {import("@/domain/jobs").Job | undefined} job
+ */
+export function getDefaultDurationMin(job) {
+  const plannedHours = max(job?.plannedHours.map(({ hours }) => hours));
+  return plannedHours ? Math.min(Math.round(plannedHours * 60), DURATION_PRESETS_MIN.at(-1)) : DEFAULT_DURATION_MIN;
 }

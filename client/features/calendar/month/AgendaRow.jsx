@@ -1,5 +1,6 @@
 import { subMilliseconds } from "date-fns";
 import { router } from "expo-router";
+import truncate from "lodash/truncate";
 import { memo } from "react";
 import { useWindowDimensions, View } from "react-native";
 
@@ -20,6 +21,8 @@ import { joinDetails } from "@/utils/text";
 const LONGEST_TIME = "2027-01-01T12:00";
 const CHARACTER_WIDTH = 8.8;
 const TIME_STYLE = { fontVariant: ["tabular-nums"] };
+// A longer name would push the team out of the subtitle.
+const MAX_CUSTOMER_NAME_LENGTH = 28;
 
 /**
  * An appointment in the list of the day `date`, which is YYYY-MM-DD.
@@ -31,6 +34,7 @@ export const AgendaRow = memo(function AgendaRow({ appointment, date = toCalenda
   const { fontScale } = useWindowDimensions();
   const job = useRecord("jobs", appointment.jobId);
   const customer = useRecord("customers", job?.customerId);
+  const customerName = truncate(customer?.name, { length: MAX_CUSTOMER_NAME_LENGTH, omission: "…" });
   const teamNames = useTeamNames(appointment.staffIds);
   const isUnread = appointment.unreadBy.includes(useViewerId());
   const isCancelled = job?.status === "cancelled";
@@ -66,7 +70,7 @@ export const AgendaRow = memo(function AgendaRow({ appointment, date = toCalenda
       leading={timeColumn}
       title={job?.title ?? "Appointment"}
       titleAccessory={<UnsyncedMark recordId={appointment.id} />}
-      subtitle={joinDetails(overnightText, customer?.name, teamNames)}
+      subtitle={joinDetails(overnightText, customerName, teamNames)}
       subtitleLineCount={2}
       summary={badges}
       onPress={() => router.push(`/appointments/${appointment.id}`)}

@@ -25,8 +25,8 @@ import { useDateParameter } from "../useDateParameter";
 import { AgendaRow } from "./AgendaRow";
 import { chooseNearestDate } from "./dateSelection";
 import { EmptyDay } from "./EmptyDay";
+import { JobFilter } from "./JobFilter";
 import { MonthCard } from "./MonthCard";
-import { ProjectFilter } from "./ProjectFilter";
 import { UnreadNotice } from "./UnreadNotice";
 
 export function CalendarScreen() {
@@ -62,7 +62,7 @@ export function CalendarScreen() {
 
   const header = (
     <TabHeader title="Calendar">
-      <ProjectFilter job={filterJob} onChange={applyFilter} />
+      <JobFilter job={filterJob} onChange={applyFilter} />
       {isOwner ? (
         <IconButton variant="primary" icon="add" label="New appointment" onPress={addAppointment} />
       ) : (

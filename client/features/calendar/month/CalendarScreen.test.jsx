@@ -6,9 +6,9 @@ import { buildStaffUser, OWNER, pressButton, pressControl, renderApp } from "@/t
 
 const lighting = buildJob({ title: "Stairwell lighting" });
 const oven = buildJob({ title: "Oven circuit fault" });
-const todayVisit = buildAppointment({ jobId: lighting.id, start: "2027-03-15T12:00:00Z", unreadBy: [OWNER.id] });
-const aprilVisit = buildAppointment({ jobId: oven.id, start: "2027-04-07T06:00:00Z", unreadBy: [OWNER.id] });
-const records = { jobs: [lighting, oven], appointments: [todayVisit, aprilVisit] };
+const todayAppointment = buildAppointment({ jobId: lighting.id, start: "2027-03-15T12:00:00Z", unreadBy: [OWNER.id] });
+const aprilAppointment = buildAppointment({ jobId: oven.id, start: "2027-04-07T06:00:00Z", unreadBy: [OWNER.id] });
+const records = { jobs: [lighting, oven], appointments: [todayAppointment, aprilAppointment] };
 
 const getSelectedDay = () => screen.getByRole("radio", { checked: true });
 
@@ -19,8 +19,8 @@ test.each(["/calendar", "/calendar?date=2027-02-30", "/calendar?date=soon"])("%s
 });
 
 test("lists a day's appointments in time order", async () => {
-  const earlyVisit = buildAppointment({ jobId: oven.id, start: "2027-03-15T06:00:00Z" });
-  await renderApp("/calendar", { ...records, appointments: [todayVisit, earlyVisit] });
+  const earlyAppointment = buildAppointment({ jobId: oven.id, start: "2027-03-15T06:00:00Z" });
+  await renderApp("/calendar", { ...records, appointments: [todayAppointment, earlyAppointment] });
 
   const titles = screen.getAllByText(/lighting|fault/).map(({ props }) => props.children);
 
@@ -110,7 +110,7 @@ describe("project filter", () => {
 
 describe("unread appointments", () => {
   test("are counted on the tab, for the viewer only", async () => {
-    await renderApp("/calendar", { appointments: [todayVisit, buildAppointment({ unreadBy: ["staff-id"] })] });
+    await renderApp("/calendar", { appointments: [todayAppointment, buildAppointment({ unreadBy: ["staff-id"] })] });
 
     expect(screen.getByRole("tab", { name: "Calendar, 1 new" })).toBeOnTheScreen();
   });

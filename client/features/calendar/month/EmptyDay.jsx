@@ -6,7 +6,7 @@ import { useIsOwner } from "@/store/sessionStore";
 
 export function EmptyDay({ title, isFiltered, onAddAppointment }) {
   const isOwner = useIsOwner();
-  const roleHint = isOwner ? "Plan a visit and choose who goes." : "Appointments for you will show up here.";
+  const roleHint = isOwner ? "Choose a job, a time and who goes." : "Appointments for you will show up here.";
 
   return (
     <RowGroup title={title}>

@@ -47,7 +47,7 @@ export function MonthCard({ index, selectedDate, onSelectDate }) {
   return (
     <Card className="pb-1.5">
       <View className="flex-row items-center pl-4 pr-1 pt-1">
-        <Text variant="heading" role="heading" aria-live="polite" className="flex-1">
+        <Text variant="heading" role="heading" accessibilityLiveRegion="polite" className="flex-1">
           {formatDate(selectedDate, "monthYear")}
         </Text>
         {selectedDate !== today && (

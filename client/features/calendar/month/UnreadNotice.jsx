@@ -67,7 +67,11 @@ export function UnreadNotice() {
   );
 }
 
-/** Days from today come first, then earlier days, latest first. */
+/**
+ * Days from today come first, then earlier days, latest first.
+ *
+ * @param {{ appointments: import("@/domain/appointmentInterval").Appointment[] }} props
+ */
 function UnreadList({ appointments }) {
   const { formatDate } = useFormatter();
   const today = useToday();

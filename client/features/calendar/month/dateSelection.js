@@ -17,7 +17,11 @@ export function chooseMonthDate(monthDates, { index, today }) {
   return monthDates.find((date) => getDayAppointments(index, date).length > 0) ?? monthDates[0];
 }
 
-/** The first day from `selectedDate` on which one of `appointments` starts, else the last day before it. */
+/**
+ * The first day from `selectedDate` on which one of `appointments` starts, else the last day before it.
+ *
+ * @param {import("@/domain/appointmentInterval").Appointment[]} appointments
+ */
 export function chooseNearestDate(appointments, selectedDate) {
   const dates = sortByStart(appointments).map(({ start }) => toCalendarDate(start));
   return dates.find((date) => date >= selectedDate) ?? dates.at(-1) ?? selectedDate;

@@ -8,7 +8,11 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { useRecord } from "@/store/records";
 
-/** The customer and site of a job. The customer is a link only with `onOpenCustomer`. */
+/**
+ * The customer and site of a job. The customer is a link only with `onOpenCustomer`.
+ *
+ * @param {{ job: import("@/domain/jobs").Job }} props
+ */
 export function JobContactCard({ job, onOpenCustomer }) {
   const customer = useRecord("customers", job.customerId);
   const { address, accessNote } = job.site;

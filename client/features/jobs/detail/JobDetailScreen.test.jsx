@@ -127,6 +127,14 @@ describe("logged hours", () => {
       expect(screen.getByLabelText("Hours")).toHaveDisplayValue("4");
     });
 
+    test("keeps typed hours while their input has the focus", async () => {
+      await fillField("Hours", "7.5");
+
+      await pressControl("radio", "Anna Becker");
+
+      expect(screen.getByLabelText("Hours")).toHaveDisplayValue("7.5");
+    });
+
     test("keeps hours that the user has set", async () => {
       await pressButton("Increase hours");
 
@@ -181,7 +189,7 @@ describe("price suggestion", () => {
     const { server } = await renderDetail();
     await pressButton("Suggest price");
 
-    await pressButton("Create quote at this rate (€50.74/h)");
+    await pressButton("Create quote at €50.74/h");
 
     expect(server.listRecords("documents")).toMatchObject([
       { kind: "quote", labourLines: [{ rate: 5074 }, { rate: 5074 }] },
@@ -213,7 +221,7 @@ describe("price suggestion", () => {
   test("asks for missing hours and the owner's rate, then uses them", async () => {
     await renderDetail({ jobFields: { plannedHours: [] }, business: buildBusiness({ defaultHourlyRate: null }) });
     await pressButton("Suggest price");
-    await fillField("Estimated hours", "10");
+    await fillField("Planned hours", "10");
     await pressButton("Continue");
     await fillField("Your hourly rate", "60");
 

@@ -45,8 +45,7 @@ export function JobFigures({ job, timeEntries }) {
           <KeyValueRow label="Total" value={formatMoney(totalCost, currency)} isTotal />
         </View>
         <Text variant="caption" color="textMuted">
-          Staff hours count at the hourly cost when they were logged, and your own at your hourly rate. Margin and VAT
-          aren't included.
+          Staff hours use their hourly cost at the time. Yours use your hourly rate. Before margin and VAT.
         </Text>
       </Sheet>
     </>

@@ -14,7 +14,11 @@ const STATUS_OPTIONS = [
   { value: "cancelled", icon: "close", subtitle: "Called off, but kept in the history" },
 ].map((option) => ({ ...JOB_STATUSES[option.value], ...option }));
 
-/** The title and badges. With `onChangeStatus`, the status badge opens a menu. */
+/**
+ * The title and badges. With `onChangeStatus`, the status badge opens a menu.
+ *
+ * @param {{ job: import("@/domain/jobs").Job }} props
+ */
 export function JobHeading({ job, onChangeStatus }) {
   return (
     <View className="-mb-2">
@@ -27,7 +31,7 @@ export function JobHeading({ job, onChangeStatus }) {
         ) : (
           <Badge {...JOB_STATUSES[job.status]} />
         )}
-        <Badge label={PROJECT_TYPES[job.projectType].label} />
+        <Badge {...PROJECT_TYPES[job.projectType]} />
         <UnsyncedBadge recordId={job.id} />
       </View>
     </View>

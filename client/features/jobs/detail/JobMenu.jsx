@@ -9,6 +9,7 @@ import { usePlanLimit } from "@/store/plan";
 import { getRecords } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 
+/** @param {{ job: import("@/domain/jobs").Job }} props */
 export function JobMenu({ job, hasInvoices }) {
   const { deleteRecord } = useRuntime();
   const { openCreateForm } = usePlanLimit("jobs");

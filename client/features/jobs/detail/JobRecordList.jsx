@@ -65,6 +65,7 @@ function JobAppointmentRow({ appointment, isUpcoming }) {
       title={dayLabel}
       titleAccessory={<UnsyncedMark recordId={appointment.id} />}
       subtitle={joinDetails(formatTimeRange(appointment, formatDate), teamNames)}
+      subtitleLineCount={2}
       onPress={() => router.push(`/appointments/${appointment.id}`)}
     />
   );

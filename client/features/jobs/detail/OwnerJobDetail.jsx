@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import omit from "lodash/omit";
 import { View } from "react-native";
 
 import { ActionTile } from "@/components/ActionTile";
@@ -36,15 +37,17 @@ export function OwnerJobDetail({ job }) {
   const priceSheet = useSheet();
 
   const changeStatus = (status) => runWithFeedback(() => updateJob({ status }), `Job marked as ${status}`);
-  // Each action appears once: the primary one in the footer, the others beside the records that they concern.
-  const { [getNextActionName(job, records)]: primaryAction, ...actions } = buildJobActions(job, records.documents, {
+  const allActions = buildJobActions(job, records.documents, {
     onChangeStatus: changeStatus,
     onLogHours: hoursSheet.openSheet,
     onSuggestPrice: priceSheet.openSheet,
   });
+  const primaryActionName = getNextActionName(job, records);
+  // Each action appears once: the primary one in the footer, the others beside the records that they concern.
+  const actions = omit(allActions, primaryActionName);
 
   const header = (
-    <StackHeader title={headerTitle}>
+    <StackHeader title={headerTitle ?? "Job"}>
       <IconButton icon="create-outline" label="Edit job" onPress={() => router.push(`/jobs/${job.id}/edit`)} />
       <JobMenu job={job} hasInvoices={records.documents.some(({ kind }) => kind === "invoice")} />
     </StackHeader>
@@ -74,7 +77,7 @@ export function OwnerJobDetail({ job }) {
   );
 
   return (
-    <Screen header={header} footer={<Button {...primaryAction} />}>
+    <Screen header={header} footer={<Button {...allActions[primaryActionName]} />}>
       <JobRecordList
         records={records}
         actions={actions}

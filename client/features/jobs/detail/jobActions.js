@@ -2,7 +2,11 @@ import { router } from "expo-router";
 
 import { findValidDocument } from "@/domain/jobProgress";
 
-/** The owner's actions on `job`, by the names that `getNextActionName` returns. Each holds the props of a button. */
+/**
+ * The owner's actions on `job`, by the names that `getNextActionName` returns. Each holds the props of a button.
+ *
+ * @param {import("@/domain/jobs").Job} job
+ */
 export function buildJobActions(job, documents, { onChangeStatus, onLogHours, onSuggestPrice }) {
   const createDocument = (kind) => router.navigate(`/documents/new?jobId=${job.id}&kind=${kind}`);
   const openInvoice = () => router.push(`/documents/${findValidDocument(documents, "invoice").id}`);

@@ -22,5 +22,5 @@ export function EditJobScreen() {
   if (!job) {
     return <RecordNotFound title="This job was deleted" />;
   }
-  return <JobForm title="Edit job" job={job} notice={isDeleted && <DeletedRecordBanner />} onSave={saveJob} />;
+  return <JobForm title="Edit job" job={job} leadingContent={isDeleted && <DeletedRecordBanner />} onSave={saveJob} />;
 }

@@ -1,3 +1,4 @@
+import omit from "lodash/omit";
 import { array, object, string } from "yup";
 
 import { ChipField } from "@/components/forms/ChipField";
@@ -7,7 +8,8 @@ import { useForm } from "@/components/forms/useForm";
 import { MaterialLines } from "@/components/records/MaterialLines";
 import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs";
 import { addressSchema, lineSchema, noteSchema } from "@/domain/validation";
-import { getRecords, useBusiness } from "@/store/records";
+import { buildRecordIdSchema } from "@/store/recordIdSchema";
+import { useBusiness } from "@/store/records";
 
 import { PlannedHoursLines } from "../hours/PlannedHoursLines";
 import { CustomerField } from "./CustomerField";
@@ -17,8 +19,7 @@ const listOptions = (optionsByValue) => Object.entries(optionsByValue).map(([val
 
 const jobSchema = object({
   title: lineSchema.required("Give the job a title."),
-  // Another device can delete the chosen customer while the form is open.
-  customerId: string().test("exists", "Choose a customer.", (customerId) => customerId in getRecords().customers),
+  customerId: buildRecordIdSchema("customers", "Choose a customer."),
   projectType: string(),
   status: string(),
   site: object({ address: addressSchema, accessNote: addressSchema }),
@@ -41,18 +42,18 @@ function buildFormValues({ title, customerId, projectType, status, site, descrip
 }
 
 /** @param {{ job: Partial<import("@/domain/jobs").Job> }} props */
-export function JobForm({ title, job, notice, onSave }) {
+export function JobForm({ title, job, isNew = false, leadingContent, onSave }) {
   const { currency } = useBusiness();
   const form = useForm({ initialValues: buildFormValues(job), schema: jobSchema, onSubmit: onSave });
+  const statusOptions = listOptions(isNew ? omit(JOB_STATUSES, "cancelled") : JOB_STATUSES);
 
   return (
     <FormScreen form={form} title={title} submitLabel="Save job">
-      {notice}
+      {leadingContent}
       <TextField name="title" label="Title" icon="construct-outline" placeholder="What needs doing?" isRequired />
       <CustomerField />
-      <ChipField name="projectType" label="Project type" options={listOptions(PROJECT_TYPES)} />
-      <ChipField name="status" label="Status" options={listOptions(JOB_STATUSES)} />
       <SiteFields />
+      <ChipField name="projectType" label="Project type" options={listOptions(PROJECT_TYPES)} />
       <TextField
         name="description"
         label="Description"
@@ -69,6 +70,7 @@ export function JobForm({ title, job, notice, onSave }) {
         currency={currency}
         onChange={(lines) => form.setFieldValue("materialLines", lines)}
       />
+      <ChipField name="status" label="Status" options={statusOptions} />
     </FormScreen>
   );
 }

@@ -113,7 +113,7 @@ test("hours are planned for the chosen staff member", async () => {
   const { server } = await renderNewJob();
   await pressButton("Plan hours");
   await pressControl("radio", "Anna Becker");
-  await fillField("Estimated hours", "12,5");
+  await fillField("Planned hours", "12,5");
   await pressButton("Save planned hours");
 
   await pressButton("Save job");

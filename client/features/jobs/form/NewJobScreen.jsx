@@ -44,5 +44,5 @@ export function NewJobScreen() {
   const job = sourceJob
     ? { ...sourceJob, status: "planned" }
     : { status: "planned", customerId: customer?.id, projectType, site: getDefaultSite(customer) };
-  return <JobForm title="New job" job={job} onSave={createJob} />;
+  return <JobForm title="New job" job={job} isNew onSave={createJob} />;
 }

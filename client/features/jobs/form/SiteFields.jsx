@@ -1,6 +1,7 @@
 import { useFormikContext } from "formik";
 
 import { FilterChips } from "@/components/FilterChips";
+import { Field } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
 import { isSameSite, listSiteOptions } from "@/domain/jobSites";
 import { useRecord } from "@/store/records";
@@ -14,6 +15,16 @@ export function SiteFields() {
 
   return (
     <>
+      {hasOtherOptions && (
+        <Field label="Customer's sites">
+          <FilterChips
+            label="Customer's sites"
+            options={options.map(({ label }, index) => ({ value: index, label }))}
+            value={selectedIndex}
+            onChange={(index) => setFieldValue("site", options[index].site)}
+          />
+        </Field>
+      )}
       <TextField
         name="site.address"
         label="Site address"
@@ -22,14 +33,6 @@ export function SiteFields() {
         lineCount={2}
         placeholder="Street, postcode, town"
       />
-      {hasOtherOptions && (
-        <FilterChips
-          label="Customer's sites"
-          options={options.map(({ label }, index) => ({ value: index, label }))}
-          value={selectedIndex}
-          onChange={(index) => setFieldValue("site", options[index].site)}
-        />
-      )}
       <TextField
         name="site.accessNote"
         label="Access note"

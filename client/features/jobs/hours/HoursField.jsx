@@ -40,6 +40,7 @@ export function HoursField({ hint }) {
             onChangeText={setValue}
             onBlur={markTouched}
             inputMode="decimal"
+            returnKeyType="done"
             selectTextOnFocus
             style={INPUT_STYLE}
           />

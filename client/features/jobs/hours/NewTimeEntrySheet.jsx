@@ -1,5 +1,5 @@
 import { useFormikContext } from "formik";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { string } from "yup";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -12,6 +12,7 @@ import { useSheet } from "@/components/overlays/useSheet";
 import { JobPickerSheet } from "@/components/records/JobPickerSheet";
 import { centsSchema } from "@/domain/validation";
 import { useToday } from "@/store/clock";
+import { buildRecordIdSchema } from "@/store/recordIdSchema";
 import { getRecords, useBusiness, useRecord } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useIsOwner, useUser } from "@/store/sessionStore";
@@ -24,7 +25,7 @@ import { useWorkday } from "./useWorkday";
 import { useWorkerOptions } from "./workers";
 
 const newTimeEntrySchema = timeEntrySchema.shape({
-  jobId: string().required("Choose a job."),
+  jobId: buildRecordIdSchema("jobs", "Choose a job."),
   staffId: string().nullable(),
   defaultHourlyRate: centsSchema,
 });
@@ -103,13 +104,16 @@ function WorkerFields() {
 
 /** Until the user sets the hours, they follow the chosen job, worker and date. */
 function WorkdayFields() {
-  const { values, touched, isSubmitting, isSaved, setFieldValue } = useFormikContext();
+  const { initialValues, values, touched, isSubmitting, isSaved, setFieldValue } = useFormikContext();
   const { formatInputNumber, formatNumber } = useFormatter();
   const { loggedHours, suggestedHours } = useWorkday(values);
+  const suggestedTextRef = useRef(initialValues.hours);
 
   const applySuggestedHours = useEffectEvent(() => {
-    if (!touched.hours) {
-      setFieldValue("hours", formatInputNumber(suggestedHours), false);
+    // Typing sets `touched.hours` only on blur, and a tap on a chip does not blur a native input.
+    if (!touched.hours && values.hours === suggestedTextRef.current) {
+      suggestedTextRef.current = formatInputNumber(suggestedHours);
+      setFieldValue("hours", suggestedTextRef.current, false);
     }
   });
   useEffect(() => applySuggestedHours(), [values.jobId, values.staffId, values.date]);

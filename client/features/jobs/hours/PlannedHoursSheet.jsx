@@ -35,7 +35,15 @@ export function PlannedHoursSheet({ line, workerOptions, children, ...formSheetP
           hint="Staff see the jobs they are planned for, without prices."
         />
       )}
-      <TextField name="hours" label="Estimated hours" icon="time-outline" keyboard="decimal" suffix="h" />
+      <TextField
+        name="hours"
+        label="Planned hours"
+        icon="time-outline"
+        keyboard="decimal"
+        suffix="h"
+        placeholder="For example 8"
+        autoFocus={!line.hours && !hasStaffOptions}
+      />
     </FormSheet>
   );
 }

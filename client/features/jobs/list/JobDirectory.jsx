@@ -6,13 +6,15 @@ import { EmptyState } from "@/components/EmptyState";
 import { FilterChips } from "@/components/FilterChips";
 import { SearchField } from "@/components/forms/SearchField";
 import { GroupedList } from "@/components/lists/GroupedList";
-import { useDayLabel } from "@/components/records/dateLabels";
+import { useDateTimeLabel, useDayLabel } from "@/components/records/dateLabels";
 import { JobRow } from "@/components/records/JobRow";
 import { SyncNotice } from "@/components/records/SyncNotice";
-import { JOB_STATUSES } from "@/domain/jobs";
+import { partitionAppointments } from "@/domain/jobProgress";
+import { isJobOpen, JOB_STATUSES } from "@/domain/jobs";
+import { useClockValue } from "@/store/clock";
 import { useJobSearch } from "@/store/jobSearch";
 import { useValueWhileFocused } from "@/store/navigatorState";
-import { useRecord } from "@/store/records";
+import { useRecord, useRecordsWhere } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
 const STATUS_ORDER = ["active", "planned", "done", "cancelled"];
@@ -75,8 +77,20 @@ function groupJobsByStatus(jobs) {
   }));
 }
 
+/** @param {{ job: import("@/domain/jobs").Job }} props */
 const DirectoryRow = memo(function DirectoryRow({ job }) {
   const customer = useRecord("customers", job.customerId);
   const completionLabel = useDayLabel(job.completedAt);
-  return <JobRow job={job} subtitle={joinDetails(customer?.name, completionLabel)} hasStatusBadge={false} />;
+  const subtitle = joinDetails(useScheduleLabel(job), customer?.name, completionLabel);
+  return <JobRow job={job} subtitle={subtitle} hasStatusBadge={false} />;
 });
+
+/** The start of an open job's next appointment, or "Not scheduled" for a planned job without any. */
+function useScheduleLabel(job) {
+  const appointments = useRecordsWhere("appointments", "jobId", job.id);
+  const nextStart = useClockValue((now) =>
+    isJobOpen(job) ? partitionAppointments(appointments, now).upcomingAppointments[0]?.start : undefined,
+  );
+  const startLabel = useDateTimeLabel(nextStart);
+  return job.status === "planned" && appointments.length === 0 ? "Not scheduled" : startLabel;
+}

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildCustomer, buildFreeBusiness, buildJob } from "@/test/factories";
+import { buildAppointment, buildCustomer, buildFreeBusiness, buildJob } from "@/test/factories";
 import { fillField, pressButton, pressControl, renderApp } from "@/test/renderApp";
 
 const customer = buildCustomer();
@@ -29,6 +29,19 @@ test.each([
   await fillField("Search jobs", query);
 
   expect(listTitles()).toEqual([expectedTitle]);
+});
+
+test("an open job shows its next appointment", async () => {
+  const starts = ["2027-03-12T07:30:00Z", "2027-03-19T07:30:00Z", "2027-03-15T12:00:00Z"];
+  await renderList({ appointments: starts.map((start) => buildAppointment({ jobId: jobs[2].id, start })) });
+
+  expect(screen.getByText("Today 13:00 · Birgit Müller")).toBeOnTheScreen();
+});
+
+test("a planned job without an appointment says that it is not scheduled", async () => {
+  await renderList();
+
+  expect(screen.getByRole("button", { name: /Shop lighting/ })).toHaveTextContent(/Not scheduled/);
 });
 
 test("the status filter leaves out other jobs", async () => {

@@ -102,12 +102,13 @@ function WorkStats({ timeEntries, openJobCount }) {
       stats={[
         { label: "Today", value: `${formatNumber(todayHours)} h` },
         { label: "This week", value: `${formatNumber(weekHours)} h` },
-        { label: "Open jobs", value: formatNumber(openJobCount) },
+        { label: openJobCount === 1 ? "Open job" : "Open jobs", value: formatNumber(openJobCount) },
       ]}
     />
   );
 }
 
+/** @param {{ job: import("@/api/schema").components["schemas"]["JobStaffView"] }} props */
 function AssignedJobRow({ job, nextAppointment }) {
   const { formatNumber } = useFormatter();
   const customer = useRecord("customers", job.customerId);

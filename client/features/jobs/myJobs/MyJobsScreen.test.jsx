@@ -87,6 +87,17 @@ test("hours can be logged on another job", async () => {
   expect(server.listRecords("timeEntries")).toMatchObject([{ jobId: otherJob.id, hours: 1 }]);
 });
 
+test("hours are refused for a job that was deleted while the sheet was open", async () => {
+  const { server, syncApp } = await renderAsStaff("/my-jobs");
+  await pressButton("Log hours");
+  server.removeRecord("jobs", job.id);
+  await syncApp();
+
+  await pressButton("Save hours");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Choose a job.");
+});
+
 test("the sheet mentions hours that are already logged that day", async () => {
   await renderAsStaff("/my-jobs", { timeEntries: [entry] });
 

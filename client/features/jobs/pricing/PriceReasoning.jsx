@@ -36,7 +36,7 @@ export function PriceReasoning({ suggestion, hours, marketRate, hasStaff }) {
           value={`× ${formatNumber(scoreFactor)}`}
         />
       )}
-      <KeyValueRow label="Estimated hours" value={`× ${formatNumber(hours)}`} />
+      <KeyValueRow label="Planned hours" value={`× ${formatNumber(hours)}`} />
       <KeyValueRow label="Your margin" value={`+ ${formatNumber(defaultMarginPct)}%`} />
       <Text variant="caption" color="textMuted">
         {marketRate

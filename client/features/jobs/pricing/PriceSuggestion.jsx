@@ -15,7 +15,11 @@ import { useMarketRates } from "../MarketRatesRefresh";
 import { useJobUpdate } from "../useJobUpdate";
 import { PriceReasoning } from "./PriceReasoning";
 
-/** Shows the suggested price of `job` with its reasoning, and stores it as the job's `recommendedPrice`. */
+/**
+ * Shows the suggested price of `job` with its reasoning, and stores it as the job's `recommendedPrice`.
+ *
+ * @param {{ job: import("@/domain/jobs").Job }} props
+ */
 export function PriceSuggestion({ job, assignedStaff, onClose }) {
   const { formatMoney, formatNumber } = useFormatter();
   const { currency, defaultHourlyRate, defaultMarginPct: marginPct } = useBusiness();
@@ -45,10 +49,7 @@ export function PriceSuggestion({ job, assignedStaff, onClose }) {
         </Text>
       </View>
       <PriceReasoning suggestion={suggestion} hours={hours} marketRate={marketRate} hasStaff={hasStaff} />
-      <Button
-        label={`Create quote at this rate (${formatMoney(suggestion.blendedRate, currency)}/h)`}
-        onPress={createQuote}
-      />
+      <Button label={`Create quote at ${formatMoney(suggestion.blendedRate, currency)}/h`} onPress={createQuote} />
       <Button label="Not now" variant="secondary" onPress={onClose} />
     </>
   );

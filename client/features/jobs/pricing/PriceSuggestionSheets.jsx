@@ -16,7 +16,11 @@ import { PriceSuggestion } from "./PriceSuggestion";
 
 const ownerRateSchema = object({ defaultHourlyRate: centsSchema.required("Enter what you charge per hour.") });
 
-/** Asks for the planned hours and the owner's rate where they are missing, then shows the suggested price. */
+/**
+ * Asks for the planned hours and the owner's rate where they are missing, then shows the suggested price.
+ *
+ * @param {{ job: import("@/domain/jobs").Job }} props
+ */
 export function PriceSuggestionSheets({ job, isOpen, onClose }) {
   const { updateRecord } = useRuntime();
   const { defaultHourlyRate } = useBusiness();

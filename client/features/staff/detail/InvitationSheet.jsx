@@ -9,7 +9,7 @@ import { emailSchema } from "@/domain/validation";
 import { openPaywall } from "@/store/plan";
 import { getRecords } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
-import { useSyncStore } from "@/store/syncStore";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { getFirstName } from "@/utils/text";
 
 import { PersonalEmailField } from "../form/StaffFields";
@@ -25,18 +25,17 @@ const ERROR_MESSAGES = {
 };
 const ERROR_FIELDS = { recipient_rejected: "email", staff_email_missing: "email" };
 
-/** Confirms or asks for the member's personal address, and sends the invitation to it. */
+/**
+ * Confirms or asks for the member's personal address, and sends the invitation to it.
+ *
+ * @param {{ member: import("@/api/schema").components["schemas"]["StaffResponse"] }} props
+ */
 export function InvitationSheet({ member, ...sheetProps }) {
-  const { apiClient, requestSync, updateRecord } = useRuntime();
+  const { updateRecord } = useRuntime();
+  const sendSyncedRequest = useSyncedRequest();
 
   /** The server mails its stored address, so a correction that has not been stored must stop the invitation. */
-  async function storeEmail(email) {
-    if (email !== member.email) {
-      await updateRecord("staff", member.id, { email });
-    }
-    if (!(await requestSync())) {
-      throw useSyncStore.getState().syncError;
-    }
+  function assertEmailStored(email) {
     if (getRecords().staff[member.id].email !== email) {
       const message = `email of staff member with id=${member.id} was not stored`;
       throw new ApiError({ status: 422, code: "staff_email_missing", message });
@@ -44,9 +43,14 @@ export function InvitationSheet({ member, ...sheetProps }) {
   }
 
   async function inviteMember({ email }) {
-    await storeEmail(email);
+    if (email !== member.email) {
+      await updateRecord("staff", member.id, { email });
+    }
     try {
-      const invitation = await sendInvitation(apiClient, member.id);
+      const invitation = await sendSyncedRequest((apiClient) => {
+        assertEmailStored(email);
+        return sendInvitation(apiClient, member.id);
+      });
       showToast(`Invitation sent to ${invitation.email}`);
     } catch (error) {
       if (error.code !== "plan_limit_reached") {

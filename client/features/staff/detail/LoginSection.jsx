@@ -52,7 +52,9 @@ export function LoginSection({ member }) {
           subtitle={offlineText ?? "Shown once, for you to pass on"}
           subtitleLineCount={2}
           trailing={
-            isRegenerating ? <ActivityIndicator aria-label="Making a password" color={colors.textMuted} /> : undefined
+            isRegenerating ? (
+              <ActivityIndicator accessibilityLabel="Making a password" color={colors.textMuted} />
+            ) : undefined
           }
           onPress={isRegenerating ? undefined : replacePassword}
         />

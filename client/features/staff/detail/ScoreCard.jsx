@@ -10,14 +10,14 @@ import { Text } from "@/components/Text";
 import { listScoreParts } from "@/domain/staffScore";
 import { formatCount } from "@/utils/text";
 
-const formatPoints = ({ points, maxPoints }) => `${points} of ${maxPoints}`;
+const formatPoints = ({ points, maxPoints }) => `${points} of ${maxPoints} points`;
 
 /** @param {{ member: import("@/api/schema").components["schemas"]["StaffResponse"] }} props */
 export function ScoreCard({ member }) {
   const { openSheet, sheetProps } = useSheet();
   const parts = listScoreParts(member);
-  const caption =
-    member.doneJobCount > 0 ? `Score from ${formatCount(member.doneJobCount, "finished job")}` : "Starting score";
+  const hasDoneJobs = member.doneJobCount > 0;
+  const caption = hasDoneJobs ? `Score from ${formatCount(member.doneJobCount, "finished job")}` : "Starting score";
 
   return (
     <>
@@ -34,9 +34,13 @@ export function ScoreCard({ member }) {
               <Text color="onInverseMuted">of 100</Text>
             </View>
           </View>
-          {parts.map((part) => (
-            <ScoreBar key={part.field} part={part} />
-          ))}
+          {hasDoneJobs ? (
+            parts.map((part) => <ScoreBar key={part.field} part={part} />)
+          ) : (
+            <Text variant="caption" color="onInverseMuted">
+              Changes after their first finished job.
+            </Text>
+          )}
         </View>
         <Pressable
           role="button"
@@ -56,7 +60,7 @@ export function ScoreCard({ member }) {
 
 function ScoreBar({ part }) {
   return (
-    <View accessible role="group" aria-label={`${part.label}: ${formatPoints(part)} points`} className="gap-1.5">
+    <View accessible role="group" aria-label={`${part.label}: ${formatPoints(part)}`} className="gap-1.5">
       <View className="flex-row gap-3">
         <Text variant="caption" weight="medium" color="onInverse" className="flex-1">
           {part.label}
@@ -76,8 +80,8 @@ function ScoreSheet({ score, parts, ...sheetProps }) {
   return (
     <Sheet {...sheetProps} title="How the score works">
       <Text color="textSecondary">
-        Everyone starts at 50. Only finished jobs count, and a part with nothing to go on gets half its points. Staff
-        can't see their score.
+        Everyone starts at 50. Only finished jobs count. A part with no data gets half its points. Staff can't see their
+        score.
       </Text>
       <RowGroup>
         {parts.map((part) => (

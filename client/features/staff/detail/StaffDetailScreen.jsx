@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
+import { useScrolledTitle } from "@/components/layout/useScrolledTitle";
 import { EmptyRow } from "@/components/lists/EmptyRow";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { RowGroup } from "@/components/lists/RowGroup";
@@ -14,7 +15,7 @@ import { AppointmentRow } from "@/components/records/AppointmentRow";
 import { listUpcomingAppointments } from "@/domain/appointmentIndex";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
 import { useNow } from "@/store/clock";
-import { useRecord } from "@/store/records";
+import { useRecord, useRecordsById } from "@/store/records";
 
 import { StaffNotFound } from "../StaffNotFound";
 import { LoginSection } from "./LoginSection";
@@ -34,13 +35,19 @@ export function StaffDetailScreen() {
 function StaffDetail({ member }) {
   const index = useAppointmentIndex();
   const now = useNow();
-  const appointments = useMemo(() => listUpcomingAppointments(index, member.id, now), [index, member.id, now]);
+  const jobsById = useRecordsById("jobs");
+  const appointments = useMemo(
+    () =>
+      listUpcomingAppointments(index, member.id, now).filter(({ jobId }) => jobsById[jobId]?.status !== "cancelled"),
+    [index, member.id, now, jobsById],
+  );
   const sections = useMemo(() => [{ title: APPOINTMENTS_TITLE, items: appointments }], [appointments]);
   const { deactivateMember, reactivateMember } = useStaffActivation(member, appointments.length);
+  const { headerTitle, handleScroll } = useScrolledTitle(member.name);
   const menuSheet = useSheet();
 
   const header = (
-    <StackHeader>
+    <StackHeader title={headerTitle}>
       <IconButton
         icon="create-outline"
         label="Edit staff member"
@@ -77,6 +84,7 @@ function StaffDetail({ member }) {
         sections={sections}
         renderRow={(appointment) => <AppointmentRow appointment={appointment} />}
         emptyState={emptyState}
+        onScroll={handleScroll}
       />
       <MenuSheet {...menuSheet.sheetProps} title={member.name} items={[deactivateItem]} />
     </Screen>

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildAppointment, buildFreeBusiness, buildStaffMember } from "@/test/factories";
+import { buildAppointment, buildFreeBusiness, buildJob, buildStaffMember } from "@/test/factories";
 import { buildErrorResponse } from "@/test/fakeServer";
 import { fillField, pressButton, renderApp } from "@/test/renderApp";
 
@@ -9,7 +9,9 @@ const deactivatedAnna = { ...anna, active: false };
 const url = `/staff/${anna.id}`;
 
 test("shows the three parts of the score", async () => {
-  await renderApp(url, { staff: [{ ...anna, score: 81, onTimeShare: 0.9, marginPercentile: 1, hoursShare: 0.3 }] });
+  await renderApp(url, {
+    staff: [{ ...anna, score: 81, doneJobCount: 4, onTimeShare: 0.9, marginPercentile: 1, hoursShare: 0.3 }],
+  });
 
   expect(screen.getAllByLabelText(/points$/).map(({ props }) => props["aria-label"])).toEqual([
     "On time: 45 of 50 points",
@@ -18,10 +20,24 @@ test("shows the three parts of the score", async () => {
   ]);
 });
 
+test("a starting score says when it changes", async () => {
+  await renderApp(url, { staff: [{ ...anna, doneJobCount: 0 }] });
+
+  expect(screen.getByText("Changes after their first finished job.")).toBeOnTheScreen();
+});
+
 test("lists the member's upcoming appointments", async () => {
   await renderApp(url, { staff: [anna], appointments: [buildAppointment({ staffIds: [anna.id] })] });
 
-  expect(screen.getByText("Tue 16 Mar 08:30 · Anna")).toBeOnTheScreen();
+  expect(screen.getByText("Tomorrow 08:30 · Anna")).toBeOnTheScreen();
+});
+
+test("leaves out the appointments of a cancelled job", async () => {
+  const job = buildJob({ status: "cancelled" });
+  const appointments = [buildAppointment({ jobId: job.id, staffIds: [anna.id] })];
+  await renderApp(url, { staff: [anna], jobs: [job], appointments });
+
+  expect(screen.getByText("No appointments planned.")).toBeOnTheScreen();
 });
 
 test("an unknown id says that the member was not found", async () => {

@@ -10,6 +10,9 @@ import { Text } from "@/components/Text";
 import { PROJECT_TYPES } from "@/domain/jobs";
 import { useBusiness } from "@/store/records";
 
+// In the title size, a longer name takes more than three lines on a small phone.
+const MAX_TITLE_LENGTH = 30;
+
 /** @param {{ member: import("@/api/schema").components["schemas"]["StaffResponse"] }} props */
 export function StaffSummary({ member }) {
   const { formatMoney } = useFormatter();
@@ -20,7 +23,7 @@ export function StaffSummary({ member }) {
       <View className="flex-row items-center gap-3.5">
         <Avatar name={member.name} size={60} tone={member.active ? undefined : "neutral"} />
         <View className="flex-1 gap-1">
-          <Text variant="title" role="heading">
+          <Text variant={member.name.length > MAX_TITLE_LENGTH ? "heading" : "title"} role="heading">
             {member.name}
           </Text>
           <View className="flex-row flex-wrap items-center gap-1.5">

@@ -5,7 +5,11 @@ import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount, getFirstName } from "@/utils/text";
 
-/** Both actions are queued updates of `active`, so they work offline. */
+/**
+ * Both actions are queued updates of `active`, so they work offline.
+ *
+ * @param {import("@/api/schema").components["schemas"]["StaffResponse"]} member
+ */
 export function useStaffActivation(member, upcomingCount) {
   const { updateRecord } = useRuntime();
   const { remainingCapacity } = usePlanLimit("staff");
@@ -22,7 +26,7 @@ export function useStaffActivation(member, upcomingCount) {
       upcomingCount > 0 && `They're still on ${formatCount(upcomingCount, "upcoming appointment")}.`,
     ];
     const isConfirmed = await confirmAction({
-      title: `Deactivate ${member.name}?`,
+      title: `Deactivate ${firstName}?`,
       message: sentences.filter(Boolean).join(" "),
       confirmLabel: "Deactivate",
       isDestructive: true,

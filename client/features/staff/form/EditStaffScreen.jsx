@@ -39,7 +39,7 @@ function EditStaffForm({ member }) {
   });
 
   return (
-    <FormScreen form={form} title="Edit staff member" submitLabel="Save changes">
+    <FormScreen form={form} title="Edit staff member" submitLabel="Save staff member">
       <NameField />
       <EmploymentFields />
     </FormScreen>

@@ -5,7 +5,6 @@ import { useState } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { createStaffMember, regeneratePassword } from "@/api/staff";
-import { Banner } from "@/components/Banner";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
@@ -15,7 +14,7 @@ import { useAppConfig } from "@/store/appConfig";
 import { openPaywall } from "@/store/plan";
 import { useBusiness } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
-import { useIsOffline } from "@/store/syncStore";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 
 import { CredentialsSheet } from "../CredentialsSheet";
 import { EmploymentFields, NameField } from "./StaffFields";
@@ -24,7 +23,6 @@ import { newStaffSchema, suggestLoginName } from "./staffSchema";
 export function NewStaffScreen() {
   const hourlyRate = useFormatter().formatInputMoney(useBusiness().defaultHourlyRate);
   const loginDomain = useAppConfig()?.staffLoginDomain;
-  const isOffline = useIsOffline();
   const credentialsSheet = useSheet();
   const form = useForm({
     initialValues: { name: "", loginName: "", email: "", hourlyCost: "", hourlyRate, skills: [] },
@@ -47,14 +45,12 @@ export function NewStaffScreen() {
   }
 
   return (
-    <FormScreen form={form} title="New staff member" submitLabel="Create login">
-      {isOffline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          message="You're offline. Adding a staff member needs a connection."
-        />
-      )}
+    <FormScreen
+      form={form}
+      title="New staff member"
+      submitLabel="Save staff member"
+      offlineActivity="Adding a staff member"
+    >
       <NameField onChangeText={changeName} />
       <TextField
         name="loginName"
@@ -74,6 +70,7 @@ export function NewStaffScreen() {
 /** Returns the form's submit handler. All of its attempts use one id, so that a retry creates no second member. */
 function useStaffCreation(onCreated) {
   const { apiClient, requestSync, updateRecord } = useRuntime();
+  const sendSyncedRequest = useSyncedRequest();
   const [staffId] = useState(() => randomUUID());
 
   /** An earlier attempt was stored, and its response, with the password, was lost. `fields` may have changed since. */
@@ -85,7 +82,8 @@ function useStaffCreation(onCreated) {
 
   return async function createMember({ loginName, ...fields }) {
     try {
-      const member = await createStaffMember(apiClient, { id: staffId, loginName, ...fields });
+      // A queued deactivation frees capacity under the plan limit.
+      const member = await sendSyncedRequest(createStaffMember, { id: staffId, loginName, ...fields });
       onCreated(member.password === null ? await completeEarlierAttempt(member, fields) : member);
     } catch (error) {
       if (error.code !== "plan_limit_reached") {

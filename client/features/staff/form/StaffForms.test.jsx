@@ -1,16 +1,21 @@
 import { screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
+import { router } from "expo-router";
 
 import { buildStaffMember } from "@/test/factories";
 import { buildErrorResponse } from "@/test/fakeServer";
-import { fillField, pressButton, pressControl, renderApp } from "@/test/renderApp";
-
-import { suggestLoginName } from "./staffSchema";
+import { fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
 
 function storeMember(server, { loginName, ...fields }) {
   const member = buildStaffMember({ ...fields, loginEmail: `${loginName}@staff.crewslate.example` });
   server.putRecord("staff", member);
   return member;
+}
+
+async function fillRequiredFields() {
+  await fillField("Name", "Anna Becker");
+  await fillField("Hourly cost", "25");
+  await fillField("Hourly rate", "42,50");
 }
 
 async function renderFilledForm() {
@@ -19,21 +24,9 @@ async function renderFilledForm() {
     data: { ...storeMember(app.server, body), password: "k7mq-x4tz-9hrw" },
   }));
   await pressButton("New staff member");
-  await fillField("Name", "Anna Becker");
-  await fillField("Hourly cost", "25");
-  await fillField("Hourly rate", "42,50");
+  await fillRequiredFields();
   return app;
 }
-
-test.each([
-  ["Jörg Otto Weiß", "jorg.weiss"],
-  ["  Seán O'Brien ", "sean.obrien"],
-  ["王伟", ""],
-  ["Олена Koval", "koval"],
-  [`${"a".repeat(29)} b`, "a".repeat(29)],
-])("the name '%s' suggests the login name %s", (name, expectedLoginName) => {
-  expect(suggestLoginName(name)).toBe(expectedLoginName);
-});
 
 test("previews the address", async () => {
   await renderFilledForm();
@@ -52,7 +45,7 @@ test("an edited login name no longer follows the name", async () => {
 
 test("copies the login with the password", async () => {
   await renderFilledForm();
-  await pressButton("Create login");
+  await pressButton("Save staff member");
 
   await pressButton("Copy both");
 
@@ -64,7 +57,7 @@ test("copies the login with the password", async () => {
 test("the list shows the new member", async () => {
   await renderFilledForm();
   await pressControl("checkbox", "Repair");
-  await pressButton("Create login");
+  await pressButton("Save staff member");
 
   await pressButton("Done");
 
@@ -74,7 +67,7 @@ test("the list shows the new member", async () => {
 test("never stores the password on the device", async () => {
   const { adapters } = await renderFilledForm();
 
-  await pressButton("Create login");
+  await pressButton("Save staff member");
 
   const entries = await adapters.storage.multiGet(await adapters.storage.getAllKeys());
   expect(JSON.stringify(entries)).not.toContain("k7mq");
@@ -84,7 +77,7 @@ test.each(["", "ab", "Anna.B", "anna_b", "anna@b", "a".repeat(31)])("refuses the
   await renderFilledForm();
   await fillField("Login name", text);
 
-  await pressButton("Create login");
+  await pressButton("Save staff member");
 
   expect(screen.getByText("Use 3 to 30 lowercase letters, digits or dots.")).toBeOnTheScreen();
 });
@@ -93,7 +86,7 @@ test("reports a login that is taken", async () => {
   const { server } = await renderFilledForm();
   server.setHandler("POST /staff", () => buildErrorResponse(409, "login_taken"));
 
-  await pressButton("Create login");
+  await pressButton("Save staff member");
 
   expect(screen.getByText("Login already taken. Try adding a number.")).toBeOnTheScreen();
 });
@@ -102,9 +95,30 @@ test("the server's plan limit opens the Paywall", async () => {
   const { server } = await renderFilledForm();
   server.setHandler("POST /staff", () => buildErrorResponse(402, "plan_limit_reached"));
 
-  await pressButton("Create login");
+  await pressButton("Save staff member");
 
   expect(screen).toHavePathname("/paywall");
+});
+
+test("a queued deactivation reaches the server before the new member", async () => {
+  const marek = buildStaffMember({ name: "Marek Nowak" });
+  const { server } = await renderApp(`/staff/${marek.id}`, { staff: [marek] });
+  server.setHandler("POST /staff", ({ body }) =>
+    server.listRecords("staff")[0].active
+      ? buildErrorResponse(402, "plan_limit_reached")
+      : { data: { ...storeMember(server, body), password: "k7mq-x4tz-9hrw" } },
+  );
+  server.isReachable = false;
+  await pressButton("More actions");
+  await pressButton(/Deactivate/);
+  await pressButton("Deactivate");
+  await settleApp(() => router.push("/staff/new"));
+  await fillRequiredFields();
+  server.isReachable = true;
+
+  await pressButton("Save staff member");
+
+  expect(screen.getByText("Anna can sign in now")).toBeOnTheScreen();
 });
 
 test("says offline that it needs a connection", async () => {
@@ -122,7 +136,7 @@ describe("a retry after a lost response", () => {
       storeMember(server, body);
       return { status: 504 };
     });
-    await pressButton("Create login");
+    await pressButton("Save staff member");
     const [member] = server.listRecords("staff");
     server.setHandler("POST /staff", ({ body }) =>
       body.id === member.id ? { data: { ...member, password: null } } : buildErrorResponse(409, "login_taken"),
@@ -134,7 +148,7 @@ describe("a retry after a lost response", () => {
   test("shows a regenerated password", async () => {
     await renderAfterLostResponse();
 
-    await pressButton("Create login");
+    await pressButton("Save staff member");
 
     expect(screen.getByText("w2pd-8fne-c6ya")).toBeOnTheScreen();
   });
@@ -143,7 +157,7 @@ describe("a retry after a lost response", () => {
     const server = await renderAfterLostResponse();
     await fillField("Hourly rate", "45");
 
-    await pressButton("Create login");
+    await pressButton("Save staff member");
 
     expect(server.listRecords("staff")).toMatchObject([{ hourlyRate: 4500 }]);
   });
@@ -154,7 +168,7 @@ test("an edit sends only the changed field", async () => {
   const { server } = await renderApp(`/staff/${member.id}/edit`, { staff: [member] });
   await fillField("Hourly cost", "27.50");
 
-  await pressButton("Save changes");
+  await pressButton("Save staff member");
 
   expect(server.listRequestBodies(`PATCH /staff/${member.id}`)).toEqual([
     { hourlyCost: 2750, updatedAt: expect.any(String) },

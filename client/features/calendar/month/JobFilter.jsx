@@ -10,8 +10,12 @@ import { JobPickerSheet } from "@/components/records/JobPickerSheet";
 // Below this width, in points at normal font size, the header has room for one short word.
 const MIN_WIDTH_FOR_FULL_LABEL = 360;
 
-/** Calls `onChange` with the chosen job, or with null for all projects. */
-export function ProjectFilter({ job, onChange }) {
+/**
+ * Calls `onChange` with the chosen job, or with null for all jobs.
+ *
+ * @param {{ job?: import("@/domain/jobs").Job }} props
+ */
+export function JobFilter({ job, onChange }) {
   const { width, fontScale } = useWindowDimensions();
   const { openSheet, closeSheet, sheetProps } = useSheet();
   const label = job?.title ?? "All projects";
@@ -21,7 +25,7 @@ export function ProjectFilter({ job, onChange }) {
     onChange(null);
   }
 
-  const allProjectsRow = (
+  const allJobsRow = (
     <RowGroup>
       <SelectableRow
         role="radio"
@@ -37,12 +41,12 @@ export function ProjectFilter({ job, onChange }) {
     <>
       <Chip
         icon="funnel-outline"
-        label={width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL ? label : "Filter"}
+        label={!job && width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL ? label : "Filter"}
         accessibilityLabel={`Project filter: ${label}`}
         isSelected={Boolean(job)}
         onPress={openSheet}
       />
-      <JobPickerSheet {...sheetProps} title="Filter by project" header={allProjectsRow} onSelect={onChange} />
+      <JobPickerSheet {...sheetProps} title="Filter by project" header={allJobsRow} onSelect={onChange} />
     </>
   );
 }
