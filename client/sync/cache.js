@@ -17,9 +17,16 @@ export function createCache({ storage, userId }) {
   // One removal for each record that the running full pull has not returned yet.
   const deferredRemovals = new Map();
   let dirtyShardKeys = new Set();
-  let records = createEmptyRecords();
+  let draft = createRecordsDraft(createEmptyRecords());
   let cursor = null;
   let storedCursor = null;
+
+  /** The result is immutable. All changes between two calls share one copy of their collection. */
+  function getRecords() {
+    const { records } = draft;
+    draft = createRecordsDraft(records);
+    return records;
+  }
 
   async function loadCursor() {
     storedCursor = await storage.getItem(cursorKey);
@@ -37,12 +44,11 @@ export function createCache({ storage, userId }) {
         dirtyShardKeys.add(key);
       }
     }
-    records = { ...records, [collection]: Object.assign({}, ...storedShards.values()) };
+    draft = createRecordsDraft({ ...draft.records, [collection]: Object.assign({}, ...storedShards.values()) });
   }
 
   /** @param {import("./recordChanges").RecordChange[]} changes */
   function applyChanges(changes, nextCursor = cursor) {
-    const draft = createRecordsDraft(records);
     for (const change of changes) {
       deferredRemovals.delete(`${change.collection}/${change.recordId}`);
       // An unchanged record keeps its identity, so its row does not render again.
@@ -51,7 +57,6 @@ export function createCache({ storage, userId }) {
         updateShard(change);
       }
     }
-    records = draft.records;
     cursor = nextCursor;
   }
 
@@ -69,7 +74,7 @@ export function createCache({ storage, userId }) {
 
   /** The current records stay until `finishPull`, so a connection lost between two pages takes none away. */
   function startFullPull() {
-    for (const [collection, recordsById] of Object.entries(records)) {
+    for (const [collection, recordsById] of Object.entries(draft.records)) {
       for (const recordId of Object.keys(recordsById)) {
         deferredRemovals.set(`${collection}/${recordId}`, { collection, recordId, record: null });
       }
@@ -107,7 +112,7 @@ export function createCache({ storage, userId }) {
   }
 
   return {
-    getRecords: () => records,
+    getRecords,
     getCursor: () => cursor,
     loadCursor,
     loadCollection,

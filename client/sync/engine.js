@@ -24,27 +24,27 @@ export function createSyncEngine({ apiClient, storage, userId, createId, onChang
   }
 
   async function pullChanges() {
+    let page;
+    do {
+      page = await transport.pullPage(replica.getCursor());
+      await serverClock.updateOffset(page.serverTime);
+      await replica.applyPage(page);
+    } while (page.hasMore);
+  }
+
+  async function syncRecords() {
+    await replica.loadStoredState();
     try {
-      let page;
-      do {
-        page = await transport.pullPage(replica.getCursor());
-        await serverClock.updateOffset(page.serverTime);
-        await replica.applyPage(page);
-      } while (page.hasMore);
+      await pushMutations();
+      await pullChanges();
     } finally {
       // Once for all pages: each page touches most shards, so a write per page would cost quadratic time.
       await replica.persistChanges();
     }
   }
 
-  async function syncRecords() {
-    await replica.loadStoredState();
-    await pushMutations();
-    await pullChanges();
-  }
-
   return {
-    ...createRecordActions({ enqueueMutation: replica.enqueueMutation, serverClock, createId }),
+    ...createRecordActions({ enqueueMutations: replica.enqueueMutations, serverClock, createId }),
     loadStoredState: replica.loadStoredState,
     /** Pushes the queue, then pulls. Rejects if it has to be called again. */
     syncRecords: () => runNetworkTask(syncRecords),

@@ -4,13 +4,24 @@ import isEmpty from "lodash/isEmpty";
  * The writes that screens call. Each resolves once its mutation is in storage, without waiting for the network.
  * `optimisticFields` holds server-set fields to show until the server has answered.
  */
-export function createRecordActions({ enqueueMutation, serverClock, createId }) {
+export function createRecordActions({ enqueueMutations, serverClock, createId }) {
+  /** Queues `POST /collection/recordId/action` for each. An `isDiscardable` action is dropped if its record is gone. */
+  function runActions(collection, actions) {
+    const buildRequest = ({ payload, ...fields }) => ({
+      ...fields,
+      type: "action",
+      collection,
+      buildPayload: () => payload,
+    });
+    return enqueueMutations(actions.map(buildRequest));
+  }
+
   return {
     /** Resolves to the id of the new record. */
     async createRecord(collection, fields, { optimisticFields } = {}) {
       const recordId = createId();
       const buildPayload = () => ({ ...fields, id: recordId, createdAt: serverClock.createTimestamp() });
-      await enqueueMutation({ type: "create", collection, recordId, optimisticFields }, buildPayload);
+      await enqueueMutations([{ type: "create", collection, recordId, optimisticFields, buildPayload }]);
       return recordId;
     },
 
@@ -23,17 +34,14 @@ export function createRecordActions({ enqueueMutation, serverClock, createId }) 
         ...changedFields,
         updatedAt: serverClock.createTimestamp(record?.updatedAt),
       });
-      await enqueueMutation({ type: "update", collection, recordId, optimisticFields }, buildPayload);
+      await enqueueMutations([{ type: "update", collection, recordId, optimisticFields, buildPayload }]);
     },
 
     async deleteRecord(collection, recordId) {
-      await enqueueMutation({ type: "delete", collection, recordId }, () => undefined);
+      await enqueueMutations([{ type: "delete", collection, recordId }]);
     },
 
-    /** Queues `POST /collection/recordId/action`. An `isDiscardable` action is dropped if its record is gone. */
-    async runAction(collection, recordId, { action, payload, optimisticFields, isDiscardable }) {
-      const fields = { type: "action", collection, recordId, action, optimisticFields, isDiscardable };
-      await enqueueMutation(fields, () => payload);
-    },
+    runAction: (collection, recordId, action) => runActions(collection, [{ ...action, recordId }]),
+    runActions,
   };
 }

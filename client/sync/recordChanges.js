@@ -2,6 +2,8 @@ import isEqual from "lodash/isEqual";
 import isMatch from "lodash/isMatch";
 import mapValues from "lodash/mapValues";
 
+import { listRecords } from "@/domain/recordGroups";
+
 import { BUSINESS_RECORD_ID, COLLECTION_NAMES, COLLECTIONS } from "./collections";
 
 /** @typedef {import("./collections").Records} Records */
@@ -111,7 +113,12 @@ export function reuseEqualRecords(previousRecords, nextRecords, mutations) {
     }
   }
   const records = mapValues(draft.records, (recordsById, collection) =>
-    isEqual(recordsById, previousRecords[collection]) ? previousRecords[collection] : recordsById,
+    haveEqualRecords(recordsById, previousRecords[collection]) ? previousRecords[collection] : recordsById,
   );
   return COLLECTION_NAMES.every((name) => records[name] === previousRecords[name]) ? previousRecords : records;
+}
+
+// A copied collection keeps its order, and comparing arrays needs no lookup by id.
+function haveEqualRecords(leftById, rightById) {
+  return leftById === rightById || isEqual(listRecords(leftById), listRecords(rightById));
 }

@@ -1,3 +1,5 @@
+import reject from "lodash/reject";
+
 import { createMutex } from "@/utils/mutex";
 
 import { createCache } from "./cache";
@@ -45,7 +47,7 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
   }
 
   /** A mutation leaves storage only after its record is stored. With full storage, syncing continues in memory. */
-  async function persistChanges() {
+  async function writeStorage() {
     try {
       await cache.persistChanges();
       await queue.persistOutcomes();
@@ -53,28 +55,48 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
     } catch {
       isStorageFull = true;
     }
+  }
+
+  async function persistChanges() {
+    await writeStorage();
     publishState();
   }
 
-  async function enqueueMutation(fields, buildPayload) {
-    // An append to a queue that failed to load would overwrite a stored mutation.
-    await loadStoredState();
+  function appendMutation({ buildPayload, ...fields }) {
     const record = records[fields.collection][fields.recordId];
-    const payload = buildPayload(record);
+    const payload = buildPayload?.(record);
     const { name, title, number } = record ?? payload ?? {};
-    const recordLabel = name ?? title ?? number;
-    const mutation = await queue.appendMutation({ ...fields, id: createId(), payload, recordLabel });
-    publishState(mutation.rejection ? records : applyMutations(records, [mutation]));
+    return queue.appendMutation({ ...fields, id: createId(), payload, recordLabel: name ?? title ?? number });
   }
 
-  function acknowledgeMutation(mutation, record) {
+  /** Each request holds a mutation's fields and `buildPayload`, which receives the record as it is shown. */
+  async function enqueueMutations(requests) {
+    // An append to a queue that failed to load would overwrite a stored mutation.
+    await loadStoredState();
+    const mutations = [];
+    try {
+      for (const request of requests) {
+        mutations.push(await appendMutation(request));
+      }
+    } finally {
+      publishState(applyMutations(records, reject(mutations, "rejection")));
+    }
+  }
+
+  async function acknowledgeMutation(mutation, record) {
     cache.applyChanges([{ collection: mutation.collection, recordId: mutation.recordId, record }]);
     if (mutation.type === "delete" && !record) {
       confirmedDeletions.add(mutation);
     } else {
       queue.setOutcome(mutation, buildSupersededMutation(mutation, record, queue.getPendingMutations()));
     }
-    return persistChanges();
+    await writeStorage();
+    // Publishing copies a collection, so the predicted records stay on screen until the queue is empty.
+    publishState(getNextMutation() ? records : predictRecords());
+  }
+
+  function getNextMutation() {
+    return queue.getPendingMutations().find((mutation) => !confirmedDeletions.has(mutation));
   }
 
   function rejectMutation(mutation, { code, status, fields }) {
@@ -84,7 +106,8 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
 
   /** @param {import("@/api/schema").components["schemas"]["ChangesResponse"]} page */
   function applyPage(page) {
-    if (page.resyncRequired || !cache.getCursor()) {
+    const startsFullPull = page.resyncRequired || !cache.getCursor();
+    if (startsFullPull) {
       cache.startFullPull();
     }
     cache.applyChanges(listPageChanges(page), page.cursor);
@@ -93,7 +116,10 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
       confirmedDeletions.forEach((mutation) => queue.setOutcome(mutation, null));
       confirmedDeletions.clear();
     }
-    publishState();
+    // Publishing each page of a long pull would copy and index the collections in quadratic time.
+    if (startsFullPull || !page.hasMore) {
+      publishState();
+    }
   }
 
   function findRejectedMutation(mutationId) {
@@ -134,9 +160,9 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
   return {
     getCursor: cache.getCursor,
     getMutations: queue.getMutations,
-    getNextMutation: () => queue.getPendingMutations().find((mutation) => !confirmedDeletions.has(mutation)),
+    getNextMutation,
     loadStoredState: serializeCalls(loadStoredState),
-    enqueueMutation: serializeCalls(enqueueMutation),
+    enqueueMutations: serializeCalls(enqueueMutations),
     acknowledgeMutation: serializeCalls(acknowledgeMutation),
     rejectMutation: serializeCalls(rejectMutation),
     retryMutation: serializeCalls(retryMutation),

@@ -1,6 +1,13 @@
 import { buildCustomer } from "@/test/factories";
 import { buildErrorResponse } from "@/test/fakeServer";
-import { crashAfterWrites, fillStorage, listRejectionCodes, startDevice, startSyncedDevice } from "@/test/syncHarness";
+import {
+  crashAfterWrites,
+  delayResponse,
+  fillStorage,
+  listRejectionCodes,
+  startDevice,
+  startSyncedDevice,
+} from "@/test/syncHarness";
 
 const customer = buildCustomer({ id: "customer-1" });
 
@@ -127,5 +134,34 @@ describe("on a shared phone", () => {
     await device.engine.eraseQueue();
 
     expect(await device.storage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe("with a second mutation in the queue", () => {
+  async function startDeviceWithTwoMutations() {
+    const device = await startDeviceWithEdit();
+    await device.engine.createRecord("customers", { name: "Ben Okafor" });
+    device.server.putRecord("customers", { ...customer, notes: "From another device" });
+    return device;
+  }
+
+  test("the first response does not copy the collection", async () => {
+    const device = await startDeviceWithTwoMutations();
+    const { customers } = device.records;
+    const secondRequest = delayResponse(device.server, "POST /customers");
+
+    device.engine.syncRecords();
+    await secondRequest;
+
+    expect(device.records.customers).toBe(customers);
+  });
+
+  test("the first response shows once the second request has failed", async () => {
+    const device = await startDeviceWithTwoMutations();
+    device.server.setHandler("POST /customers", () => buildErrorResponse(503, "database_unavailable"));
+
+    await device.engine.syncRecords().catch(() => {});
+
+    expect(device.records.customers[customer.id].notes).toBe("From another device");
   });
 });
