@@ -51,7 +51,7 @@ export function describeLimit(limit, freeLimits, recordCounts) {
       return { title: "Only your name on the page", message: "PDFs carry a watermark on the free plan." };
     case "pushes":
       return {
-        title: "A reminder for every visit",
+        title: "A reminder for every appointment",
         message: `The free plan sends ${formatCount(freeLimits.pushPerDay, "notification")} a day.`,
       };
     default:

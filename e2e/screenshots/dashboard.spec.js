@@ -48,7 +48,7 @@ test("first use", async ({ page, owner }) => {
   await captureScreen(page, "dashboard-first-use");
 
   await owner.post("/customers", { name: "Birgit Müller" });
-  await expect(getButton(page, "Add a job")).toBeVisible();
+  await expect(getButton(page, "New job")).toBeVisible();
   await captureScreen(page, "dashboard-no-invoices");
 });
 

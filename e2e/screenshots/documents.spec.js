@@ -83,7 +83,7 @@ test("document editor", async ({ page, owner }) => {
   await getButton(page, "Generate PDF").click();
   await captureScreen(page, "documents-date-dialog");
 
-  await getButton(page, "Date it today").click();
+  await getButton(page, "Use today's date").click();
   await expect(getPreview(page).getByText("FREE VERSION")).toBeVisible();
   await captureScreen(page, "documents-preview");
 
@@ -104,6 +104,8 @@ test("document with long names and large amounts", async ({ page, owner }) => {
   await captureScreen(page, "documents-menu");
 
   await getButton(page, "Mark as sent").click();
+  await page.getByRole("checkbox", { name: "No VAT" }).click();
+  await getButton(page, "Save and continue").click();
   await getButton(page.getByRole("alertdialog"), "Mark as sent").click();
   await captureScreen(page, "documents-invoice-long");
 

@@ -25,7 +25,7 @@ test("paywall with a store", async ({ page, context, owner }) => {
   await page.route(`${API_URL}/subscription/receipts`, (route) => route.abort());
   await getButton(page, TRIAL_BUTTON).click();
   await getText(page, "Pay").click();
-  await expect(getButton(page, "Try again")).toBeVisible();
+  await expect(getButton(page, "Check my purchase")).toBeVisible();
   await captureScreen(page, "paywall-receipt-pending");
 });
 

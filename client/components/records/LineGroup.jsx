@@ -1,3 +1,5 @@
+import isEqual from "lodash/isEqual";
+
 import { useFormatter } from "@/adapters/useFormatter";
 import { calculateLineAmount } from "@/domain/totals";
 import { MAX_LINE_COUNT } from "@/domain/validation";
@@ -10,6 +12,9 @@ import { runWithFeedback, showErrorToast } from "../overlays/toast";
 import { useSheet } from "../overlays/useSheet";
 import { Text } from "../Text";
 import { TextButton } from "../TextButton";
+
+// A longer amount would squeeze the name, so a narrow screen shows it below the subtitle.
+const MAX_INLINE_AMOUNT_LENGTH = 10;
 
 /**
  * Priced lines, each edited in a sheet whose fields are `children`. Read-only without `onChange`.
@@ -45,13 +50,23 @@ export function LineGroup({
     }
   }
 
+  /** A sync can change `lines` while the sheet is open. Returns -1 if the edited line is no longer among them. */
+  function findEditedIndex() {
+    return isEqual(lines[edited.index], edited.line)
+      ? edited.index
+      : lines.findIndex((line) => isEqual(line, edited.line));
+  }
+
   function saveLine(line) {
-    return onChange(edited.line ? lines.toSpliced(edited.index, 1, line) : [...lines, line]);
+    const editedIndex = edited.line ? findEditedIndex() : -1;
+    return onChange(editedIndex === -1 ? [...lines, line] : lines.toSpliced(editedIndex, 1, line));
   }
 
   function removeLine() {
+    const editedIndex = findEditedIndex();
+    const remainingLines = lines.filter((_, index) => index !== editedIndex);
     closeSheet();
-    runWithFeedback(() => onChange(lines.toSpliced(edited.index, 1)), `${describeLine(edited.line).name} removed`);
+    runWithFeedback(() => onChange(remainingLines), `${describeLine(edited.line).name} removed`);
   }
 
   return (
@@ -84,12 +99,14 @@ export function LineGroup({
 
 function LineRow({ name, qty, unit, unitPrice, currency, onPress }) {
   const { formatMoney, formatNumber } = useFormatter();
+  const amountText = formatMoney(calculateLineAmount(qty, unitPrice), currency);
+  const amount = <Text weight="semibold">{amountText}</Text>;
 
   return (
     <ListRow
       title={name}
       subtitle={[formatNumber(qty), unit, "×", formatMoney(unitPrice, currency)].filter(Boolean).join(" ")}
-      summary={<Text weight="semibold">{formatMoney(calculateLineAmount(qty, unitPrice), currency)}</Text>}
+      {...(amountText.length <= MAX_INLINE_AMOUNT_LENGTH ? { trailing: amount } : { summary: amount })}
       onPress={onPress}
     />
   );

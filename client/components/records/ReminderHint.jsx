@@ -48,7 +48,7 @@ export function ReminderHint({ start, hasStaff = false, appointmentId }) {
     return <HintLine message={`${hasStaff ? "The team gets" : "You get"} a reminder at ${time}.${capNote}`} />;
   }
 
-  const message = hasStaff ? `The team gets a reminder at ${time}. Yours are off.` : `Want a reminder at ${time}?`;
+  const message = hasStaff ? `The team gets a reminder at ${time}. You won't.` : `Want a reminder at ${time}?`;
   return (
     <HintLine message={message + capNote}>
       <TextButton

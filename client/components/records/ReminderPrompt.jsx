@@ -20,7 +20,7 @@ export function ReminderPrompt() {
     <Card className="flex-row gap-3 px-3.5 pt-3.5">
       <IconTile icon="notifications-outline" tone="accent" />
       <View className="flex-1">
-        <Text variant="heading">Never miss a visit</Text>
+        <Text variant="heading">Never miss an appointment</Text>
         <Text variant="caption" color="textMuted">
           Get a reminder an hour before each one.
         </Text>

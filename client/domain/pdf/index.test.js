@@ -24,7 +24,7 @@ describe("buildDocumentHtml", () => {
     ["the title and the job", {}, "Invoice INV-2027-001 Stairwell lighting"],
     ["an invoice's dates", {}, "Invoice date 15 Mar 2027 Due date 29 Mar 2027"],
     ["a quote's dates", quote, "Quote date 15 Mar 2027 Valid until 29 Mar 2027"],
-    ["the service date", { serviceDate: "2027-03-12" }, "Work done 12 Mar 2027"],
+    ["the service date", { serviceDate: "2027-03-12" }, "Date of work 12 Mar 2027"],
     ["the payment date", paidInvoice, "Paid on 20 Mar 2027"],
     ["a line with its margin", {}, "Labour 10 h €48.00 €480.00"],
     ["an invoice's totals", {}, "Total before VAT €600.00 VAT 19% €114.00 Amount due €714.00"],

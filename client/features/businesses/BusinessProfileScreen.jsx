@@ -125,7 +125,13 @@ function PriceFields({ currency, previousCurrency }) {
         hint="For your own hours, before margin and VAT."
       />
       <Columns>
-        <TextField name="defaultMarginPct" label="Default margin" keyboard="decimal" suffix="%" hint="From 0 to 200." />
+        <TextField
+          name="defaultMarginPct"
+          label="Default margin"
+          keyboard="decimal"
+          suffix="%"
+          hint="Added to your prices."
+        />
         <TextField name="defaultVatPct" label="VAT rate" keyboard="decimal" suffix="%" hint="0 for no VAT." />
       </Columns>
     </>

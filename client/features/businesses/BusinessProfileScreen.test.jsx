@@ -97,6 +97,47 @@ test("a failed logo download is repeated after the next sync", async () => {
   expect(screen.getByLabelText("Your logo")).toHaveProp("source", [{ uri: "data:image/png;base64,iVBORw==" }]);
 });
 
+describe("removing the logo", () => {
+  const DELETE_ROUTE = "DELETE /businesses/me/logo";
+
+  async function openRemovalDialog() {
+    const { server } = await renderProfile({ logoUrl: LOGO_URL });
+    await pressButton("Remove logo");
+    return server;
+  }
+
+  test("clears it after a confirmation", async () => {
+    const server = await openRemovalDialog();
+    server.setHandler(DELETE_ROUTE, () => {
+      server.business = { ...server.business, logoUrl: null };
+      return { data: server.business };
+    });
+
+    await pressButton("Remove");
+
+    expect(screen.getByText("Add your logo")).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Your logo")).not.toBeOnTheScreen();
+  });
+
+  test("sends no request when it is cancelled", async () => {
+    const server = await openRemovalDialog();
+
+    await pressButton("Cancel");
+
+    expect(server.listRequestBodies(DELETE_ROUTE)).toHaveLength(0);
+  });
+
+  test("keeps it and shows an error when the request fails", async () => {
+    const server = await openRemovalDialog();
+    server.setHandler(DELETE_ROUTE, () => buildErrorResponse(500, "internal_error"));
+
+    await pressButton("Remove");
+
+    expect(screen.getByRole("alert")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Your logo")).toBeOnTheScreen();
+  });
+});
+
 test("a logo that another device removes leaves the cache", async () => {
   const { server, syncApp } = await renderProfile({ logoUrl: LOGO_URL });
   server.business = { ...server.business, logoUrl: null };
@@ -106,7 +147,7 @@ test("a logo that another device removes leaves the cache", async () => {
   expect(screen.queryByLabelText("Your logo")).not.toBeOnTheScreen();
 });
 
-test.each(["Changing the logo needs a connection.", "Changing numbers needs a connection."])(
+test.each(["Changing the logo needs a connection.", "You're offline. Changing numbers needs a connection."])(
   "says offline: %s",
   async (expectedMessage) => {
     const { setOnline } = await renderProfile();

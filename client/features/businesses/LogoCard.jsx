@@ -77,7 +77,9 @@ export function LogoCard() {
           titleColor={isEditable ? "text" : "textMuted"}
           subtitle={isOffline ? "Changing the logo needs a connection." : "Printed on your quotes and invoices"}
           subtitleLineCount={3}
-          trailing={isSaving ? <ActivityIndicator color={colors.accentText} aria-label="Saving logo" /> : undefined}
+          trailing={
+            isSaving ? <ActivityIndicator color={colors.accentText} accessibilityLabel="Saving logo" /> : undefined
+          }
           action={hasLogo && isEditable && removeButton}
           onPress={isEditable ? chooseLogo : undefined}
         />

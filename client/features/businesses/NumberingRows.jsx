@@ -11,6 +11,7 @@ import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { showToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
+import { OfflineBanner } from "@/components/records/OfflineBanner";
 import { DOCUMENT_KINDS } from "@/domain/documentStatus";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline, useSyncStore } from "@/store/syncStore";
@@ -53,9 +54,7 @@ export function NumberingRows() {
           ))}
         </RowGroup>
       )}
-      {isOffline && (
-        <Banner tone="neutral" icon="cloud-offline-outline" message="Changing numbers needs a connection." />
-      )}
+      <OfflineBanner activity="Changing numbers" />
       {!isOffline && error && (
         <Banner
           tone="danger"
@@ -101,7 +100,7 @@ function NextNumberSheet({ series: { kind, prefix, nextNumber: minNumber }, onSa
       errorFields={{ number_too_low: "nextNumber" }}
     >
       <NextNumberField prefix={prefix} />
-      <Banner message="Raise it to continue the numbers you used before. It can't be lowered again." />
+      <Banner message="Carry on from your old numbering. You can't lower the number later." />
     </FormSheet>
   );
 }

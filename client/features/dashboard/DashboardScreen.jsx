@@ -4,21 +4,22 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { AllJobsRow } from "@/components/records/AllJobsRow";
+import { ReminderPrompt } from "@/components/records/ReminderPrompt";
 import { SyncNotice } from "@/components/records/SyncNotice";
 import { isInvoiced } from "@/domain/documentStatus";
 import { useRecords } from "@/store/records";
 
-import { MissingFigures, OtherCurrencyNote, StaleFiguresNotice } from "./figureStates";
+import { MissingFigures, OtherCurrencyNote, StaleFiguresNotice, useIsFirstLoad } from "./figureStates";
 import { NoCustomersState, NoInvoicesState, SetupSteps } from "./firstUse";
-import { renderDocumentRow, renderVisitRow } from "./openWorkRows";
+import { renderAppointmentRow, renderDocumentRow } from "./openWorkRows";
 import { OpenWorkStats } from "./OpenWorkStats";
-import { RankingCards } from "./rankings/RankingCards";
+import { RankingCards, RankingSkeleton } from "./rankings/RankingCards";
 import { RevenueCard, RevenueSkeleton } from "./revenue/RevenueCard";
 import { PREVIEW_ROW_COUNT, SectionCard } from "./SectionCard";
 import { useDashboard } from "./useDashboard";
 import { useOpenWork } from "./useOpenWork";
 
-const MAX_VISIT_ROW_COUNT = 6;
+const MAX_APPOINTMENT_ROW_COUNT = 6;
 
 export function DashboardScreen() {
   const hasInvoices = useRecords("documents").some(isInvoiced);
@@ -32,7 +33,7 @@ export function DashboardScreen() {
     <Screen header={header}>
       <ScrollContent isRefreshable>
         <SyncNotice />
-        {hasInvoices ? <Overview /> : <Onboarding />}
+        {hasInvoices ? <Overview /> : <FirstUse />}
       </ScrollContent>
     </Screen>
   );
@@ -41,6 +42,7 @@ export function DashboardScreen() {
 function Overview() {
   const resource = useDashboard();
   const openWork = useOpenWork();
+  const isFirstLoad = useIsFirstLoad(resource);
   const dashboard = resource.data;
 
   return (
@@ -56,12 +58,13 @@ function Overview() {
       )}
       <OpenWorkStats openWork={openWork} />
       {dashboard && <RankingCards dashboard={dashboard} />}
+      {isFirstLoad && <RankingSkeleton />}
       <OpenWorkLists openWork={openWork} />
     </>
   );
 }
 
-function Onboarding() {
+function FirstUse() {
   const hasCustomers = useRecords("customers").length > 0;
   const hasJobs = useRecords("jobs").length > 0;
   const openWork = useOpenWork();
@@ -80,14 +83,15 @@ function Onboarding() {
   );
 }
 
-function OpenWorkLists({ openWork: { visits, overdue } }) {
+function OpenWorkLists({ openWork: { appointments, overdue } }) {
   return (
     <>
-      {visits.records.length > 0 && (
-        <SectionCard title="Today's appointments" url={visits.url}>
-          {visits.records.slice(0, MAX_VISIT_ROW_COUNT).map(renderVisitRow)}
+      {appointments.records.length > 0 && (
+        <SectionCard title="Today's appointments" url={appointments.url}>
+          {appointments.records.slice(0, MAX_APPOINTMENT_ROW_COUNT).map(renderAppointmentRow)}
         </SectionCard>
       )}
+      <ReminderPrompt />
       {overdue.records.length > 0 && (
         <SectionCard title="Overdue invoices" url={overdue.url}>
           {overdue.records.slice(0, PREVIEW_ROW_COUNT).map(renderDocumentRow)}

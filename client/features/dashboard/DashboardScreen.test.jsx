@@ -17,7 +17,7 @@ function renderFigures(dashboardFields, { url = "/dashboard", ...records } = {})
 }
 
 function selectPreviousMonth() {
-  const chart = screen.getByRole("slider", { name: "Revenue by month" });
+  const chart = screen.getByRole("adjustable", { name: "Revenue by month" });
   return settleApp(() => fireEvent(chart, "accessibilityAction", { nativeEvent: { actionName: "decrement" } }));
 }
 
@@ -26,7 +26,7 @@ describe("first use", () => {
 
   test.each([
     ["nothing", {}, "Add customer", "/customers/new"],
-    ["a customer", { customers: [customer] }, "Add a job", "/jobs/new"],
+    ["a customer", { customers: [customer] }, "New job", "/jobs/new"],
     ["a job", { customers: [customer], jobs: [job] }, "Create invoice", "/documents/new"],
     ["a draft", { customers: [customer], documents: [draft] }, "Open draft invoice", `/documents/${draft.id}`],
     [
@@ -73,7 +73,7 @@ describe("revenue", () => {
 
     await selectPreviousMonth();
 
-    expect(screen.getByRole("slider")).toHaveAccessibilityValue({ text: "Revenue in February: €4,000" });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({ text: "Revenue in February: €4,000" });
   });
 
   test("the selected month leads to its invoices", async () => {
@@ -98,7 +98,7 @@ describe("revenue", () => {
     await renderFigures({ trend: buildTrend([]), staffRanking: [], jobRanking: [] });
 
     expect(screen.getByText(/No revenue in the last 12 months/)).toBeOnTheScreen();
-    expect(screen.queryByRole("slider")).toBeNull();
+    expect(screen.queryByRole("adjustable")).toBeNull();
   });
 
   test("invoices in another currency are mentioned", async () => {
@@ -121,9 +121,9 @@ describe("figures from the device", () => {
   );
 
   test.each([
-    ["Visits today: 1", "Open calendar", "/calendar"],
-    ["Open quotes: €7,310", "Open in Documents", "/documents"],
-    ["Overdue: €480", "Open in Documents", "/documents"],
+    ["Booked today: 1", "Open calendar", "/calendar"],
+    ["Open quotes: €7,310", "See quotes", "/documents"],
+    ["Overdue: €480", "See invoices", "/documents"],
   ])("%s leads to its records", async (figureName, linkName, expectedPathname) => {
     await renderFigures({}, { documents, appointments });
 
@@ -131,6 +131,12 @@ describe("figures from the device", () => {
     await pressButton(linkName);
 
     expect(screen).toHavePathname(expectedPathname);
+  });
+
+  test("an appointment of a cancelled job is not counted", async () => {
+    await renderFigures({}, { appointments, jobs: [{ ...job, status: "cancelled" }] });
+
+    expect(screen.getByRole("button", { name: "Booked today: 0" })).toBeOnTheScreen();
   });
 
   test("today's appointment opens from its row", async () => {
@@ -238,7 +244,7 @@ describe("rankings", () => {
       "Labour, 48 h: − €1,200.00",
       "Materials: − €420.00",
       "Profit: €1,380.00",
-      "Margin, profit ÷ revenue: 46%",
+      "Profit margin: 46%",
     ]);
   });
 
@@ -270,6 +276,6 @@ describe("rankings", () => {
 
     await pressControl("tab", "Lowest margin");
 
-    expect(screen.getByText(/^No\. /)).toHaveTextContent("No. 240 · Café Lumen");
+    expect(screen.getByText(/^Rank /)).toHaveTextContent("Rank 240 · Café Lumen");
   });
 });

@@ -6,22 +6,22 @@ import { StatCard } from "@/components/StatCard";
 import { useBusiness } from "@/store/records";
 
 import { FigureSheet } from "./FigureSheet";
-import { renderDocumentRow, renderVisitRow } from "./openWorkRows";
+import { renderAppointmentRow, renderDocumentRow } from "./openWorkRows";
 import { PREVIEW_ROW_COUNT } from "./SectionCard";
 
 const FIGURES = {
-  visits: {
-    label: "Visits today",
-    explanation: "Every appointment in today's calendar, for you and your staff.",
+  appointments: {
+    label: "Booked today",
+    explanation: "Every appointment in today's calendar, for you and your staff. Cancelled jobs don't count.",
     emptyMessage: "Nothing is booked for today.",
     linkLabel: "Open calendar",
-    renderRow: renderVisitRow,
+    renderRow: renderAppointmentRow,
   },
   openQuotes: {
     label: "Open quotes",
     explanation: "Quotes that are sent but not yet accepted. The sum includes VAT and leaves out other currencies.",
     emptyMessage: "No quote is waiting for an answer.",
-    linkLabel: "Open in Documents",
+    linkLabel: "See quotes",
     renderRow: renderDocumentRow,
   },
   overdue: {
@@ -29,7 +29,7 @@ const FIGURES = {
     explanation:
       "Sent invoices that are unpaid after their due date. The sum includes VAT and leaves out other currencies.",
     emptyMessage: "No invoice is overdue.",
-    linkLabel: "Open in Documents",
+    linkLabel: "See invoices",
     renderRow: renderDocumentRow,
   },
 };
@@ -39,7 +39,7 @@ export function OpenWorkStats({ openWork }) {
   const { formatWholeMoney } = useFormatter();
   const { currency } = useBusiness();
   const { value: openedName, openSheet, sheetProps } = useSheet();
-  const { visits, openQuotes, overdue } = openWork;
+  const { appointments, openQuotes, overdue } = openWork;
 
   const buildStat = (name, value, color) => ({
     label: FIGURES[name].label,
@@ -48,7 +48,7 @@ export function OpenWorkStats({ openWork }) {
     onPress: () => openSheet(name),
   });
   const stats = [
-    buildStat("visits", String(visits.records.length)),
+    buildStat("appointments", String(appointments.records.length)),
     buildStat("openQuotes", formatWholeMoney(openQuotes.sum, currency)),
     buildStat("overdue", formatWholeMoney(overdue.sum, currency), overdue.sum > 0 ? "danger" : "text"),
   ];

@@ -11,9 +11,15 @@ import { useNow } from "@/store/clock";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount } from "@/utils/text";
 
+/** True while nothing is cached and a response can still arrive. */
+export function useIsFirstLoad({ data, error }) {
+  return !useIsOffline() && !data && !error;
+}
+
 /** For a resource with nothing cached. */
-export function MissingFigures({ resource: { error, refreshResource }, skeleton }) {
-  if (!useIsOffline() && !error) {
+export function MissingFigures({ resource, skeleton }) {
+  const { error, refreshResource } = resource;
+  if (useIsFirstLoad(resource)) {
     return skeleton;
   }
   return (
@@ -36,7 +42,7 @@ export function StaleFiguresNotice({ resource: { fetchedAt, error, refreshResour
   const message = `Couldn't update. These figures are from ${age}.`;
   return (
     error && (
-      <Banner tone="neutral" icon="time-outline" message={message} actionLabel="Retry" onPress={refreshResource} />
+      <Banner tone="neutral" icon="time-outline" message={message} actionLabel="Try again" onPress={refreshResource} />
     )
   );
 }

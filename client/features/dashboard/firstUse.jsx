@@ -57,7 +57,7 @@ function useNextInvoiceStep() {
   }
   return {
     message: "Every invoice starts from a job. Once one is sent, your revenue shows up here.",
-    label: "Add a job",
+    label: "New job",
     icon: "add",
     onPress: () => openCreateForm("/jobs/new"),
   };

@@ -1,8 +1,9 @@
 import { AppointmentRow } from "@/components/records/AppointmentRow";
 import { DocumentRow } from "@/components/records/DocumentRow";
 
-export function renderVisitRow(appointment) {
-  return <AppointmentRow key={appointment.id} appointment={appointment} />;
+/** @param {import("@/api/schema").components["schemas"]["AppointmentResponse"]} appointment */
+export function renderAppointmentRow(appointment) {
+  return <AppointmentRow key={appointment.id} appointment={appointment} hasDate={false} />;
 }
 
 /** @param {import("@/domain/documentStatus").Document} document */

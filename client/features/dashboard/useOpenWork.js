@@ -5,21 +5,23 @@ import { sortByStart } from "@/domain/appointmentIndex";
 import { isOpenQuote, isOverdue, sumDocuments } from "@/domain/documentStatus";
 import { useDayAppointments } from "@/store/appointmentIndex";
 import { useToday } from "@/store/clock";
-import { useBusiness, useRecordsWhere } from "@/store/records";
+import { useBusiness, useRecordsById, useRecordsWhere } from "@/store/records";
 
 /** The figures that come from the device's records, each with those records, oldest first, and the URL of its list. */
 export function useOpenWork() {
   const today = useToday();
   const { currency } = useBusiness();
   const appointments = sortByStart(useDayAppointments(today));
+  const jobsById = useRecordsById("jobs");
   const sentDocuments = useRecordsWhere("documents", "status", "sent");
 
   return useMemo(() => {
+    const bookedAppointments = appointments.filter(({ jobId }) => jobsById[jobId]?.status !== "cancelled");
     const sums = sumDocuments(sentDocuments, { currency, today });
     const openQuotes = sentDocuments.filter(isOpenQuote);
     const overdueInvoices = sentDocuments.filter((document) => isOverdue(document, today));
     return {
-      visits: { records: appointments, url: `/calendar?date=${today}` },
+      appointments: { records: bookedAppointments, url: `/calendar?date=${today}` },
       openQuotes: {
         records: sortBy(openQuotes, "issuedAt"),
         sum: sums.openQuotes,
@@ -27,5 +29,5 @@ export function useOpenWork() {
       },
       overdue: { records: sortBy(overdueInvoices, "dueAt"), sum: sums.overdue, url: "/documents?filter=overdue" },
     };
-  }, [appointments, sentDocuments, currency, today]);
+  }, [appointments, jobsById, sentDocuments, currency, today]);
 }

@@ -4,6 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 import { applyCurrentCopies } from "@/domain/documentCopies";
 import { useBusiness, useRecord } from "@/store/records";
 import { selectPendingMutations, useSyncStore } from "@/store/syncStore";
+import { BUSINESS_RECORD_ID } from "@/sync/collections";
 
 function selectSources(state) {
   const { jobs, customers } = state.records;
@@ -25,4 +26,12 @@ export function useDocument(documentId) {
     () => document && applyCurrentCopies(document, { business, ...sources }),
     [document, business, sources],
   );
+}
+
+/** The current result of `useDocument`, for an event handler that has written since its render. */
+export function getDocument(documentId) {
+  const state = useSyncStore.getState();
+  const document = state.records.documents[documentId];
+  const business = state.records.businesses[BUSINESS_RECORD_ID];
+  return document && applyCurrentCopies(document, { business, ...selectSources(state) });
 }

@@ -1,3 +1,4 @@
+import { setHours, startOfToday } from "date-fns";
 import { router } from "expo-router";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -22,6 +23,8 @@ import { TipCard } from "./TipCard";
 import { usePlannedPushes } from "./usePlannedPushes";
 
 const LISTED_REMINDER_COUNT = 3;
+// The hour at which the server schedules the daily tip.
+const TIP_HOUR = 8;
 
 export function NotificationsScreen() {
   const { permission, areRemindersOn } = useNotificationSettings();
@@ -41,6 +44,7 @@ export function NotificationsScreen() {
 }
 
 function PushSwitches() {
+  const { formatDate } = useFormatter();
   const { areRemindersOn, areTipsOn, setPushEnabled } = useNotificationSettings();
   const isOwner = useIsOwner();
 
@@ -57,7 +61,7 @@ function PushSwitches() {
         <SwitchRow
           leading={<IconTile icon="bulb-outline" tone="accent" />}
           title="Daily tip"
-          subtitle="Every morning at 08:00"
+          subtitle={`Every morning at ${formatDate(setHours(startOfToday(), TIP_HOUR), "time")}`}
           isOn={areTipsOn}
           onChange={(isOn) => setPushEnabled("tip", isOn)}
         />
@@ -74,6 +78,7 @@ function DailyCapBanner() {
   }
   return (
     <Banner
+      icon="lock-closed-outline"
       message={`The free plan sends ${dailyCap} notifications a day. Any more wait until the next day.`}
       {...(isOwner && { actionLabel: "Upgrade", onPress: () => openPaywall("pushes") })}
     />
@@ -102,7 +107,7 @@ function NextReminders() {
         ))}
       </RowGroup>
       <Text variant="caption" color="textMuted" className="px-1">
-        An appointment made on another phone gets its reminder here once you've opened Crewslate with a connection.
+        Open Crewslate online to get reminders for appointments made on another phone.
       </Text>
     </>
   );

@@ -7,7 +7,7 @@ export function PermissionDeniedCard() {
     <EmptyState
       icon="notifications-off-outline"
       title="Notifications are blocked"
-      message="To get a reminder an hour before each appointment, open Settings, tap Notifications and allow them for Crewslate."
+      message="Allow them in Settings to get a reminder an hour before each appointment."
     >
       <Button label="Open Settings" icon="settings-outline" onPress={openSystemSettings} />
     </EmptyState>

@@ -147,8 +147,16 @@ describe("the permission prompt of staff", () => {
 
     await pressButton("No thanks");
 
-    expect(screen.queryByText("Never miss a visit")).toBeNull();
+    expect(screen.queryByText("Never miss an appointment")).toBeNull();
   });
+});
+
+test("the permission prompt on the Dashboard schedules the owner's reminders", async () => {
+  const { adapters } = await renderWithPushes("/dashboard", { permission: "undetermined" });
+
+  await pressButton("Turn on reminders");
+
+  expect(await adapters.push.listScheduledIds()).toContain("reminder:a1");
 });
 
 describe("a forced sign-out", () => {
@@ -213,7 +221,7 @@ describe("Notifications screen", () => {
 
     await pressButton(/The free plan sends 3 notifications a day/);
 
-    expect(screen.getByText("A reminder for every visit")).toBeVisible();
+    expect(screen.getByText("A reminder for every appointment")).toBeVisible();
   });
 
   test("shows the tip for the day of the month", async () => {

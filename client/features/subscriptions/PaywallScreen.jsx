@@ -5,24 +5,27 @@ import { useWindowDimensions } from "react-native";
 import { useFormatter } from "@/adapters/useFormatter";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { composeEmail } from "@/components/deviceActions";
 import { closeScreen } from "@/components/layout/navigation";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { RowGroup } from "@/components/lists/RowGroup";
+import { OfflineBanner } from "@/components/records/OfflineBanner";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { getPaywallAction } from "@/domain/paywall";
+import { useAppConfig } from "@/store/appConfig";
 import { useNow } from "@/store/clock";
 import { usePlan } from "@/store/plan";
 import { useBusiness } from "@/store/records";
-import { useIsOffline } from "@/store/syncStore";
 
 import { BillingNotice } from "./BillingNotice";
 import { OfferPicker } from "./OfferPicker";
 import { OperatorContactRow } from "./OperatorContactRow";
 import { PaywallHero } from "./PaywallHero";
+import { UsageList } from "./UsageList";
 import { useBillingActions } from "./useBillingActions";
 import { useOffers } from "./useOffers";
 
@@ -81,13 +84,16 @@ export function PaywallScreen() {
             onPress={loadOffers}
           />
         )}
-        {paidOffers.length > 0 && (
+        {paidOffers.length > 0 && !billingActions.isActivationPending && (
           <OfferPicker offers={paidOffers} selectedOffer={offer} onSelect={setSelectedPlanId} />
         )}
         {status === "loaded" && paidOffers.length === 0 && (
-          <RowGroup>
-            <OperatorContactRow title="Get Crewslate Pro" />
-          </RowGroup>
+          <>
+            <RowGroup>
+              <OperatorContactRow title="Get Crewslate Pro" />
+            </RowGroup>
+            <UsageList />
+          </>
         )}
       </ScrollContent>
     </Screen>
@@ -96,7 +102,7 @@ export function PaywallScreen() {
 
 function PaywallFooter({ offer, billingActions, onContinue }) {
   const { runningAction, errorMessage, isActivationPending, purchasePlan, activatePurchase } = billingActions;
-  const isOffline = useIsOffline();
+  const contactEmail = useAppConfig()?.contactEmail;
   const { type, label, note } = getPaywallAction({ business: useBusiness(), offer, now: useNow() }, useFormatter());
   const handlersByType = { purchase: () => purchasePlan(offer.planId), continue: onContinue, close: closeScreen };
 
@@ -104,15 +110,16 @@ function PaywallFooter({ offer, billingActions, onContinue }) {
     return (
       <>
         <BillingNotice billingActions={billingActions} />
-        <Button label="Try again" icon="refresh" onPress={activatePurchase} />
+        <Button label="Check my purchase" icon="refresh" onPress={activatePurchase} />
       </>
     );
   }
   return (
     <>
       <BillingNotice billingActions={billingActions} />
-      {isOffline && type === "purchase" && !errorMessage && (
-        <Banner tone="neutral" icon="cloud-offline-outline" message="You're offline. Upgrading needs a connection." />
+      {type === "purchase" && !errorMessage && <OfflineBanner activity="Upgrading" />}
+      {type === "close" && Boolean(contactEmail) && (
+        <Button label="Ask for Pro by e-mail" icon="mail-outline" onPress={() => composeEmail(contactEmail)} />
       )}
       <Button
         label={label}

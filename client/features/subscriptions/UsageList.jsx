@@ -4,8 +4,11 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { IconTile } from "@/components/IconTile";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Text } from "@/components/Text";
+import { isSubscribed } from "@/domain/plans";
 import { useAppConfig } from "@/store/appConfig";
+import { useNow } from "@/store/clock";
 import { usePlan, useRecordCounts } from "@/store/plan";
+import { useBusiness } from "@/store/records";
 
 const USAGE_ROWS = [
   { collection: "customers", label: "Customers", icon: "people-outline" },
@@ -17,6 +20,7 @@ export function UsageList() {
   const freeLimits = useAppConfig()?.freeLimits;
   const recordCounts = useRecordCounts();
   const isLimited = usePlan() === "free";
+  const hasSubscription = isSubscribed(useBusiness(), useNow());
   if (!freeLimits) {
     return null;
   }
@@ -30,15 +34,21 @@ export function UsageList() {
           count={recordCounts[collection]}
           freeLimit={freeLimits[collection]}
           isLimited={isLimited}
+          hasSubscription={hasSubscription}
         />
       ))}
     </RowGroup>
   );
 }
 
-function UsageRow({ label, icon, count, freeLimit, isLimited }) {
+function UsageRow({ label, icon, count, freeLimit, isLimited, hasSubscription }) {
   const countText = useFormatter().formatNumber(count);
   const value = isLimited ? `${countText} of ${freeLimit}` : countText;
+  const valueText = (
+    <Text weight="semibold" color={isLimited && count >= freeLimit ? "accentText" : "textSecondary"}>
+      {value}
+    </Text>
+  );
 
   return (
     <View
@@ -48,26 +58,30 @@ function UsageRow({ label, icon, count, freeLimit, isLimited }) {
       className="min-h-16 flex-row items-center gap-3 px-3.5 py-2.5"
     >
       <IconTile icon={icon} tone="accent" />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="heading">{label}</Text>
-          <Text weight="semibold" color={isLimited && count >= freeLimit ? "accentText" : "textSecondary"}>
-            {value}
-          </Text>
-        </View>
-        {isLimited ? (
+      {isLimited ? (
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="heading">{label}</Text>
+            {valueText}
+          </View>
           <View className="mt-1.5 h-1.5 overflow-hidden rounded-full bg-border">
             <View
               className="h-full rounded-full bg-accent"
               style={{ width: `${Math.min(count / freeLimit, 1) * 100}%` }}
             />
           </View>
-        ) : (
-          <Text variant="caption" color="textMuted">
-            Unlimited · {freeLimit} on the free plan
-          </Text>
-        )}
-      </View>
+        </View>
+      ) : (
+        <>
+          <View className="flex-1">
+            <Text variant="heading">{label}</Text>
+            <Text variant="caption" color="textMuted">
+              {hasSubscription ? "Unlimited" : `Free plan limit: ${freeLimit}`}
+            </Text>
+          </View>
+          {valueText}
+        </>
+      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { screen as routerScreen } from "expo-router/testing-library";
+import { Linking } from "react-native";
 
 import { billing as trialOnlyBilling } from "@/adapters/billing";
 import { createFakeBilling } from "@/dev/fakeBilling";
@@ -142,6 +143,15 @@ describe("Paywall without a store", () => {
     expect(screen.getByText("Write to hello@crewslate.example")).toBeVisible();
     expect(screen.queryByRole("button", { name: TRIAL_BUTTON })).toBeNull();
   });
+
+  test("opens an e-mail to the operator once the trial is used", async () => {
+    const business = buildFreeBusiness({ trialEndsAt: PAST_TIMESTAMP });
+    await renderFreeApp("/paywall", { billing: trialOnlyBilling, business });
+
+    await pressButton("Ask for Pro by e-mail");
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith("mailto:hello@crewslate.example");
+  });
 });
 
 describe("receipts", () => {
@@ -157,6 +167,7 @@ describe("receipts", () => {
     await purchaseWithResponse(buildErrorResponse(503, "database_unavailable"));
 
     expect(screen.getByText(/Your purchase is saved on this phone/)).toBeVisible();
+    expect(screen.queryByRole("radio", { name: /Monthly/ })).toBeNull();
     expect(screen.queryByRole("button", { name: TRIAL_BUTTON })).toBeNull();
   });
 

@@ -11,7 +11,7 @@ import { useIsOffline } from "@/store/syncStore";
 
 import { useReceiptQueue } from "./useReceiptQueue";
 
-const MESSAGES_BY_CODE = {
+const ERROR_MESSAGES = {
   invalid_receipt: "We couldn't confirm this purchase with the store. If you've paid, try Restore.",
   receipt_already_used: "This subscription belongs to another Crewslate business. Sign in there to use it.",
   trial_already_used: "You've already had your free trial.",
@@ -53,7 +53,7 @@ export function useBillingActions({ onUpgrade, onCancel } = {}) {
         await performAction();
       }
     } catch (error) {
-      setErrorMessage(error instanceof ApiError ? describeError(error, MESSAGES_BY_CODE) : messages.storeError);
+      setErrorMessage(error instanceof ApiError ? describeError(error, ERROR_MESSAGES) : messages.storeError);
     } finally {
       isRunningRef.current = false;
       setRunningAction(null);

@@ -10,8 +10,6 @@ import { useDashboard } from "../useDashboard";
 import { JobProfitSheet, JobRankingRow } from "./jobRanking";
 import { EmptyReport, ReportFrame, ReportIntro } from "./report";
 
-const EXPLANATION =
-  "Jobs invoiced in the last 12 months, before VAT. Margin is the part of the revenue that is left after labour and materials.";
 const ORDER_OPTIONS = [
   { value: "highest", label: "Highest margin" },
   { value: "lowest", label: "Lowest margin" },
@@ -39,7 +37,7 @@ function JobReport({ resource }) {
   const listedCount = sections[0].items.length;
   const header = (
     <>
-      <ReportIntro resource={resource} explanation={EXPLANATION} />
+      <ReportIntro resource={resource} />
       {jobCount > 1 && <SegmentedControl options={ORDER_OPTIONS} value={order} onChange={setOrder} />}
     </>
   );

@@ -5,14 +5,25 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Card } from "@/components/Card";
 import { KeyValueRow } from "@/components/KeyValueRow";
 
-/** "€3,000 revenue − €1,620 costs" */
+/** @typedef {import("@/api/schema").components["schemas"]} Schemas */
+/** @typedef {Schemas["JobRankingEntry"] | Schemas["StaffRankingEntry"]} RankingEntry */
+
+/**
+ * "€3,000 revenue − €1,620 costs"
+ *
+ * @param {RankingEntry} entry
+ */
 export function describeCalculation({ revenue, profit }, currency, { formatWholeMoney }) {
   // The costs take the rounding difference, so that the displayed amounts add up.
   const costs = round(revenue, -2) - round(profit, -2);
   return `${formatWholeMoney(revenue, currency)} revenue − ${formatWholeMoney(costs, currency)} costs`;
 }
 
-/** @param {{ costs: { label: string, amount: number }[] }} props `children` are further rows under the profit. */
+/**
+ * `children` are further rows under the profit.
+ *
+ * @param {{ entry: RankingEntry, costs: { label: string, amount: number }[] }} props
+ */
 export function ProfitCalculation({ entry: { revenue, profit }, revenueLabel, costs, currency, children }) {
   const { formatMoney } = useFormatter();
 

@@ -1,5 +1,7 @@
 import { memo } from "react";
+import { View } from "react-native";
 
+import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { useSheet } from "@/components/overlays/useSheet";
 
 import { PREVIEW_ROW_COUNT, SectionCard } from "../SectionCard";
@@ -40,3 +42,13 @@ export const RankingCards = memo(function RankingCards({ dashboard }) {
     </>
   );
 });
+
+/** Reserves the height of both cards, so that the rows below them do not move when the figures arrive. */
+export function RankingSkeleton() {
+  return (
+    <View aria-hidden className="gap-3">
+      <ListSkeleton rowCount={PREVIEW_ROW_COUNT} />
+      <ListSkeleton rowCount={PREVIEW_ROW_COUNT} />
+    </View>
+  );
+}

@@ -7,9 +7,6 @@ import { useDashboard } from "../useDashboard";
 import { EmptyReport, ReportFrame, ReportIntro } from "./report";
 import { StaffProfitSheet, StaffRankingRow } from "./staffRanking";
 
-const EXPLANATION =
-  "Jobs invoiced in the last 12 months, before VAT. Each job's profit is split by the hours that each person worked on it.";
-
 export function StaffReportScreen() {
   const resource = useDashboard();
 
@@ -33,7 +30,7 @@ function StaffReport({ resource }) {
       <GroupedList
         sections={sections}
         renderRow={(entry) => <StaffRankingRow isDetailed dashboard={dashboard} entry={entry} onSelect={openSheet} />}
-        header={<ReportIntro resource={resource} explanation={EXPLANATION} />}
+        header={<ReportIntro resource={resource} />}
         emptyState={<EmptyReport message="People appear here once you invoice a job that they worked on." />}
       />
       {openedEntry && <StaffProfitSheet {...sheetProps} dashboard={dashboard} entry={openedEntry} />}

@@ -28,7 +28,9 @@ export function JobRankingRow({ dashboard: { jobRanking, currency }, entry, isDe
   return (
     <RankingRow
       title={entry.title}
-      subtitle={isDetailed && joinDetails(`No. ${entry.rank}`, entry.isJobDeleted && "Deleted job", entry.customerName)}
+      subtitle={
+        isDetailed && joinDetails(`Rank ${entry.rank}`, entry.isJobDeleted && "Deleted job", entry.customerName)
+      }
       value={joinDetails(marginText, formatter.formatWholeMoney(entry.profit, currency))}
       share={getShare(entry.marginPct ?? 0)}
       isLoss={entry.profit < 0}
@@ -59,7 +61,7 @@ export function JobProfitSheet({ dashboard, entry, ...sheetProps }) {
     >
       <ProfitCalculation entry={entry} revenueLabel="Revenue" costs={costs} currency={dashboard.currency}>
         <KeyValueRow
-          label="Margin, profit ÷ revenue"
+          label="Profit margin"
           value={entry.marginPct === null ? "No revenue" : `${formatNumber(entry.marginPct)}%`}
         />
       </ProfitCalculation>

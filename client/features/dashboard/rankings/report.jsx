@@ -25,11 +25,11 @@ export function ReportFrame({ title, resource, children }) {
   );
 }
 
-export function ReportIntro({ resource, explanation }) {
+export function ReportIntro({ resource }) {
   return (
     <>
       <Text variant="caption" color="textSecondary" className="px-1">
-        {explanation}
+        Invoiced in the last 12 months, before VAT.
       </Text>
       <OtherCurrencyNote dashboard={resource.data} />
       <StaleFiguresNotice resource={resource} />
@@ -40,7 +40,7 @@ export function ReportIntro({ resource, explanation }) {
 export function EmptyReport({ message }) {
   return (
     <EmptyState icon="podium-outline" title="Nothing to rank yet" message={message}>
-      <Button label="Open jobs" variant="secondary" onPress={() => router.push("/jobs")} />
+      <Button label="See jobs" variant="secondary" onPress={() => router.push("/jobs")} />
     </EmptyState>
   );
 }

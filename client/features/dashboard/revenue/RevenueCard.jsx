@@ -38,7 +38,7 @@ export const RevenueCard = memo(function RevenueCard({ dashboard }) {
           </Text>
           <Icon name="information-circle-outline" size={15} color="onInverseMuted" />
         </View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="display" color="onInverse" numberOfLines={1} adjustsFontSizeToFit>
             {amount}
           </Text>

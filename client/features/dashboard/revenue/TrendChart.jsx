@@ -49,7 +49,8 @@ export function TrendChart({ trend, selectedIndex, selectionText, onSelect }) {
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS derives the adjustable trait only from this value, not from role="slider".
+        accessibilityRole="adjustable"
         aria-label="Revenue by month"
         aria-valuemin={0}
         aria-valuemax={trend.length - 1}

@@ -28,7 +28,7 @@ export function HourlyRateForm({ kind, onSaved }) {
   });
   return (
     <FormScreen form={form} submitLabel={`Create ${kind}`}>
-      <FormIntro title="What do you charge?" message="Your own hours are on this job, so they need a price." />
+      <FormIntro title="What do you charge?" message="Set the rate for your own hours." />
       <TextField
         name="defaultHourlyRate"
         label="Your hourly rate"

@@ -31,15 +31,22 @@ export function useUnansweredFields() {
   return fields.filter((field) => business[field] === null);
 }
 
-/** Asks for `fields`, stores the answers on the business and passes them to `onSaved`. */
-export function BusinessDetailsSheet({ fields, draftVatPct, onSaved, ...sheetProps }) {
-  const { formatInputNumber } = useFormatter();
+/**
+ * Asks for `fields`, stores the answers on the business and passes them to `onSaved`. While `defaultMarginPct` is 0,
+ * the margin of `draft` is stored as that default.
+ *
+ * @param {{ draft: import("@/domain/documentStatus").Document }} props
+ */
+export function BusinessDetailsSheet({ fields, draft, onSaved, ...sheetProps }) {
+  const { formatNumber, formatInputNumber } = useFormatter();
   const { updateRecord } = useRuntime();
-  const vatText = draftVatPct > 0 ? formatInputNumber(draftVatPct) : "";
+  const isFirstMargin = useBusiness().defaultMarginPct === 0 && draft.marginPct > 0;
+  const vatText = draft.vatPct > 0 ? formatInputNumber(draft.vatPct) : "";
 
   async function saveDetails(values) {
     const answers = pickBy(values, (value) => value !== null);
-    await updateRecord("businesses", BUSINESS_RECORD_ID, answers);
+    const changedFields = isFirstMargin ? { ...answers, defaultMarginPct: draft.marginPct } : answers;
+    await updateRecord("businesses", BUSINESS_RECORD_ID, changedFields);
     await userValues.setValue(ANSWERED_VALUE_NAME, true);
     await onSaved(answers);
   }
@@ -57,6 +64,11 @@ export function BusinessDetailsSheet({ fields, draftVatPct, onSaved, ...sheetPro
       {fields.includes("address") && <BusinessAddressField />}
       {fields.includes("defaultVatPct") && <VatField />}
       {fields.includes("paymentDetails") && <PaymentDetailsField />}
+      {isFirstMargin && (
+        <Text variant="caption" color="textMuted">
+          Your {formatNumber(draft.marginPct)}% margin is kept for next time.
+        </Text>
+      )}
     </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useRef } from "react";
 
 import { IconButton } from "@/components/IconButton";
 import { closeScreen } from "@/components/layout/navigation";
@@ -15,8 +16,11 @@ import { useRecord } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { joinDetails } from "@/utils/text";
 
-import { checkHasLines, confirmMarkSent } from "../sendConfirmation";
+import { confirmMarkSent } from "../sendConfirmation";
+import { getDocument } from "../useDocument";
 import { useDocumentWrites } from "../useDocumentWrites";
+import { BusinessDetailsSheet } from "./BusinessDetailsSheet";
+import { useDraftChecks } from "./useDraftChecks";
 
 /**
  * The title, and the menu of the actions that the document's kind and status allow.
@@ -32,22 +36,37 @@ export function DocumentHeader({ document }) {
   const today = useToday();
   const menuSheet = useSheet();
   const jobSheet = useSheet();
+  const { checkDraft, detailsSheetProps } = useDraftChecks(document, markSent);
+  // A second tap can arrive before the next render, and each duplicate consumes a document number.
+  const isDuplicatingRef = useRef(false);
   const documentName = number ?? `this ${kind}`;
 
-  async function markSent() {
-    if (!number) {
+  function requestMarkSent() {
+    if (number) {
+      checkDraft();
+    } else {
       showErrorToast(`This ${kind} needs its number first. It gets one as soon as you're online.`);
-    } else if (checkHasLines(document) && (await confirmMarkSent(document))) {
-      await runWithFeedback(() => changeStatus(document, "sent"), "Marked as sent");
     }
   }
 
-  function duplicateDocument(targetJob) {
+  async function markSent() {
+    // `checkDraft` may have changed `vatPct` and `issuer` since this render.
+    const draft = getDocument(id);
+    if (draft && (await confirmMarkSent(draft))) {
+      await runWithFeedback(() => changeStatus(draft, "sent"), "Marked as sent");
+    }
+  }
+
+  async function duplicateDocument(targetJob) {
     async function openDuplicate() {
       const duplicateId = await createDraft(buildDuplicate(document, { jobId: targetJob.id, today }));
       router.push(`/documents/${duplicateId}`);
     }
-    runWithFeedback(openDuplicate, "Duplicated as a new draft");
+    if (!isDuplicatingRef.current) {
+      isDuplicatingRef.current = true;
+      await runWithFeedback(openDuplicate, "Duplicated as a new draft");
+      isDuplicatingRef.current = false;
+    }
   }
 
   async function markVoid() {
@@ -76,7 +95,7 @@ export function DocumentHeader({ document }) {
   }
 
   const items = [
-    status === "draft" && { label: "Mark as sent", icon: "paper-plane-outline", onPress: markSent },
+    status === "draft" && { label: "Mark as sent", icon: "paper-plane-outline", onPress: requestMarkSent },
     status === "paid" && {
       label: "Mark as unpaid",
       icon: "arrow-undo-outline",
@@ -102,6 +121,7 @@ export function DocumentHeader({ document }) {
       <IconButton icon="ellipsis-horizontal" label="More actions" onPress={menuSheet.openSheet} />
       <MenuSheet {...menuSheet.sheetProps} title={getTitle(document)} items={items} />
       <JobPickerSheet {...jobSheet.sheetProps} onSelect={duplicateDocument} />
+      <BusinessDetailsSheet {...detailsSheetProps} />
     </StackHeader>
   );
 }

@@ -56,6 +56,24 @@ describe("a draft", () => {
   });
 
   test.each([
+    ["Save material", ["Buzzer", "Cable"], ["Bell", "Cable"]],
+    ["Save material", ["Adapter", "Cable"], ["Adapter", "Cable", "Bell"]],
+    ["Remove material", ["Buzzer", "Cable"], ["Cable"]],
+    ["Remove material", ["Adapter", "Cable"], ["Adapter", "Cable"]],
+  ])("keeps the other lines on %s after a sync has left %j", async (buttonName, syncedNames, expectedNames) => {
+    const buildLines = (names) => names.map((name) => ({ name, qty: 1, unit: null, unitPrice: 500 }));
+    const { server, syncApp } = await renderDocument({ materialLines: buildLines(["Adapter", "Buzzer", "Cable"]) });
+    await pressButton(/^Buzzer/);
+    await fillField("Material name", "Bell");
+    server.putRecord("documents", { ...server.listRecords("documents")[0], materialLines: buildLines(syncedNames) });
+    await syncApp();
+
+    await pressButton(buttonName);
+
+    expect(server.listRecords("documents")[0].materialLines.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  test.each([
     ["Margin", "250", /Edit margin/, "Enter a margin from 0 to 200%."],
     ["Margin", "-1", /Edit margin/, "Enter a margin from 0 to 200%."],
     ["Quantity", "0", /Door buzzer/, "Enter a quantity above 0, up to 1 million."],
@@ -103,7 +121,45 @@ describe("a draft", () => {
   });
 });
 
+describe("a document that has left draft", () => {
+  test("shows the amount with VAT as its total", async () => {
+    await renderDocument({ status: "sent" });
+
+    expect(screen.getByLabelText("Total: €714.00")).toBeOnTheScreen();
+  });
+
+  test("leads from an accepted quote to the job's first appointment", async () => {
+    await renderDocument({ kind: "quote", status: "accepted" });
+
+    await pressButton(/This job has no appointment yet/);
+
+    expect(screen).toHavePathname("/appointments/new");
+  });
+
+  test("completes the open job of a sent invoice", async () => {
+    const { server } = await renderDocument({ status: "sent" });
+
+    await pressButton(/Mark as done/);
+
+    expect(server.listRecords("jobs")).toMatchObject([{ status: "done" }]);
+  });
+});
+
 describe("status actions", () => {
+  test("the first Mark as sent asks for the business details and sends them in shownContent", async () => {
+    const business = buildBusiness({ address: null, defaultVatPct: null });
+    const { listStatusChanges } = await renderDocument({ vatPct: 0 }, { business });
+    await pressButton("More actions");
+    await pressButton("Mark as sent");
+    await fillField("Business address", "Hafenweg 2");
+    await fillField("VAT rate", "7");
+    await pressButton("Save and continue");
+
+    await pressButton("Mark as sent");
+
+    expect(listStatusChanges()).toMatchObject([{ shownContent: { vatPct: 7, issuer: { address: "Hafenweg 2" } } }]);
+  });
+
   test("a payment carries the chosen date", async () => {
     const { listStatusChanges } = await renderDocument({ status: "sent" });
     await pressButton("Mark as paid");
@@ -164,6 +220,15 @@ describe("status actions", () => {
     const { server } = await renderDocument({ kind: "quote", status: "accepted" });
 
     await doubleTapButton("Create invoice");
+
+    expect(server.listRequestBodies("POST /documents")).toHaveLength(1);
+  });
+
+  test("a double tap on Duplicate creates one draft", async () => {
+    const { server } = await renderDocument({ status: "sent" });
+    await pressButton("More actions");
+
+    await doubleTapButton(/^Duplicate/);
 
     expect(server.listRequestBodies("POST /documents")).toHaveLength(1);
   });

@@ -35,7 +35,7 @@ export function DocumentSummary({ document }) {
           titleAccessory={<UnsyncedMark recordId={id} />}
           subtitle={joinDetails(recipient.name, job ? dueText : deletionText)}
           subtitleLineCount={2}
-          trailing={status === "draft" ? <Badge {...DOCUMENT_STATUSES.draft} /> : undefined}
+          summary={status === "draft" && <Badge {...DOCUMENT_STATUSES.draft} />}
           onPress={job && (() => router.push(`/jobs/${jobId}`))}
         />
       </Card>

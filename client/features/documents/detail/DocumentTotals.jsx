@@ -28,3 +28,24 @@ export function TotalRows({ document: { total, grossTotal, vatPct, currency } })
     </>
   );
 }
+
+/**
+ * The rows of the PDF, which end in the amount that the customer pays.
+ *
+ * @param {{ document: Document }} props
+ */
+export function GrossTotalRows({ document: { total, vatAmount, grossTotal, vatPct, currency } }) {
+  const { formatMoney, formatNumber } = useFormatter();
+
+  return (
+    <>
+      {vatPct > 0 && (
+        <>
+          <KeyValueRow label="Total before VAT" value={formatMoney(total, currency)} />
+          <KeyValueRow label={`VAT ${formatNumber(vatPct)}%`} value={formatMoney(vatAmount, currency)} />
+        </>
+      )}
+      <KeyValueRow label="Total" value={formatMoney(grossTotal, currency)} isTotal />
+    </>
+  );
+}

@@ -32,7 +32,8 @@ export function DraftEditor({ document }) {
 
   const footer = (
     <>
-      <View className="gap-1 pb-0.5" aria-live="polite">
+      {/* Fabric would flatten this view, and `aria-live` would have no effect. */}
+      <View collapsable={false} className="gap-1 pb-0.5" aria-live="polite">
         {!isFooterCompact && <SubtotalRows document={document} />}
         <TotalRows document={document} />
       </View>
@@ -57,7 +58,7 @@ export function DraftEditor({ document }) {
           onChange={(lines) => saveChanges({ materialLines: lines })}
         />
         <PriceRows document={document} onChange={saveChanges} />
-        {isFooterCompact && (
+        {isFooterCompact && document.marginPct > 0 && (
           <Card className="gap-1 p-3.5">
             <SubtotalRows document={document} />
           </Card>

@@ -7,7 +7,8 @@ import { MaterialLines } from "@/components/records/MaterialLines";
 import { DetailRows } from "./DetailRows";
 import { DocumentHeader } from "./DocumentHeader";
 import { DocumentSummary } from "./DocumentSummary";
-import { SubtotalRows, TotalRows } from "./DocumentTotals";
+import { GrossTotalRows, SubtotalRows } from "./DocumentTotals";
+import { JobStepBanner } from "./JobStepBanner";
 import { LabourLines } from "./LabourLines";
 import { StatusButtons } from "./StatusButtons";
 import { StatusCard } from "./StatusCard";
@@ -18,24 +19,26 @@ import { StatusCard } from "./StatusCard";
  * @param {{ document: import("@/domain/documentStatus").Document }} props
  */
 export function FrozenDocument({ document }) {
-  const { kind, status, labourLines, materialLines, currency } = document;
+  const { kind, status, labourLines, materialLines, marginPct, currency } = document;
+  const correction = status === "void" ? "duplicate it" : "duplicate it and mark this one as void";
 
   return (
     <Screen header={<DocumentHeader document={document} />} footer={<StatusButtons document={document} />}>
       <ScrollContent isRefreshable>
         <StatusCard document={document} />
         <DocumentSummary document={document} />
+        <JobStepBanner document={document} />
         {labourLines.length > 0 && <LabourLines lines={labourLines} currency={currency} />}
         {materialLines.length > 0 && <MaterialLines lines={materialLines} currency={currency} />}
         <Card className="gap-1 p-3.5">
-          <SubtotalRows document={document} />
-          <TotalRows document={document} />
+          {marginPct > 0 && <SubtotalRows document={document} />}
+          <GrossTotalRows document={document} />
         </Card>
         <DetailRows document={document} />
         <Banner
           tone="neutral"
           icon="lock-closed-outline"
-          message={`This ${kind} is ${status}, so it can't be edited. To correct it, choose Duplicate in the menu.`}
+          message={`This ${kind} is ${status}, so it can't be edited. To correct it, ${correction}.`}
         />
       </ScrollContent>
     </Screen>

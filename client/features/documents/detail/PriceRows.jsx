@@ -54,7 +54,7 @@ export function PriceRows({ document: { marginPct, showMargin, vatPct }, onChang
       <RowGroup>
         <ListRow
           title="Margin"
-          subtitle={showMargin ? "Its own row on the PDF" : "Included in the prices"}
+          subtitle={showMargin ? "Its own row on the PDF" : "Included in the PDF's prices"}
           subtitleLineCount={2}
           action={marginStepper}
         />

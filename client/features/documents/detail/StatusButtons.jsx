@@ -23,7 +23,7 @@ export function StatusButtons({ document }) {
   async function markAccepted() {
     const question = {
       title: `Mark ${number} as accepted?`,
-      message: "You can then turn it into an invoice.",
+      message: "This can't be undone.",
       confirmLabel: "Mark as accepted",
     };
     if (await confirmAction(question)) {

@@ -35,7 +35,8 @@ const getSearchText = ({ kind, number, recipient, jobTitle }) =>
 /** The URL holds the selection: `filter` is a status, or a key of `SUM_FILTERS` with an optional YYYY-MM `month`. */
 export function DocumentListScreen() {
   const { filter = "all", month: monthParameter } = useLocalSearchParams();
-  const month = Object.hasOwn(SUM_FILTERS, filter) && MONTH_PATTERN.test(monthParameter) ? monthParameter : undefined;
+  const isSumFilter = Object.hasOwn(SUM_FILTERS, filter);
+  const month = isSumFilter && MONTH_PATTERN.test(monthParameter) ? monthParameter : undefined;
   const [searchText, setSearchText] = useState(null);
   const query = searchText?.trim() ?? "";
   const documents = useValueWhileFocused(useRecords("documents"));
@@ -62,7 +63,7 @@ export function DocumentListScreen() {
   const listHeader = documents.length > 0 && (
     <>
       <SyncNotice />
-      {searchText === null && <DocumentSums documents={documents} onSelectFilter={selectFilter} />}
+      {searchText === null && !isSumFilter && <DocumentSums documents={documents} onSelectFilter={selectFilter} />}
       <DocumentFilter filter={filter} month={month} listedDocuments={listedDocuments} onChange={selectFilter} />
     </>
   );
@@ -86,6 +87,7 @@ export function DocumentListScreen() {
   );
 }
 
+/** @param {import("@/domain/documentStatus").Document[]} documents */
 function useDocumentSections(documents, { filter, month, query }) {
   const { formatDate } = useFormatter();
   const today = useToday();

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { deviceValues } from "@/store/storedValues";
 import { buildBusiness } from "@/test/factories";
-import { fillField, pressButton, pressControl } from "@/test/renderApp";
+import { fillField, pressButton, pressControl, settleApp } from "@/test/renderApp";
 import { doubleTapButton, renderDocument } from "@/test/renderDocument";
 
 const getPreviewHtml = () => screen.getByLabelText("PDF preview").props.html;
@@ -39,6 +40,17 @@ describe("before the first PDF", () => {
     expect(getPreviewHtml()).toContain(expectedText);
   });
 
+  test.each([
+    [0, 20],
+    [10, 10],
+  ])("a draft's 20%% margin turns defaultMarginPct=%i into %i", async (defaultMarginPct, expectedPct) => {
+    const { server } = await generatePdf({}, { business: { ...business, defaultMarginPct } });
+
+    await pressButton("Save and continue");
+
+    expect(server.business.defaultMarginPct).toBe(expectedPct);
+  });
+
   test("No VAT and blank fields are not asked for again", async () => {
     await generatePdf({ vatPct: 0 }, { business });
     await pressControl("checkbox", "No VAT");
@@ -52,7 +64,7 @@ describe("before the first PDF", () => {
 });
 
 test.each([
-  ["Date it today", { issuedAt: "2027-03-15", dueAt: "2027-03-22" }],
+  ["Use today's date", { issuedAt: "2027-03-15", dueAt: "2027-03-22" }],
   ["Keep 1 Mar", { issuedAt: "2027-03-01", dueAt: "2027-03-08" }],
 ])("%s gives a past draft the dates %j", async (answer, expectedDates) => {
   const { server } = await generatePdf({ issuedAt: "2027-03-01", dueAt: "2027-03-08" });
@@ -60,6 +72,17 @@ test.each([
   await pressButton(answer);
 
   expect(server.listRecords("documents")).toMatchObject([expectedDates]);
+});
+
+test.each([
+  ["Add 19% VAT", "€714.00"],
+  ["No VAT", "€600.00"],
+])("%s makes %s due on a draft that lacks the default VAT rate", async (answer, expectedAmount) => {
+  await generatePdf({ vatPct: 0 });
+
+  await pressButton(answer);
+
+  expect(getPreviewHtml().split('class="row gross-total"')[1]).toContain(expectedAmount);
 });
 
 test("a double tap shares one file, named after the number", async () => {
@@ -109,4 +132,33 @@ test("a failed print shows an error instead of the question", async () => {
 
   expect(screen.getByText(/That didn't work/)).toBeOnTheScreen();
   expect(screen.queryByText("Mark as sent?")).not.toBeOnTheScreen();
+});
+
+describe("the rating prompt", () => {
+  async function openPreviewWithHistory(documentIds) {
+    const { adapters } = await generatePdf();
+    await settleApp(() => deviceValues.setValue("ratingHistory", { documentIds, promptedAt: null }));
+    return adapters;
+  }
+
+  test.each([
+    [["1", "2", "3", "4"], 1],
+    [["1", "2", "3"], 0],
+    [["1", "2", "3", "document-id"], 0],
+  ])("after the documents %j, sharing requests it %i times", async (documentIds, expectedCount) => {
+    const { storeReview } = await openPreviewWithHistory(documentIds);
+    await pressButton("Share PDF");
+
+    await pressButton("Mark as sent");
+
+    expect(storeReview.requestReview).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test("waits until the Mark as sent dialog is answered", async () => {
+    const { storeReview } = await openPreviewWithHistory(["1", "2", "3", "4"]);
+
+    await pressButton("Share PDF");
+
+    expect(storeReview.requestReview).not.toHaveBeenCalled();
+  });
 });

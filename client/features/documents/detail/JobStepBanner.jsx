@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+
+import { Banner } from "@/components/Banner";
+import { runWithFeedback } from "@/components/overlays/toast";
+import { isInvoiced } from "@/domain/documentStatus";
+import { isJobOpen } from "@/domain/jobs";
+import { useRecord, useRecordsWhere } from "@/store/records";
+import { useRuntime } from "@/store/runtime";
+
+/**
+ * Offers the job's next step: an appointment after an accepted quote, and completion after a sent invoice.
+ *
+ * @param {{ document: import("@/domain/documentStatus").Document }} props
+ */
+export function JobStepBanner({ document }) {
+  const { jobId, status } = document;
+  const { updateRecord } = useRuntime();
+  const job = useRecord("jobs", jobId);
+  const hasAppointments = useRecordsWhere("appointments", "jobId", jobId).length > 0;
+
+  function completeJob() {
+    const optimisticFields = { completedAt: new Date().toISOString() };
+    runWithFeedback(() => updateRecord("jobs", jobId, { status: "done" }, { optimisticFields }), "Job marked as done");
+  }
+
+  if (job?.status === "planned" && status === "accepted" && !hasAppointments) {
+    return (
+      <Banner
+        icon="calendar-outline"
+        message="This job has no appointment yet."
+        actionLabel="Plan"
+        onPress={() => router.navigate(`/appointments/new?jobId=${jobId}`)}
+      />
+    );
+  }
+  if (job && isJobOpen(job) && isInvoiced(document)) {
+    return (
+      <Banner
+        icon="construct-outline"
+        message="This job is still open."
+        actionLabel="Mark as done"
+        onPress={completeJob}
+      />
+    );
+  }
+  return null;
+}
