@@ -11,6 +11,7 @@ import { EmptyRow } from "@/components/lists/EmptyRow";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { SwitchRow } from "@/components/lists/SwitchRow";
+import { useDateTimeLabel } from "@/components/records/dateLabels";
 import { SyncNotice } from "@/components/records/SyncNotice";
 import { Text } from "@/components/Text";
 import { useNotificationSettings } from "@/store/notificationSettings";
@@ -86,7 +87,6 @@ function DailyCapBanner() {
 }
 
 function NextReminders() {
-  const { formatDate } = useFormatter();
   const reminders = usePlannedPushes()?.filter((push) => push.kind === "reminder");
   if (!reminders) {
     return null;
@@ -96,19 +96,24 @@ function NextReminders() {
     <>
       <RowGroup title="Next reminders">
         {reminders.length === 0 && <EmptyRow message="None yet. Each new appointment gets one." />}
-        {reminders.slice(0, LISTED_REMINDER_COUNT).map(({ id, title, dueAt, appointmentId }) => (
-          <ListRow
-            key={id}
-            leading={<IconTile icon="notifications-outline" />}
-            title={title}
-            subtitle={`${formatDate(dueAt, "weekday")} at ${formatDate(dueAt, "time")}`}
-            onPress={() => router.push(`/appointments/${appointmentId}`)}
-          />
+        {reminders.slice(0, LISTED_REMINDER_COUNT).map((reminder) => (
+          <ReminderRow key={reminder.id} reminder={reminder} />
         ))}
       </RowGroup>
       <Text variant="caption" color="textMuted" className="px-1">
         Open Crewslate online to get reminders for appointments made on another phone.
       </Text>
     </>
+  );
+}
+
+function ReminderRow({ reminder: { title, dueAt, appointmentId } }) {
+  return (
+    <ListRow
+      leading={<IconTile icon="notifications-outline" />}
+      title={title}
+      subtitle={useDateTimeLabel(dueAt)}
+      onPress={() => router.push(`/appointments/${appointmentId}`)}
+    />
   );
 }
