@@ -27,7 +27,7 @@ export function useDraftChecks(draft, onChecked) {
       title: `${label}?`,
       message: `This ${draft.kind} has no VAT, but you usually charge it.`,
       confirmLabel: label,
-      cancelLabel: "No VAT",
+      cancelLabel: "Without VAT",
     });
   }
 

@@ -76,7 +76,7 @@ test.each([
 
 test.each([
   ["Add 19% VAT", "€714.00"],
-  ["No VAT", "€600.00"],
+  ["Without VAT", "€600.00"],
 ])("%s makes %s due on a draft that lacks the default VAT rate", async (answer, expectedAmount) => {
   await generatePdf({ vatPct: 0 });
 
