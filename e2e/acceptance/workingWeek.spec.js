@@ -90,7 +90,7 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
   });
 
   await test.step("the owner creates a job with 8 hours and €100 of materials", async () => {
-    await getButton(page, "Add a job").click();
+    await getButton(page, "New job").click();
     await fillFields(page, { Title: "Stairwell lighting" });
     await pressButtons(page, [/^Customer:/, /^Birgit Müller/, "Plan hours"]);
     await page.getByRole("radio", { name: "Anna Becker" }).click();
@@ -167,7 +167,7 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
     await pressButtons(page, ["Back", "Back"]);
 
     await expect(getButton(page, /^Revenue in .* €600 /)).toBeVisible();
-    await expect(getButton(page, "Visits today: 1")).toBeVisible();
+    await expect(getButton(page, "Booked today: 1")).toBeVisible();
     await expect(getButton(page, "Open quotes: €0")).toBeVisible();
     await expect(getButton(page, "Overdue: €0")).toBeVisible();
     await expect(getButton(page, "Anna Becker, €313")).toBeVisible();
