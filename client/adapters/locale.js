@@ -6,13 +6,14 @@ const DEFAULT_COUNTRY_CODE = "DE";
 /** `firstWeekday` counts from 0 (Sunday), as date-fns does; expo-localization counts from 1. */
 export function readLocale() {
   const [{ languageTag, regionCode, languageRegionCode }] = getLocales();
-  const [{ timeZone, firstWeekday }] = getCalendars();
+  const [{ timeZone, firstWeekday, uses24hourClock }] = getCalendars();
 
   return {
     languageTag,
     countryCode: [regionCode, languageRegionCode].find(isCountryCode) ?? DEFAULT_COUNTRY_CODE,
     timeZone: timeZone ?? "UTC",
     firstWeekday: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
+    uses24hourClock,
   };
 }
 

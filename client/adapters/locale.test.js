@@ -4,15 +4,16 @@ import { readLocale } from "./locale";
 
 jest.mock("expo-localization");
 
-test("reads the device's region, time zone and first weekday", () => {
+test("reads the device's region, time zone, first weekday and clock setting", () => {
   getLocales.mockReturnValue([{ languageTag: "en-GB", regionCode: "US", languageRegionCode: "GB" }]);
-  getCalendars.mockReturnValue([{ timeZone: "America/Chicago", firstWeekday: 1 }]);
+  getCalendars.mockReturnValue([{ timeZone: "America/Chicago", firstWeekday: 1, uses24hourClock: true }]);
 
   expect(readLocale()).toEqual({
     languageTag: "en-GB",
     countryCode: "US",
     timeZone: "America/Chicago",
     firstWeekday: 0,
+    uses24hourClock: true,
   });
 });
 

@@ -5,7 +5,7 @@
 
 import { number, string } from "yup";
 
-import { isAmbiguousDecimal, parseDecimal } from "@/utils/parseDecimal";
+import { isAmbiguousDecimal, isMisreadAsThousands, parseDecimal } from "@/utils/parseDecimal";
 
 export const MAX_LINE_COUNT = 500;
 export const MAX_CENTS = 999_999_999;
@@ -47,11 +47,22 @@ function buildRangeSchema({ min, max, decimalPlaces = 2 }, message) {
   return buildDecimalSchema(decimalPlaces, message).min(min, message).max(max, message);
 }
 
+// `useForm` passes the device's `decimalSeparator` in the validation context.
+const TWO_DECIMALS_TEST = {
+  name: "twoDecimals",
+  message: ({ originalValue }) => `Use up to two decimals, or write ${parseDecimal(originalValue)}.`,
+  test: (_, { originalValue, options }) =>
+    typeof originalValue !== "string" || !isMisreadAsThousands(originalValue, options.context?.decimalSeparator),
+};
+
 export const centsSchema = buildDecimalSchema(2, "Enter an amount, like 12.50.")
   .transform((amount, input) => (typeof input === "string" && amount !== null ? Math.round(amount * 100) : amount))
   .min(0, "Enter an amount of 0 or more.")
-  .max(MAX_CENTS, "Enter an amount under 10 million.");
-export const hoursSchema = buildRangeSchema({ min: 0.01, max: 10_000 }, "Enter hours above 0, up to 10000.");
+  .max(MAX_CENTS, "Enter an amount under 10 million.")
+  .test(TWO_DECIMALS_TEST);
+export const hoursSchema = buildRangeSchema({ min: 0.01, max: 10_000 }, "Enter hours above 0, up to 10000.").test(
+  TWO_DECIMALS_TEST,
+);
 export const marginSchema = buildRangeSchema({ min: 0, max: 200 }, "Enter a margin from 0 to 200%.");
 export const vatSchema = buildRangeSchema({ min: 0, max: 100 }, "Enter a VAT rate from 0 to 100%.");
 export const quantitySchema = buildRangeSchema(
@@ -59,7 +70,6 @@ export const quantitySchema = buildRangeSchema(
   "Enter a quantity above 0, up to 1 million.",
 ).test({
   name: "unambiguous",
-  message: ({ originalValue }) =>
-    `Write ${originalValue.replace(/\D/g, "")}, or ${originalValue.trim()}0 for decimals.`,
+  message: ({ originalValue }) => `Write ${parseDecimal(originalValue)}, or ${originalValue.trim()}0 for decimals.`,
   test: (_, { originalValue }) => typeof originalValue !== "string" || !isAmbiguousDecimal(originalValue),
 });

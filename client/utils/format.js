@@ -17,13 +17,21 @@ const DATE_STYLES = {
 
 /**
  * @param {string} languageTag The device's locale, such as "de-DE".
+ * @param {boolean | null} [uses24hourClock] The device's clock setting. Without it, the locale decides.
  */
-export function createFormatter(languageTag) {
+export function createFormatter(languageTag, uses24hourClock) {
   // en-GB has English names with the day-first order and 24-hour clock of most other locales.
   const dateLocale = languageTag.startsWith("en") ? languageTag : "en-GB";
+  // Hermes on iOS may ignore `hourCycle` beside `timeStyle`, so the clock setting selects a locale.
+  const clockLocale = uses24hourClock ? "en-GB" : "en-US";
+  const timeLocale = isNil(uses24hourClock) ? dateLocale : clockLocale;
+  // The English interface uses ASCII digits throughout.
+  const numberLocale = new Intl.NumberFormat(languageTag).format(1) === "1" ? languageTag : "en-GB";
   // Constructing an Intl formatter costs far more than using one.
-  const getDateFormat = memoize((style) => new Intl.DateTimeFormat(dateLocale, DATE_STYLES[style]));
-  const getNumberFormat = memoize((options) => new Intl.NumberFormat(languageTag, options), JSON.stringify);
+  const getDateFormat = memoize(
+    (style) => new Intl.DateTimeFormat(style === "time" ? timeLocale : dateLocale, DATE_STYLES[style]),
+  );
+  const getNumberFormat = memoize((options) => new Intl.NumberFormat(numberLocale, options), JSON.stringify);
 
   function formatCurrency(cents, currency, minimumFractionDigits, maximumFractionDigits) {
     const options = { style: "currency", currency, minimumFractionDigits, maximumFractionDigits };
@@ -35,6 +43,7 @@ export function createFormatter(languageTag) {
   }
 
   return {
+    decimalSeparator: formatInput(1.5, 0).replace(/\d/g, ""),
     /** "€1,249.50" */
     formatMoney: (cents, currency) => formatCurrency(cents, currency, 2, 2),
     /** "€1,250", for summaries. Rounded here, because iOS and Android round halves differently. */

@@ -1,8 +1,10 @@
-import { useFormik } from "formik";
+import { prepareDataForValidation, useFormik, yupToFormErrors } from "formik";
 import isEqual from "lodash/isEqual";
 import pickBy from "lodash/pickBy";
 import { useRef, useState } from "react";
+import { ValidationError } from "yup";
 
+import { useFormatter } from "@/adapters/useFormatter";
 import { describeError } from "@/domain/errorMessages";
 
 /**
@@ -22,6 +24,22 @@ export function useForm({ initialValues: initialValuesOption, schema, onSubmit, 
   const [isSaved, setIsSaved] = useState(false);
   // A ref, because the second tap of a double tap can arrive before the next render.
   const isLockedRef = useRef(false);
+  const { decimalSeparator } = useFormatter();
+
+  async function validateValues(fieldValues) {
+    try {
+      await schema.validate(prepareDataForValidation(fieldValues), {
+        abortEarly: false,
+        context: { decimalSeparator },
+      });
+      return {};
+    } catch (error) {
+      if (!ValidationError.isError(error)) {
+        throw error;
+      }
+      return yupToFormErrors(error);
+    }
+  }
 
   async function submitValues(fieldValues, { setFieldError }) {
     if (isLockedRef.current) {
@@ -51,6 +69,6 @@ export function useForm({ initialValues: initialValuesOption, schema, onSubmit, 
   }
 
   // Validation on blur would erase an error from the server before the user has changed anything.
-  const formik = useFormik({ initialValues, validationSchema: schema, validateOnBlur: false, onSubmit: submitValues });
+  const formik = useFormik({ initialValues, validate: validateValues, validateOnBlur: false, onSubmit: submitValues });
   return { ...formik, submitError, isSaved, hasUnsavedChanges: formik.dirty && !formik.isSubmitting && !isSaved };
 }
