@@ -1,18 +1,21 @@
 import { fetchConfig } from "@/api/config";
 
 import { useToday } from "./clock";
-import { useUser } from "./sessionStore";
-import { useUserValue } from "./storedValues";
+import { useSessionStore } from "./sessionStore";
+import { deviceValues, useDeviceValue } from "./storedValues";
 import { useServerResource } from "./useServerResource";
 
 const RESOURCE_NAME = "config";
 
-/** Keeps the cached config current. Mounted once. */
+/** Keeps the cached config current, also while signed out. Mounted once. */
 export function useAppConfigRefresh() {
-  useServerResource(RESOURCE_NAME, fetchConfig, { refreshKey: useToday(), isEnabled: useUser() !== null });
+  const { isRestored, user } = useSessionStore();
+  // A sign-in repeats a request that failed while signed out, when no reconnect is reported.
+  const refreshKey = [useToday(), user?.id].join();
+  useServerResource(RESOURCE_NAME, fetchConfig, { refreshKey, isEnabled: isRestored, valueStore: deviceValues });
 }
 
 /** @returns {import("@/api/schema").components["schemas"]["AppConfig"] | undefined} */
 export function useAppConfig() {
-  return useUserValue(RESOURCE_NAME)?.data;
+  return useDeviceValue(RESOURCE_NAME)?.data;
 }

@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useRef, useState } from "react";
+import { useStore } from "zustand";
 
 import { useRuntime } from "./runtime";
-import { userValues, useUserValue } from "./storedValues";
+import { userValues } from "./storedValues";
 import { useIsOffline } from "./syncStore";
 
 /**
@@ -11,10 +12,10 @@ import { useIsOffline } from "./syncStore";
  * @param {string} name The cache key.
  * @param {(apiClient: import("@/api/client").ApiClient) => Promise<unknown>} fetchResource Must keep its identity.
  */
-export function useServerResource(name, fetchResource, { refreshKey, isEnabled = true } = {}) {
+export function useServerResource(name, fetchResource, { refreshKey, isEnabled = true, valueStore = userValues } = {}) {
   const { apiClient } = useRuntime();
   const isOffline = useIsOffline();
-  const cachedValue = useUserValue(name);
+  const cachedValue = useStore(valueStore.useStore, (values) => values[name]);
   const [error, setError] = useState(null);
   const latestRequestRef = useRef(null);
 
@@ -26,11 +27,11 @@ export function useServerResource(name, fetchResource, { refreshKey, isEnabled =
     async function storeResponse(data) {
       if (isLatest()) {
         setError(null);
-        await userValues.setValue(name, { data, fetchedAt: new Date().toISOString() });
+        await valueStore.setValue(name, { data, fetchedAt: new Date().toISOString() });
       }
     }
     return request.then(storeResponse, (requestError) => isLatest() && setError(requestError));
-  }, [apiClient, fetchResource, name]);
+  }, [apiClient, fetchResource, name, valueStore]);
 
   useEffect(() => {
     if (isEnabled && !isOffline) {

@@ -18,6 +18,12 @@ test("shows the banner below the minimum version", async () => {
   expect(screen.getByText("Crewslate is out of date. Please update.")).toBeVisible();
 });
 
+test("shows the banner while signed out", async () => {
+  await renderApp("/", { user: null, adapters: createOutdatedAdapters() });
+
+  expect(screen.getByText("Crewslate is out of date. Please update.")).toBeVisible();
+});
+
 test("opens the store page if the app has one", async () => {
   const adapters = createOutdatedAdapters();
   adapters.storeReview.getStoreUrl.mockReturnValue("https://store.example/crewslate");
