@@ -1,7 +1,7 @@
 /** Sums up the result of `useSyncStatus` in a few words. */
 export function describeSyncStatus({ isOffline, hasServerError, pendingMutations, rejectedMutations }) {
   if (rejectedMutations.length > 0) {
-    return { label: "Needs a look", icon: "alert-circle-outline", tone: "danger" };
+    return { label: "Needs attention", icon: "alert-circle-outline", tone: "danger" };
   }
   if (isOffline || hasServerError) {
     return { label: isOffline ? "Offline" : "Can't sync right now", icon: "cloud-offline-outline", tone: "neutral" };

@@ -34,7 +34,7 @@ test("a staff member joins with an invitation code", async ({ page, owner }) => 
   await owner.post(`/staff/${member.id}/invitations`);
   await page.goto("/");
 
-  await getButton(page, "Enter a code").click();
+  await getButton(page, "Invited? Enter a code").click();
   await fillFields(page, {
     Code: await readMailedCode(owner, email),
     "E-mail or staff login": member.loginEmail,

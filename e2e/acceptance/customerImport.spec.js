@@ -49,7 +49,7 @@ test("a file with unknown headers is imported with the owner's mapping", async (
 
 test("a phone contact is imported with its further number", async ({ page, owner }) => {
   await signInUser(page, owner, "/customers/import");
-  await getButton(page, "Choose from contacts").click();
+  await getButton(page, /This phone's contacts/).click();
   await fillFields(page, { "Search contacts": "brandt" });
   await page.getByRole("checkbox", { name: "Helga Brandt" }).click();
   await getButton(page, "Continue with 1 contact").click();

@@ -8,7 +8,7 @@ test("an owner registers and keeps a first customer", async ({ page }) => {
   await fillFields(page, {
     "Business name": "Vogel Gartenbau",
     "Your e-mail": `${crypto.randomUUID()}@example.com`,
-    "New password": "correct horse",
+    Password: "correct horse",
   });
   await getButton(page, "Create account").click();
   await openTab(page, "Customers");

@@ -14,7 +14,7 @@ test("sign in and register", async ({ page }) => {
 
 test("reset and invitation codes", async ({ page, owner }) => {
   await page.goto("/");
-  await getButton(page, "Enter a code").click();
+  await getButton(page, "Invited? Enter a code").click();
   await captureScreen(page, "accounts-enter-code");
 
   await getButton(page, "Close").click();
@@ -25,7 +25,7 @@ test("reset and invitation codes", async ({ page, owner }) => {
   await getButton(page, "Send code").click();
   await fillFields(page, { Code: "123 456 789", "New password": "battery staple" });
   await getButton(page, "Set password and sign in").click();
-  await expect(getText(page, /wrong, used or expired/)).toBeVisible();
+  await expect(getText(page, /That code didn't work/)).toBeVisible();
   await captureScreen(page, "accounts-wrong-code");
 });
 

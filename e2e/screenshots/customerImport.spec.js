@@ -82,12 +82,12 @@ test("import phone contacts", async ({ page, context, owner }) => {
 
   await context.setOffline(false);
   await setPermission(false);
-  await getButton(page, "Choose from contacts").click();
+  await getButton(page, /This phone's contacts/).click();
   await captureScreen(page, "import-permission-denied");
 
   await getButton(page, "Not now").click();
   await setPermission(true);
-  await getButton(page, "Choose from contacts").click();
+  await getButton(page, /This phone's contacts/).click();
   await page.getByRole("checkbox", { name: "Ahmet" }).click();
   await page.getByRole("checkbox", { name: "Chloé" }).click();
   await captureScreen(page, "import-contacts");

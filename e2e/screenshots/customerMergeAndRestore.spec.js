@@ -49,7 +49,7 @@ test("duplicates and merge", async ({ page, context, owner }) => {
 
   await failRequests(page, "/customers/*/merge/preview");
   await context.setOffline(false);
-  await expect(getText(page, "Can't merge yet")).toBeVisible();
+  await expect(getText(page, "Couldn't prepare the merge")).toBeVisible();
   await captureScreen(page, "merge-failed");
 
   await page.unrouteAll();

@@ -14,6 +14,8 @@ export async function captureScreen(page, name) {
     await page.emulateMedia({ colorScheme });
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      // On resize, the browser may scroll the whole page to a focused input.
+      await page.evaluate(() => globalThis.scrollTo(0, 0));
       await saveStableScreenshot(page, path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}-${colorScheme}.png`));
     }
     expect.soft(await listSeriousViolations(page), `accessibility of ${name}, ${colorScheme}`).toEqual([]);

@@ -7,7 +7,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }) {
   const colors = useColors();
   const switchControl = (
     <Switch
-      aria-label={rowProps.title}
+      // React Native's `Switch` does not translate `aria-label`.
+      accessibilityLabel={rowProps.title}
       value={isOn}
       onValueChange={onChange}
       trackColor={{ false: colors.outline, true: colors.accent }}

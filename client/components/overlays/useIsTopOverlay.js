@@ -18,3 +18,7 @@ export function useIsTopOverlay(isVisible) {
 
   return useOverlayStore(({ overlayIds }) => overlayIds.at(-1) === overlayId);
 }
+
+export function useHasOverlay() {
+  return useOverlayStore(({ overlayIds }) => overlayIds.length > 0);
+}

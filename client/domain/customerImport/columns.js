@@ -20,7 +20,7 @@ export const FIELD_LABELS_BY_GROUP = {
     region: "Region",
     country: "Country",
   },
-  Other: { notes: "Notes", tags: "Tags", vatId: "VAT ID", unused: "Don't import" },
+  Other: { notes: "Notes", tags: "Tags", vatId: "VAT ID" },
   "Further contacts and sites": {
     contactName: "Contact's name",
     contactPhone: "Contact's phone",
@@ -32,7 +32,7 @@ export const FIELD_LABELS_BY_GROUP = {
 };
 
 /** @type {Record<Schemas["ImportColumn"]["field"], string>} */
-export const FIELD_LABELS = Object.assign({}, ...Object.values(FIELD_LABELS_BY_GROUP));
+export const FIELD_LABELS = Object.assign({ unused: "Don't import" }, ...Object.values(FIELD_LABELS_BY_GROUP));
 
 const NAME_FIELDS = ["name", "firstName", "lastName", "company"];
 const VCARD_PROPERTY_LABELS = {

@@ -63,7 +63,7 @@ test("the unused content omits empty columns", () => {
 
 test("a row that was deselected stays so after a change of columns", () => {
   const buildRows = (statuses) => statuses.map((status, index) => ({ rowNumber: index + 1, status }));
-  const previousReview = { rows: buildRows(["new", "new", "invalid", "new"]), selectedNumbers: new Set([1, 4]) };
+  const previousReview = { rows: buildRows(["new", "new", "invalid", "new"]), selectedRowNumbers: new Set([1, 4]) };
 
   expect(selectNewRows(buildRows(["new", "new", "new", "duplicate"]), previousReview)).toEqual(new Set([1, 3]));
 });

@@ -61,14 +61,14 @@ export function groupRows(rows) {
  * of the same file.
  *
  * @param {Schemas["ImportRow"][]} rows
- * @param {{ rows: Schemas["ImportRow"][], selectedNumbers: Set<number> }} [previousReview]
+ * @param {{ rows: Schemas["ImportRow"][], selectedRowNumbers: Set<number> }} [previousReview]
  */
 export function selectNewRows(rows, previousReview = { rows: [] }) {
   const listNewNumbers = (candidates) => candidates.filter((row) => row.status === "new").map((row) => row.rowNumber);
-  const deselectedNumbers = new Set(
-    listNewNumbers(previousReview.rows).filter((rowNumber) => !previousReview.selectedNumbers.has(rowNumber)),
+  const deselectedRowNumbers = new Set(
+    listNewNumbers(previousReview.rows).filter((rowNumber) => !previousReview.selectedRowNumbers.has(rowNumber)),
   );
-  return new Set(listNewNumbers(rows).filter((rowNumber) => !deselectedNumbers.has(rowNumber)));
+  return new Set(listNewNumbers(rows).filter((rowNumber) => !deselectedRowNumbers.has(rowNumber)));
 }
 
 /** Adds `keys` to a copy of `selection`, or removes them if it has them all. */

@@ -6,7 +6,6 @@ import { PasswordField } from "@/components/forms/PasswordField";
 import { useForm } from "@/components/forms/useForm";
 import { closeScreen } from "@/components/layout/navigation";
 import { showToast } from "@/components/overlays/toast";
-import { OfflineBanner } from "@/components/records/OfflineBanner";
 import { newPasswordSchema } from "@/domain/validation";
 import { useRuntime } from "@/store/runtime";
 
@@ -35,9 +34,8 @@ export function ChangePasswordScreen() {
   });
 
   return (
-    <FormScreen form={form} submitLabel="Save password">
-      <FormIntro title="Change password" message="You stay signed in here. Your other devices are signed out." />
-      <OfflineBanner activity="Changing your password" />
+    <FormScreen form={form} submitLabel="Save password" offlineActivity="Changing your password">
+      <FormIntro title="Change password" message="You stay signed in here. Your other devices will be signed out." />
       <PasswordField name="currentPassword" label="Current password" placeholder="Your password" />
       <NewPasswordField name="newPassword" />
     </FormScreen>

@@ -8,7 +8,6 @@ import { PasswordField } from "@/components/forms/PasswordField";
 import { useForm } from "@/components/forms/useForm";
 import { confirmAction } from "@/components/overlays/dialog";
 import { showToast } from "@/components/overlays/toast";
-import { OfflineBanner } from "@/components/records/OfflineBanner";
 import { useCustomerExport } from "@/components/records/useCustomerExport";
 import { StatCard } from "@/components/StatCard";
 import { useBusiness, useRecords } from "@/store/records";
@@ -47,9 +46,13 @@ export function DeleteAccountScreen() {
   });
 
   return (
-    <FormScreen form={form} submitLabel="Delete my account" submitVariant="danger">
+    <FormScreen
+      form={form}
+      submitLabel="Delete my account"
+      submitVariant="danger"
+      offlineActivity="Deleting your account"
+    >
       <FormIntro title="Delete account" message="This erases your business, all its records and every staff login." />
-      <OfflineBanner activity="Deleting your account" />
       <StatCard
         stats={[
           { label: "Customers", value: String(customerCount) },
@@ -66,9 +69,7 @@ export function DeleteAccountScreen() {
           onPress={() => shareExport("csv")}
         />
       )}
-      {documentCount > 0 && (
-        <Banner message="The export has no quotes or invoices. Save the PDFs that you need before you go on." />
-      )}
+      {documentCount > 0 && <Banner message="Quotes and invoices aren't exported. Save any PDFs you need first." />}
       <PasswordField name="password" label="Password" placeholder="To confirm that it's you" returnKeyType="done" />
     </FormScreen>
   );

@@ -39,7 +39,7 @@ export function EnterCodeScreen() {
   const form = useForm({
     initialValues: { email, code: "", newPassword: "" },
     schema: confirmationSchema,
-    errorMessages: { invalid_code: "This code is wrong, used or expired. Check it and your login, or get a new one." },
+    errorMessages: { invalid_code: "That code didn't work. Check your login and the code, or get a new one." },
     errorFields: { invalid_code: "code" },
     onSubmit: setPassword,
   });
@@ -52,7 +52,7 @@ export function EnterCodeScreen() {
           message="If this address has an account, a code is on its way. It works once, for 30 minutes."
         />
       ) : (
-        <FormIntro title="Enter a code" message="It's in your invitation or your password reset e-mail." />
+        <FormIntro title="Enter a code" message="Use the code from your invitation or password reset." />
       )}
       <LoginField />
       <TextField
@@ -87,7 +87,7 @@ function ResendSection({ email }) {
   return (
     <>
       <Text variant="caption" color="textMuted" className="mt-3 text-center">
-        {`Nothing at ${email}? Check your spam folder.`}
+        No e-mail? Check your spam folder.
       </Text>
       <Button label="Send a new code" variant="secondary" isLoading={isSending} onPress={resendCode} />
     </>

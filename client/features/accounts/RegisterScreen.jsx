@@ -43,7 +43,7 @@ export function RegisterScreen() {
         placeholder="As it appears on your invoices"
       />
       <OwnerEmailField />
-      <NewPasswordField name="password" />
+      <NewPasswordField name="password" label="Password" />
     </FormScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { object, string } from "yup";
 
 import { logInUser } from "@/api/auth";
@@ -19,6 +19,8 @@ import { useSessionStore } from "@/store/sessionStore";
 
 import { LoginField, loginSchema } from "./credentialFields";
 
+const MAX_COMPACT_HEIGHT = 700;
+
 const credentialsSchema = object({
   email: loginSchema,
   password: string().required("Enter your password."),
@@ -27,6 +29,7 @@ const credentialsSchema = object({
 export function SignInScreen() {
   const { apiClient, startSession } = useRuntime();
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
+  const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT;
   const form = useForm({
     initialValues: { email: "", password: "" },
     schema: credentialsSchema,
@@ -40,13 +43,13 @@ export function SignInScreen() {
     <Form form={form}>
       <Screen>
         <FormContent>
-          <View className="pb-4 pt-14">
+          <View className={isCompact ? "pb-1 pt-4" : "pb-4 pt-14"}>
             <BrandMark />
             <Text variant="hero" role="heading" className="mt-5">
               Crewslate
             </Text>
             <Text variant="figure" weight="regular" color="textSecondary" className="mt-1">
-              {"Your customers, jobs and invoices.\nWith or without signal."}
+              {"Customers, jobs and invoices.\nWith or without signal."}
             </Text>
           </View>
           {hasSessionExpired && (
@@ -60,8 +63,8 @@ export function SignInScreen() {
             returnKeyType="go"
             onSubmitEditing={form.submitForm}
           />
-          <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-4 px-0.5">
-            <TextButton label="Enter a code" onPress={() => openWithLogin("/enter-code")} />
+          <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-2">
+            <TextButton label="Invited? Enter a code" onPress={() => openWithLogin("/enter-code")} />
             <TextButton label="Forgot password?" onPress={() => openWithLogin("/forgot-password")} />
           </View>
           <SubmitButton label="Sign in" />

@@ -18,12 +18,12 @@ export function OwnerEmailField(inputProps) {
 }
 
 /** The last field of its form: the return key submits. */
-export function NewPasswordField({ name }) {
+export function NewPasswordField({ name, label = "New password" }) {
   return (
     <PasswordField
       isNew
       name={name}
-      label="New password"
+      label={label}
       placeholder="At least 8 characters"
       returnKeyType="go"
       onSubmitEditing={useFormikContext().submitForm}

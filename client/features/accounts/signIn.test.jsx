@@ -70,7 +70,7 @@ describe("registration", () => {
     const values = {
       "Business name": "Vogel Gartenbau",
       "Your e-mail": "ida@example.com",
-      "New password": "correct horse",
+      Password: "correct horse",
     };
     await submitForm({ ...values, ...overrides }, "Create account");
   }
@@ -96,7 +96,7 @@ describe("registration", () => {
   test.each([
     [{ "Business name": " " }, "Enter your business's name."],
     [{ "Your e-mail": "ida@example" }, "Enter a full address, like name@example.com."],
-    [{ "New password": "1234567" }, "Use at least 8 characters."],
+    [{ Password: "1234567" }, "Use at least 8 characters."],
     [{ "Your e-mail": "taken@example.com" }, "This address already has an account. Sign in instead."],
   ])("refuses %j", async (overrides, expectedMessage) => {
     await renderSignedOut("POST /auth/register", buildErrorResponse(409, "email_taken"));
@@ -156,7 +156,7 @@ describe("a forgotten password", () => {
 
 describe("an invitation code", () => {
   async function enterCode(code) {
-    await pressButton("Enter a code");
+    await pressButton("Invited? Enter a code");
     const values = { "E-mail or staff login": staffUser.email, Code: code, "New password": "correct horse" };
     await submitForm(values, "Set password and sign in");
   }
@@ -171,7 +171,7 @@ describe("an invitation code", () => {
 
   test.each([
     ["012 345", /has 9 digits/],
-    ["012 345 678", /wrong, used or expired/],
+    ["012 345 678", /That code didn't work/],
   ])("explains why %s is refused", async (code, expectedMessage) => {
     await renderSignedOut("POST /auth/password-reset/confirm", buildErrorResponse(422, "invalid_code"));
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 
 import { buildCustomer, buildFreeBusiness } from "@/test/factories";
@@ -39,6 +39,20 @@ describe("merge", () => {
     expect(screen.getByText("No duplicates")).toBeOnTheScreen();
   });
 
+  test("a double tap on a menu item opens its screen once", async () => {
+    await renderApp("/customers", { server: createMergeServer() });
+    await pressButton("Manage customers");
+    const menuItem = screen.getByRole("button", { name: /^Possible duplicates/ });
+    await settleApp(() => {
+      fireEvent.press(menuItem);
+      fireEvent.press(menuItem);
+    });
+
+    await pressButton("Back");
+
+    expect(screen).toHavePathname("/customers");
+  });
+
   test("Not the same is remembered after a restart", async () => {
     const { server, adapters } = await renderApp("/customers/duplicates", { server: createMergeServer() });
     await pressButton("Not the same");
@@ -58,18 +72,27 @@ describe("merge", () => {
     expect(screen.getByRole("heading", { name: "Same number" })).toBeOnTheScreen();
   });
 
-  test("keeping the other customer replaces the open one in the stack", async () => {
+  async function mergeOpenCustomerIntoDuplicate() {
     await renderApp("/customers", { server: createMergeServer() });
     await pressButton(/Birgit Müller/);
     await pressButton("More actions");
     await pressButton("Merge with another customer");
     await pressButton(/B\. Mueller/);
     await pressControl("radio", /B\. Mueller/);
-
     await confirmMerge();
+  }
+
+  test("keeping the other customer opens it", async () => {
+    await mergeOpenCustomerIntoDuplicate();
 
     expect(screen).toHavePathname(`/customers/${duplicate.id}`);
+  });
+
+  test("Back skips the removed customer", async () => {
+    await mergeOpenCustomerIntoDuplicate();
+
     await pressButton("Back");
+
     expect(screen).toHavePathname("/customers");
   });
 
@@ -88,10 +111,17 @@ describe("merge", () => {
     expect(screen.getByText(/Shorten one of them first/)).toBeOnTheScreen();
   });
 
+  test("cannot merge offline", async () => {
+    const { setOnline } = await renderApp(mergeUrl, { server: createMergeServer() });
+
+    await setOnline(false);
+
+    expect(screen.getByRole("button", { name: "Merge customers" })).toBeDisabled();
+  });
+
   test("the preview loads again on reconnect", async () => {
     const { setOnline } = await renderApp(mergeUrl, { server: createMergeServer() });
     await setOnline(false);
-    expect(screen.getByRole("button", { name: "Merge customers" })).toBeDisabled();
 
     await setOnline(true);
 
@@ -138,7 +168,9 @@ describe("restore", () => {
   test("a row has the days left and what comes back", async () => {
     await renderApp("/customers/deleted", { server: createRestoreServer() });
 
-    expect(screen.getByRole("button", { name: /Birgit/ })).toHaveTextContent(/With 2 jobs and 1 note.*28 days left/);
+    expect(screen.getByRole("button", { name: /Birgit/ })).toHaveTextContent(
+      /Deleted \d+ Mar · 2 jobs and 1 note.*28 days left/,
+    );
   });
 
   test("lists every page", async () => {

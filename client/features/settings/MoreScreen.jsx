@@ -32,7 +32,7 @@ export function MoreScreen() {
         <RowGroup title="Business">
           <AllJobsRow />
           <ListRow
-            leading={<IconTile icon="people-outline" tone="accent" />}
+            leading={<IconTile icon="id-card-outline" tone="accent" />}
             title="Staff"
             value={activeStaff.length > 0 ? String(activeStaff.length) : "Just you"}
             onPress={() => router.push("/staff")}
@@ -51,12 +51,15 @@ export function MoreScreen() {
             onPress={() => router.push("/subscription")}
           />
           <ChangePasswordRow onPress={() => router.push("/change-password")} />
+          <SignOutRow />
+        </RowGroup>
+        <RowGroup>
           <ListRow
-            leading={<IconTile icon="trash-outline" />}
+            leading={<IconTile icon="trash-outline" tone="danger" />}
             title="Delete account"
+            titleColor="danger"
             onPress={() => router.push("/delete-account")}
           />
-          <SignOutRow />
         </RowGroup>
         <Text variant="caption" color="textMuted" className="py-1 text-center">
           {`Signed in as ${user.email}\nCrewslate version ${appVersion}`}

@@ -7,11 +7,13 @@ import { PortalProvider } from "@gorhom/portal";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState } from "react";
+import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { DialogHost } from "@/components/overlays/dialog";
 import { ToastHost } from "@/components/overlays/toast";
+import { useHasOverlay } from "@/components/overlays/useIsTopOverlay";
 import { ThemeProvider } from "@/components/theme/ThemeProvider";
 import { useAppConfigRefresh } from "@/store/appConfig";
 import { useClockTicks } from "@/store/clock";
@@ -42,13 +44,27 @@ export function AppShell({ children }) {
     isReady && (
       <GestureHandlerRootView>
         <ThemeProvider>
-          <PortalProvider>{children}</PortalProvider>
+          <PortalProvider>
+            <OverlayBackground>{children}</OverlayBackground>
+          </PortalProvider>
           {/* The key cancels an open question when the session ends. */}
           <DialogHost key={userId} />
           <ToastHost />
         </ThemeProvider>
       </GestureHandlerRootView>
     )
+  );
+}
+
+/** Hides `children` from TalkBack while an overlay is open. On iOS, the overlay's `accessibilityViewIsModal` does so. */
+function OverlayBackground({ children }) {
+  const isHidden = useHasOverlay() && Platform.OS === "android";
+
+  return (
+    // If this view were flattened, each change of `isHidden` would reparent the native navigator.
+    <View collapsable={false} className="flex-1" importantForAccessibility={isHidden ? "no-hide-descendants" : "auto"}>
+      {children}
+    </View>
   );
 }
 

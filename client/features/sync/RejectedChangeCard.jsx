@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -24,6 +25,7 @@ export function RejectedChangeCard({ mutation }) {
   const typedText = listTypedValues(mutation, useFormatter()).join("\n");
   const { code, status } = mutation.rejection;
   const needsUpgrade = usePlan() === "free" && status === 402;
+  const isCustomerDeleted = code === "record_deleted" && mutation.collection === "customers";
 
   async function discardChange() {
     const dependentCount = listDependents(useSyncStore.getState().mutations, mutation).length;
@@ -60,12 +62,15 @@ export function RejectedChangeCard({ mutation }) {
           />
         </View>
       )}
-      {needsUpgrade && <Button label="See plans" onPress={() => openPaywall(mutation.collection)} />}
+      {needsUpgrade && <Button label="Upgrade" onPress={() => openPaywall(mutation.collection)} />}
+      {isCustomerDeleted && (
+        <Button label="Open Recently deleted" variant="secondary" onPress={() => router.push("/customers/deleted")} />
+      )}
       <Columns>
-        <Button label="Discard" variant="secondary" onPress={discardChange} />
+        <Button label="Discard" variant="danger" onPress={discardChange} />
         {code !== DEPENDENCY_REJECTED_CODE && (
           <Button
-            label={code === SUPERSEDED_CODE ? "Use mine" : "Retry"}
+            label={code === SUPERSEDED_CODE ? "Use mine" : "Try again"}
             variant="secondary"
             onPress={() => runWithFeedback(() => retryMutation(mutation.id))}
           />

@@ -1,7 +1,6 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 
-import { useFormatter } from "@/adapters/useFormatter";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -12,6 +11,7 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { ListRow } from "@/components/lists/ListRow";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { showErrorToast, showToast } from "@/components/overlays/toast";
+import { useDateTimeLabel } from "@/components/records/dateLabels";
 import { Text } from "@/components/Text";
 import { describeSyncStatus } from "@/domain/syncStatus";
 import { useRuntime } from "@/store/runtime";
@@ -51,7 +51,7 @@ export function SyncScreen() {
   );
   const explanation = (
     <Text variant="caption" color="textMuted" className="px-1">
-      Everything that you save is kept on this phone first, and sent by itself as soon as there is signal.
+      {"Changes are saved on this phone and sync when you're online."}
     </Text>
   );
 
@@ -76,11 +76,9 @@ function renderPendingRow(mutation) {
 }
 
 function SyncSummary() {
-  const { formatDate } = useFormatter();
   const { label, icon, tone } = describeSyncStatus(useSyncStatus());
-  const lastSyncedAt = useSyncStore((state) => state.lastSyncedAt);
-  const subtitle =
-    lastSyncedAt && `Last synced ${formatDate(lastSyncedAt, "day")}, ${formatDate(lastSyncedAt, "time")}`;
+  const lastSyncLabel = useDateTimeLabel(useSyncStore((state) => state.lastSyncedAt));
+  const subtitle = lastSyncLabel && `Last synced: ${lastSyncLabel}`;
 
   return (
     <Card>

@@ -55,13 +55,22 @@ test.each(["This was deleted on another device.", "Phone: 030 23125001"])(
   },
 );
 
-test("Retry sends a rejected change again", async () => {
+test("Try again sends a rejected change again", async () => {
   const server = await openRejectedChange();
   server.removeHandler(UPDATE_ROUTE);
 
-  await pressButton("Retry");
+  await pressButton("Try again");
 
   expect(server.listRecords("customers")).toMatchObject([{ phone: "030 23125001" }]);
+});
+
+test("a rejected edit of a deleted customer links to Recently deleted", async () => {
+  const server = await openRejectedChange();
+  server.setHandler("GET /customers/deleted", () => ({ data: { items: [], nextPageToken: null } }));
+
+  await pressButton("Open Recently deleted");
+
+  expect(screen).toHavePathname("/customers/deleted");
 });
 
 test("Discard removes a rejected change after a confirmation", async () => {

@@ -6,7 +6,7 @@ import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/lists/ListRow";
 import { describeRecordCounts } from "@/domain/customerRecordCounts";
 import { useNow } from "@/store/clock";
-import { formatCount } from "@/utils/text";
+import { formatCount, joinDetails } from "@/utils/text";
 
 const URGENT_DAY_COUNT = 3;
 
@@ -26,7 +26,7 @@ export function DeletedCustomerRow({ customer: { name, deletedAt, erasesAt, coun
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={childrenText ? `With ${childrenText}` : `Deleted ${formatDate(deletedAt, "day")}`}
+      subtitle={joinDetails(`Deleted ${formatDate(deletedAt, "day")}`, childrenText)}
       subtitleLineCount={2}
       summary={badge}
       onPress={onPress}

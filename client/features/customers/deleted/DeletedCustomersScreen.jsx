@@ -56,7 +56,7 @@ export function DeletedCustomersScreen() {
           tone="danger"
           icon="alert-circle-outline"
           message="Couldn't update the list."
-          actionLabel="Retry"
+          actionLabel="Try again"
           onPress={refreshResource}
         />
       )}

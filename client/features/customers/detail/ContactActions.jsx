@@ -13,7 +13,11 @@ const ACTIONS = [
   { label: "Directions", icon: "navigate", field: "address", openTarget: openDirections },
 ];
 
-/** Each shortcut acts at once, or asks which number, address or site is meant if the customer has several. */
+/**
+ * Each shortcut acts at once, or asks which number, address or site is meant if the customer has several.
+ *
+ * @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props
+ */
 export function ContactActions({ customer }) {
   const { value: menu, openSheet, sheetProps } = useSheet();
   const sources = [{ ...customer, label: customer.name }, ...customer.contacts, ...customer.sites];

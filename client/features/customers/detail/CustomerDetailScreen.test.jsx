@@ -97,7 +97,7 @@ test("confirming deletes the customer", async () => {
   await pressButton("More actions");
   await pressButton("Delete customer");
 
-  await pressButton("Delete all");
+  await pressButton("Delete");
 
   expect(server.listRecords("customers")).toEqual([]);
 });
@@ -108,5 +108,5 @@ test("says so when another device deletes the customer", async () => {
 
   await syncApp();
 
-  expect(screen.getByText("This customer was deleted")).toBeOnTheScreen();
+  expect(screen.getByText("Customer not found")).toBeOnTheScreen();
 });

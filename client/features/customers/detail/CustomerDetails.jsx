@@ -7,11 +7,17 @@ import { DetailRow } from "@/components/lists/DetailRow";
 import { RowDivider } from "@/components/lists/RowGroup";
 import { formatCount, formatList, joinDetails } from "@/utils/text";
 
-/** The contact details. Further contacts and sites are folded away, so that the history stays in view. */
+/** @typedef {import("@/api/schema").components["schemas"]["CustomerResponse"]} Customer */
+
+/**
+ * The contact details. Further contacts and sites are collapsed, so that the history stays in view.
+ *
+ * @param {{ customer: Customer }} props
+ */
 export function CustomerDetails({ customer }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const { vatId, contacts, sites } = customer;
-  const foldedText = formatList(
+  const collapsedSummary = formatList(
     [
       contacts.length > 0 && formatCount(contacts.length, "contact"),
       sites.length > 0 && formatCount(sites.length, "site"),
@@ -25,13 +31,13 @@ export function CustomerDetails({ customer }) {
         <AddRow label="Add phone, e-mail or address" onPress={() => router.push(`/customers/${customer.id}/edit`)} />
       )}
       <MainDetails customer={customer} />
-      {foldedText !== "" && (
+      {collapsedSummary !== "" && (
         <>
           <RowDivider />
           {isExpanded && <FurtherDetails customer={customer} />}
           <AddRow
             icon={isExpanded ? "chevron-up" : "chevron-down"}
-            label={isExpanded ? "Show less" : `Show ${foldedText}`}
+            label={isExpanded ? "Show less" : `Show ${collapsedSummary}`}
             onPress={() => setIsExpanded(!isExpanded)}
           />
         </>
@@ -40,10 +46,12 @@ export function CustomerDetails({ customer }) {
   );
 }
 
+/** @param {Customer} customer */
 export function hasMainDetails({ phone, email, address, notes }) {
   return Boolean(phone || email || address || notes);
 }
 
+/** @param {{ customer: Customer }} props */
 export function MainDetails({ customer: { phone, email, address, notes } }) {
   return (
     <>
@@ -55,6 +63,7 @@ export function MainDetails({ customer: { phone, email, address, notes } }) {
   );
 }
 
+/** @param {{ customer: Customer }} props */
 export function FurtherDetails({ customer: { contacts, sites, vatId } }) {
   return (
     <>

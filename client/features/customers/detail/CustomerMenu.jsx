@@ -12,6 +12,7 @@ import { describeDeletedChildren } from "@/domain/deletionSummary";
 import { getRecords } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 
+/** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props */
 export function CustomerMenu({ customer, hasInvoices }) {
   const { deleteRecord } = useRuntime();
   const { openSheet, sheetProps } = useSheet();
@@ -19,15 +20,15 @@ export function CustomerMenu({ customer, hasInvoices }) {
 
   async function deleteCustomer() {
     const childrenText = describeDeletedChildren(getRecords(), "customers", customer.id);
-    const sentences = [
+    const paragraphs = [
       childrenText && `This also deletes ${childrenText}.`,
       hasInvoices && "Invoices stay under Documents.",
-      "You can restore the customer from Recently deleted for 30 days.",
+      "You can restore them from Recently deleted for 30 days.",
     ];
     const isConfirmed = await confirmAction({
       title: `Delete ${customer.name}?`,
-      message: sentences.filter(Boolean).join(" "),
-      confirmLabel: childrenText ? "Delete all" : "Delete",
+      message: paragraphs.filter(Boolean).join("\n\n"),
+      confirmLabel: "Delete",
       isDestructive: true,
     });
     if (isConfirmed) {

@@ -10,7 +10,11 @@ import { useRuntime } from "@/store/runtime";
 
 const customerNoteSchema = object({ text: noteSchema.required("Write the note first.") });
 
-/** Adds a dated note to the customer's history, or edits `note`. */
+/**
+ * Adds a dated note to the customer's history, or edits `note`.
+ *
+ * @param {{ note?: import("@/api/schema").components["schemas"]["CustomerNoteResponse"] }} props
+ */
 export function NoteSheet({ customerId, note, ...sheetProps }) {
   const { createRecord, updateRecord, deleteRecord } = useRuntime();
 

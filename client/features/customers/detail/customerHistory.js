@@ -5,11 +5,18 @@ import { endOfDay, parseISO, startOfMonth } from "date-fns";
 
 import { getAppointmentInterval } from "@/domain/appointmentInterval";
 
+/** @typedef {import("@/api/schema").components["schemas"]} Schemas */
+
 /** @typedef {{ id: string, type: "job" | "appointment" | "document" | "note", time: Date, record: object }} HistoryEntry */
 
 /**
  * Merges a customer's records into the appointments still to come, soonest first, and the months, newest first.
  *
+ * @param {object} records
+ * @param {Schemas["JobResponse"][]} [records.jobs]
+ * @param {Schemas["AppointmentResponse"][]} [records.appointments]
+ * @param {Schemas["DocumentResponse"][]} [records.documents]
+ * @param {Schemas["CustomerNoteResponse"][]} [records.notes]
  * @returns {{ upcomingEntries: HistoryEntry[], months: { month: Date, entries: HistoryEntry[] }[] }}
  */
 export function buildHistory({ jobs = [], appointments = [], documents = [], notes = [] }, now) {

@@ -11,7 +11,7 @@ import { buildCustomerFields, buildFormValues, customerSchema, pickChangedFields
 import { FurtherFields } from "./FurtherFields";
 
 /** @param {{ customer: Partial<import("@/api/schema").components["schemas"]["CustomerResponse"]> }} props */
-export function CustomerForm({ title, customer, header, onSave }) {
+export function CustomerForm({ title, customer, leadingContent, onSave }) {
   const form = useForm({
     initialValues: buildFormValues(customer),
     schema: customerSchema,
@@ -24,7 +24,7 @@ export function CustomerForm({ title, customer, header, onSave }) {
 
   return (
     <FormScreen form={form} title={title} submitLabel="Save customer">
-      {header}
+      {leadingContent}
       <TextField
         name="name"
         label="Name"

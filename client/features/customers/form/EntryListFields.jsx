@@ -6,7 +6,7 @@ import { useFormField } from "@/components/forms/useFormField";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 
-/** One card for each entry of the form's array `name`. `renderFields` gets the entry's path and title. */
+/** One card for each entry of the form's array `name`. `renderFields` gets the entry's path. */
 export function EntryListFields({ name, entryNoun, renderFields }) {
   const { value: entries } = useFormField(name);
 

@@ -42,6 +42,8 @@ export function FurtherFields() {
       <TextField
         name={`${path}.address`}
         label="Site address"
+        icon="location-outline"
+        placeholder="Street, postcode, town"
         keyboard="name"
         lineCount={2}
         autoFocus={isAdded(path)}

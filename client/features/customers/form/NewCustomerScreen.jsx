@@ -6,7 +6,6 @@ import { useRuntime } from "@/store/runtime";
 
 import { ContactFillRow } from "./ContactFillRow";
 import { CustomerForm } from "./CustomerForm";
-import { parseSearchQuery } from "./customerSchema";
 
 /** With the `returnTo` parameter, it goes back to that path with the new `customerId` instead of opening the customer. */
 export function NewCustomerScreen() {
@@ -33,8 +32,19 @@ export function NewCustomerScreen() {
     <CustomerForm
       title="New customer"
       customer={parseSearchQuery(query)}
-      header={<ContactFillRow />}
+      leadingContent={<ContactFillRow />}
       onSave={createCustomer}
     />
   );
+}
+
+/** Puts the text of a search without matches into the field that it looks like. */
+function parseSearchQuery(query = "") {
+  if (query.includes("@")) {
+    return { email: query };
+  }
+  if (/^[\d\s()+/-]+$/.test(query)) {
+    return { phone: query };
+  }
+  return { name: query.replace(/(^|[\s-])\p{Ll}/gu, (initial) => initial.toUpperCase()) };
 }

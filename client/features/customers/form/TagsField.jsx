@@ -30,7 +30,7 @@ export function TagsField({ autoFocus }) {
         label="Tags"
         icon="pricetag-outline"
         keyboard="name"
-        placeholder="Add tags, with commas"
+        placeholder="Separate tags with commas"
         autoFocus={autoFocus}
       />
       <View className="flex-row flex-wrap gap-x-2">

@@ -6,6 +6,7 @@ import { array, object, string } from "yup";
 import { addressSchema, emailSchema, lineSchema, noteSchema } from "@/domain/validation";
 
 export const MAX_LIST_LENGTH = 200;
+const TEXT_FIELDS = ["name", "company", "phone", "email", "address", "notes", "vatId"];
 
 const isBlankEntry = (entry) => Object.values(entry).every((text) => !text?.trim());
 
@@ -69,35 +70,12 @@ export function pickChangedFields(values, changedValues) {
 }
 
 /** @param {Partial<import("@/api/schema").components["schemas"]["CustomerResponse"]>} customer */
-export function buildFormValues({
-  name,
-  company,
-  phone,
-  email,
-  address,
-  notes,
-  vatId,
-  tags = [],
-  contacts = [],
-  sites = [],
-}) {
-  const texts = Object.entries({ name, company, phone, email, address, notes, vatId });
+export function buildFormValues({ tags = [], contacts = [], sites = [], ...customer }) {
   return {
-    ...Object.fromEntries(texts.map(([field, text]) => [field, text ?? ""])),
+    ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, customer[field] ?? ""])),
     tags,
     newTags: "",
     contacts,
     sites,
   };
-}
-
-/** Puts the text of a search without matches into the field that it looks like. */
-export function parseSearchQuery(query = "") {
-  if (query.includes("@")) {
-    return { email: query };
-  }
-  if (/^[\d\s()+/-]+$/.test(query)) {
-    return { phone: query };
-  }
-  return { name: query.replace(/(^|[\s-])\p{Ll}/gu, (initial) => initial.toUpperCase()) };
 }

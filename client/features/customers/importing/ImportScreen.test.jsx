@@ -177,7 +177,7 @@ describe("review", () => {
 
     await pressButton("Import 2 customers");
 
-    expect(screen.getByText("Left out: 1 duplicate and 1 incomplete.")).toBeOnTheScreen();
+    expect(screen.getByText("Left out: 1 duplicate and 1 incomplete entry.")).toBeOnTheScreen();
   });
 
   test("a lost response can be retried even though the import filled the free plan", async () => {
@@ -217,6 +217,17 @@ describe("plan limit", () => {
     expect(screen.getByRole("button", { name: "Import 2 customers" })).toBeEnabled();
   });
 
+  test("Upgrade to import starts the import after the upgrade", async () => {
+    const { server, syncApp } = await renderReview(FREE_PLAN_DATA);
+    await pressButton("Upgrade to import 2");
+    server.business = buildBusiness();
+    await syncApp();
+
+    await settleApp(() => router.back());
+
+    expect(listImportedNames(server)).toEqual(["Petra Lind", "Dale Ortiz"]);
+  });
+
   test("a 402 opens the Paywall", async () => {
     const { server } = await renderReview({ business: buildFreeBusiness() });
     server.setHandler(IMPORT_ROUTE, () => buildErrorResponse(402, "plan_limit_reached"));
@@ -244,7 +255,7 @@ describe("phone contacts", () => {
       { id: "1", ...helga },
       { id: "2", ...buildContact("Dieter Voß", "030 23125015") },
     ]);
-    await pressButton("Choose from contacts");
+    await pressButton(/This phone's contacts/);
     await fillField("Search contacts", "0171");
     await pressButton("Select all");
 
@@ -256,7 +267,7 @@ describe("phone contacts", () => {
   test("a denied permission leads to Settings", async () => {
     const { adapters } = await renderImport();
     adapters.contacts.setPermission(false);
-    await pressButton("Choose from contacts");
+    await pressButton(/This phone's contacts/);
 
     await pressButton("Open Settings");
 

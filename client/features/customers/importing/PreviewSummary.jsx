@@ -25,7 +25,6 @@ export function PreviewSummary({ preview, fileName, onEditColumns }) {
         leading={<IconTile icon={fileName ? "document-text-outline" : "person-circle-outline"} tone="accent" />}
         title={fileName ?? "Phone contacts"}
         subtitle={hasColumns ? describeUsedFields(columns) : formatCount(rows.length, getRowNoun(format))}
-        subtitleLineCount={2}
         action={
           hasColumns && (
             <TextButton label="Columns" accessibilityLabel="Change columns" variant="caption" onPress={onEditColumns} />

@@ -19,10 +19,10 @@ import { StepScreen } from "./StepScreen";
 
 /** @param {{ flow: import("./useImportFlow").ImportFlow }} props */
 export function ResultStep({ flow }) {
-  const { preview, selectedNumbers } = flow;
+  const { preview, selectedRowNumbers } = flow;
   const { sections, omissionText } = useMemo(
-    () => summarizeImport(preview.rows, selectedNumbers),
-    [preview, selectedNumbers],
+    () => summarizeImport(preview.rows, selectedRowNumbers),
+    [preview, selectedRowNumbers],
   );
   const { pairs } = useDuplicatePairs();
 
@@ -32,7 +32,7 @@ export function ResultStep({ flow }) {
       <EmptyState
         icon="checkmark"
         tone="success"
-        title={`${formatCount(selectedNumbers.size, "customer")} imported`}
+        title={`${formatCount(selectedRowNumbers.size, "customer")} imported`}
         message={omissionText ? `Left out: ${omissionText}.` : "Ready to search and call, even without signal."}
       />
       <RowGroup>
@@ -68,16 +68,16 @@ export function ResultStep({ flow }) {
   );
 }
 
-function summarizeImport(rows, selectedNumbers) {
-  const [importedRows, omittedRows] = partition(rows, (row) => selectedNumbers.has(row.rowNumber));
+function summarizeImport(rows, selectedRowNumbers) {
+  const [importedRows, omittedRows] = partition(rows, (row) => selectedRowNumbers.has(row.rowNumber));
   const counts = countBy(omittedRows, "status");
   const omissions = [
     counts.duplicate && formatCount(counts.duplicate, "duplicate"),
-    counts.invalid && `${counts.invalid} incomplete`,
-    counts.new && `${counts.new} deselected`,
+    counts.invalid && formatCount(counts.invalid, "incomplete entry", "incomplete entries"),
+    counts.new && `${counts.new} that you deselected`,
   ];
   const items = importedRows
     .filter((row) => row.warnings.length > 0)
     .map(({ customer, warnings }) => ({ id: customer.id, name: customer.name, warnings }));
-  return { sections: [{ title: "Worth a check", items }], omissionText: formatList(omissions.filter(Boolean)) };
+  return { sections: [{ title: "To check", items }], omissionText: formatList(omissions.filter(Boolean)) };
 }

@@ -1,4 +1,5 @@
-import { useMemo, useState } from "react";
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { FilterChips } from "@/components/FilterChips";
@@ -7,27 +8,28 @@ import { groupRows, toggleSelection } from "@/domain/customerImport/rows";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRecordsById } from "@/store/records";
 import { useIsOffline } from "@/store/syncStore";
-import { formatCount } from "@/utils/text";
+import { formatCount, joinDetails } from "@/utils/text";
 
-import { CapacityBanner } from "../shared/CapacityBanner";
+import { CapacityBanner } from "./CapacityBanner";
 import { PreviewRow } from "./PreviewRow";
 import { PreviewSummary } from "./PreviewSummary";
 import { SelectionBar } from "./SelectionBar";
 import { StepScreen } from "./StepScreen";
 
-const GROUP_TEXTS = {
-  invalid: { label: "Can't import", title: "Can't be imported" },
-  warning: { label: "To check", title: "New, worth a check" },
-  duplicate: { label: "Duplicates", title: "Duplicates · tap to add anyway" },
-  new: { label: "Ready", title: "New, ready to import" },
+const FILTER_TEXTS = {
+  all: { label: "All", noun: "new customer" },
+  invalid: { label: "Can't import" },
+  warning: { label: "To check", noun: "flagged customer" },
+  duplicate: { label: "Duplicates", noun: "duplicate", hint: "tap to add anyway" },
+  new: { label: "Ready", noun: "ready customer" },
 };
 
 /** @param {{ flow: import("./useImportFlow").ImportFlow }} props */
 export function ReviewStep({ flow }) {
-  const { preview, selectedNumbers, selectRows } = flow;
+  const { preview, selectedRowNumbers, selectRows } = flow;
   const filters = useMemo(() => listFilters(preview.rows), [preview.rows]);
   const [filterValue, setFilterValue] = useState("all");
-  const { sections, selectableNumbers } = filters.find(({ value }) => value === filterValue);
+  const { sections, selectableRowNumbers } = filters.find(({ value }) => value === filterValue);
 
   const header = (
     <>
@@ -35,11 +37,11 @@ export function ReviewStep({ flow }) {
       {filters.length > 2 && (
         <FilterChips label="Filter the list" options={filters} value={filterValue} onChange={setFilterValue} />
       )}
-      {selectableNumbers.length > 1 && (
+      {selectableRowNumbers.length > 1 && (
         <SelectionBar
-          noun={filterValue === "duplicate" ? "duplicate" : "new customer"}
-          keys={selectableNumbers}
-          selection={selectedNumbers}
+          noun={FILTER_TEXTS[filterValue].noun}
+          keys={selectableRowNumbers}
+          selection={selectedRowNumbers}
           onChange={selectRows}
         />
       )}
@@ -49,8 +51,8 @@ export function ReviewStep({ flow }) {
     <PreviewRow
       row={row}
       format={preview.format}
-      isSelected={selectedNumbers.has(row.rowNumber)}
-      onToggle={() => selectRows(toggleSelection(selectedNumbers, [row.rowNumber]))}
+      isSelected={selectedRowNumbers.has(row.rowNumber)}
+      onToggle={() => selectRows(toggleSelection(selectedRowNumbers, [row.rowNumber]))}
     />
   );
 
@@ -65,7 +67,8 @@ function ReviewActions({ flow }) {
   const isOffline = useIsOffline();
   const customersById = useRecordsById("customers");
   const { remainingCapacity } = usePlanLimit("customers");
-  const selectedCount = flow.selectedNumbers.size;
+  const upgradeAndImport = useUpgrade(flow.startImport);
+  const selectedCount = flow.selectedRowNumbers.size;
   // After a lost response, the stored customers already count against the limit, and the retry adds none.
   const countAdditions = () => flow.listSelectedCustomers().filter(({ id }) => !customersById[id]).length;
 
@@ -78,7 +81,7 @@ function ReviewActions({ flow }) {
       />
     );
   }
-  const trimSelection = () => flow.selectRows(new Set([...flow.selectedNumbers].slice(0, remainingCapacity)));
+  const trimSelection = () => flow.selectRows(new Set([...flow.selectedRowNumbers].slice(0, remainingCapacity)));
   const hasCapacity = remainingCapacity > 0;
   return (
     <>
@@ -86,28 +89,52 @@ function ReviewActions({ flow }) {
         actionLabel={hasCapacity && `Select only ${remainingCapacity}`}
         onPress={hasCapacity && trimSelection}
       />
-      <Button label={`Upgrade to import ${selectedCount}`} onPress={() => openPaywall("customers")} />
+      <Button label={`Upgrade to import ${selectedCount}`} onPress={upgradeAndImport} />
     </>
   );
 }
 
-function listFilters(rows) {
-  const groupFilters = groupRows(rows).map((group) => {
-    const { label, title } = GROUP_TEXTS[group.kind];
-    const items = group.rows.map((row) => ({ id: String(row.rowNumber), row }));
-    return buildFilter(group.kind, label, group.rows, [{ title, items }]);
+/** Returns a function that opens the Paywall. `onUpgraded` runs if the customer limit is gone when the Paywall closes. */
+function useUpgrade(onUpgraded) {
+  const { remainingCapacity } = usePlanLimit("customers");
+  const isFocused = useIsFocused();
+  const isRequestedRef = useRef(false);
+  const handleFocus = useEffectEvent(() => {
+    if (isRequestedRef.current && remainingCapacity === Infinity) {
+      onUpgraded();
+    }
+    isRequestedRef.current = false;
   });
-  const allSections = groupFilters.flatMap(({ sections }) => sections);
-  return [buildFilter("all", "All", rows, allSections), ...groupFilters.toReversed()];
+
+  useEffect(() => {
+    if (isFocused) {
+      handleFocus();
+    }
+  }, [isFocused]);
+
+  return () => {
+    isRequestedRef.current = true;
+    openPaywall("customers");
+  };
 }
 
-function buildFilter(value, label, rows, sections) {
+function listFilters(rows) {
+  const groupFilters = groupRows(rows).map((group) => {
+    const { label, hint } = FILTER_TEXTS[group.kind];
+    const items = group.rows.map((row) => ({ id: String(row.rowNumber), row }));
+    return buildFilter(group.kind, group.rows, [{ title: joinDetails(label, hint), items }]);
+  });
+  const allSections = groupFilters.flatMap(({ sections }) => sections);
+  return [buildFilter("all", rows, allSections), ...groupFilters];
+}
+
+function buildFilter(value, rows, sections) {
   // "Select all" includes duplicates only under their own filter.
   const selectableStatus = value === "duplicate" ? "duplicate" : "new";
   return {
     value,
-    label: `${label} · ${rows.length}`,
+    label: `${FILTER_TEXTS[value].label} · ${rows.length}`,
     sections,
-    selectableNumbers: rows.filter(({ status }) => status === selectableStatus).map(({ rowNumber }) => rowNumber),
+    selectableRowNumbers: rows.filter(({ status }) => status === selectableStatus).map(({ rowNumber }) => rowNumber),
   };
 }

@@ -10,10 +10,17 @@ import { Text } from "@/components/Text";
 import { useIsOffline } from "@/store/syncStore";
 
 import { BusyIndicator } from "../shared/BusyIndicator";
-import { CapacityBanner } from "../shared/CapacityBanner";
+import { CapacityBanner } from "./CapacityBanner";
 import { StepScreen } from "./StepScreen";
 
 const SOURCES = [
+  {
+    icon: "person-circle-outline",
+    tone: "tertiary",
+    title: "This phone's contacts",
+    subtitle: "Only the ones you choose",
+    isFile: false,
+  },
   {
     icon: "grid-outline",
     tone: "success",
@@ -28,13 +35,6 @@ const SOURCES = [
     subtitle: "CSV or vCard from Google, Outlook, Jobber, QuickBooks and more",
     isFile: true,
   },
-  {
-    icon: "person-circle-outline",
-    tone: "tertiary",
-    title: "This phone's contacts",
-    subtitle: "Only the ones you choose",
-    isFile: false,
-  },
 ];
 
 /** @param {{ flow: import("./useImportFlow").ImportFlow }} props */
@@ -45,16 +45,7 @@ export function SourceStep({ flow }) {
     return <ReadingFile flow={flow} />;
   }
   const actions = (
-    <>
-      <Button label="Choose a file" icon="document-outline" isDisabled={isOffline} onPress={flow.chooseFile} />
-      <Button
-        label="Choose from contacts"
-        icon="person-circle-outline"
-        variant="secondary"
-        isDisabled={isOffline}
-        onPress={flow.openContacts}
-      />
-    </>
+    <Button label="Choose a file" icon="document-outline" isDisabled={isOffline} onPress={flow.chooseFile} />
   );
 
   return (
@@ -67,7 +58,7 @@ export function SourceStep({ flow }) {
           <Text color="textSecondary">You check the list before anyone is added. Duplicates are spotted for you.</Text>
         </View>
         <CapacityBanner />
-        <RowGroup title="What you can import">
+        <RowGroup title="Import from">
           {SOURCES.map(({ icon, tone, isFile, ...texts }) => (
             <ListRow
               key={icon}

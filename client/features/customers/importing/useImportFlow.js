@@ -38,7 +38,7 @@ const INITIAL_STATE = {
   selectedContactIds: new Set(),
   /** @type {import("@/api/schema").components["schemas"]["ImportPreview"] | null} */
   preview: null,
-  selectedNumbers: new Set(),
+  selectedRowNumbers: new Set(),
   uploadedShare: 0,
 };
 
@@ -73,7 +73,7 @@ export function useImportFlow() {
       (preview) => ({
         step: isNameColumnMissing(preview.columns) ? "columns" : "review",
         preview,
-        selectedNumbers: selectNewRows(preview.rows, previousReview),
+        selectedRowNumbers: selectNewRows(preview.rows, previousReview),
       }),
       (error) => ({ errorMessage: describeError(error, FILE_ERROR_MESSAGES) }),
     );
@@ -124,12 +124,12 @@ export function useImportFlow() {
 
   function applyMapping(mapping) {
     updateState({ hasChoices: true });
-    const previousReview = { rows: state.preview.rows, selectedNumbers: state.selectedNumbers };
+    const previousReview = { rows: state.preview.rows, selectedRowNumbers: state.selectedRowNumbers };
     return loadPreview(sendSyncedRequest(previewFileImport, state.file.part, mapping), previousReview);
   }
 
   function listSelectedCustomers() {
-    return state.preview.rows.filter((row) => state.selectedNumbers.has(row.rowNumber)).map((row) => row.customer);
+    return state.preview.rows.filter((row) => state.selectedRowNumbers.has(row.rowNumber)).map((row) => row.customer);
   }
 
   async function startImport() {
@@ -167,7 +167,7 @@ export function useImportFlow() {
     startImport,
     selectContacts: (selectedContactIds) =>
       updateState({ selectedContactIds, hasChoices: selectedContactIds.size > 0 }),
-    selectRows: (selectedNumbers) => updateState({ selectedNumbers, hasChoices: true }),
+    selectRows: (selectedRowNumbers) => updateState({ selectedRowNumbers, hasChoices: true }),
   };
 }
 

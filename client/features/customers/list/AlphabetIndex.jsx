@@ -30,7 +30,8 @@ export function AlphabetIndex({ onSelect }) {
     <View className="absolute inset-y-2 right-0 justify-center" style={{ width: INDEX_WIDTH }}>
       <View
         accessible
-        role="slider"
+        // iOS derives the adjustable trait from this value, but not from `role="slider"`.
+        accessibilityRole="adjustable"
         aria-label="Jump to letter"
         aria-valuemin={0}
         aria-valuemax={INDEX_LETTERS.length - 1}

@@ -22,7 +22,11 @@ const MIN_CUSTOMER_COUNT_FOR_INDEX = 12;
 
 const getCachedSectionLetter = memoizeByIdentity(getSectionLetter);
 
-/** All `customers`, which arrive sorted, in letter sections under the filter chips. */
+/**
+ * All `customers`, which arrive sorted, in letter sections under the filter chips.
+ *
+ * @param {{ customers: import("@/api/schema").components["schemas"]["CustomerResponse"][] }} props
+ */
 export function CustomerDirectory({ customers }) {
   const listRef = useRef(null);
   const [filterValue, setFilterValue] = useState("all");

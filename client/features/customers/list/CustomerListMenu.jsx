@@ -33,7 +33,7 @@ export function CustomerListMenu({ hasCustomers }) {
     {
       label: "Export as CSV",
       subtitle: offlineSubtitle ?? "For a spreadsheet or a backup",
-      icon: "grid-outline",
+      icon: "share-outline",
       tone: "success",
       onPress: () => startExport("csv"),
     },

@@ -91,7 +91,7 @@ test("an overdue invoice shows on its customer's row", async () => {
 
 test("a screen reader steps through the A–Z index", async () => {
   await renderApp("/customers", { customers: [..."ABCDEFGHIJKL"].map((name) => buildCustomer({ name })) });
-  const index = screen.getByRole("slider", { name: "Jump to letter" });
+  const index = screen.getByRole("adjustable", { name: "Jump to letter" });
 
   await settleApp(() => fireEvent(index, "accessibilityAction", { nativeEvent: { actionName: "increment" } }));
 

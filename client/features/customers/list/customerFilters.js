@@ -6,10 +6,16 @@ import orderBy from "lodash/orderBy";
 import { isUnpaid, sumDocuments } from "@/domain/documentStatus";
 import { isJobOpen } from "@/domain/jobs";
 
+/** @typedef {import("@/api/schema").components["schemas"]} Schemas */
+
 // Less common tags are found by search.
 const MAX_TAG_FILTER_COUNT = 12;
 
-/** Returns the open job counts, and the sums of customers with unpaid invoices, each by customer id. */
+/**
+ * Returns the open job counts, and the sums of customers with unpaid invoices, each by customer id.
+ *
+ * @param {{ jobs: Schemas["JobResponse"][], documents: Schemas["DocumentResponse"][] }} options
+ */
 export function summarizeOpenItems({ jobs, documents, currency, today }) {
   const unpaidInvoices = groupBy(documents.filter(isUnpaid), "customerId");
   return {
@@ -18,7 +24,11 @@ export function summarizeOpenItems({ jobs, documents, currency, today }) {
   };
 }
 
-/** Lists "All" and each filter that matches a customer, as `{ value, label, customers }`. */
+/**
+ * Lists "All" and each filter that matches a customer, as `{ value, label, customers }`.
+ *
+ * @param {Schemas["CustomerResponse"][]} customers
+ */
 export function listCustomerFilters(customers, { openJobCounts, unpaidSums }) {
   const filters = [
     { value: "openJobs", label: "Open jobs", customers: customers.filter(({ id }) => openJobCounts[id]) },

@@ -9,13 +9,14 @@ import { TextButton } from "@/components/TextButton";
 
 import { listContactDetails } from "../shared/contactDetails";
 
+/** @param {{ customers: import("@/api/schema").components["schemas"]["CustomerResponse"][] }} props */
 export function DuplicatePair({ customers, onDismiss }) {
-  const [older, newer] = sortBy(customers, "createdAt");
-  const params = { customerId: older.id, otherId: newer.id, returnTo: "/customers/duplicates" };
+  const [olderCustomer, newerCustomer] = sortBy(customers, "createdAt");
+  const params = { customerId: olderCustomer.id, otherId: newerCustomer.id, returnTo: "/customers/duplicates" };
 
   return (
     <>
-      {[older, newer].map((customer, index) => (
+      {[olderCustomer, newerCustomer].map((customer, index) => (
         <Fragment key={index}>
           <CustomerRow
             customer={customer}

@@ -12,7 +12,7 @@ import { FurtherDetails, hasMainDetails, MainDetails } from "../detail/CustomerD
 export function MergeResult({ preview: { customer, counts } }) {
   const { name, company, tags, contacts, sites, vatId } = customer;
   const movedText = describeRecordCounts(counts);
-  const hasFurtherDetails = contacts.length > 0 || sites.length > 0 || vatId !== null;
+  const hasDetails = hasMainDetails(customer) || vatId !== null || [...contacts, ...sites, ...tags].length > 0;
 
   return (
     <>
@@ -27,9 +27,13 @@ export function MergeResult({ preview: { customer, counts } }) {
       />
       <RowGroup title="After the merge">
         <ListRow leading={<Avatar name={name} />} title={name} subtitle={company !== name && company} />
-        {hasMainDetails(customer) && <MainDetails customer={customer} />}
-        {hasFurtherDetails && <FurtherDetails customer={customer} />}
-        {tags.length > 0 && <DetailRow icon="pricetag-outline" label="Tags" value={joinDetails(...tags)} />}
+        {hasDetails && (
+          <>
+            <MainDetails customer={customer} />
+            <FurtherDetails customer={customer} />
+            <DetailRow icon="pricetag-outline" label="Tags" value={joinDetails(...tags)} />
+          </>
+        )}
       </RowGroup>
     </>
   );

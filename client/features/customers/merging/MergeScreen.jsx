@@ -26,6 +26,8 @@ import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { MergeResult } from "./MergeResult";
 import { useMergePreview } from "./useMergePreview";
 
+/** @typedef {import("@/api/schema").components["schemas"]["CustomerResponse"]} Customer */
+
 const ERROR_MESSAGES = {
   merge_too_large: "Together they have too many notes, contacts, sites or tags. Shorten one of them first.",
   not_found: "One of these customers hasn't been saved yet. Check the Sync screen.",
@@ -44,14 +46,14 @@ export function MergeScreen() {
   const [errorMessage, setErrorMessage] = useState(null);
   const customers = mergingCustomers ?? currentCustomers;
 
-  async function submitMerge(kept, other) {
+  async function submitMerge(keptCustomer, otherCustomer) {
     setMergingCustomers(customers);
     setErrorMessage(null);
     try {
-      await sendSyncedRequest(mergeCustomers, kept.id, other.id);
+      await sendSyncedRequest(mergeCustomers, keptCustomer.id, otherCustomer.id);
       await requestSync();
       showToast("Customers merged");
-      router.dismissTo(returnTo ?? `/customers/${kept.id}`);
+      router.dismissTo(returnTo ?? `/customers/${keptCustomer.id}`);
     } catch (error) {
       setMergingCustomers(null);
       setErrorMessage(describeError(error, ERROR_MESSAGES));
@@ -77,21 +79,22 @@ export function MergeScreen() {
   );
 }
 
+/** @param {{ customers: Customer[] }} props */
 function MergeChoice({ customers, isMerging, errorMessage, onMerge }) {
   const isOffline = useIsOffline();
   const [keptIndex, setKeptIndex] = useState(0);
-  const [kept, other] = keptIndex === 0 ? customers : customers.toReversed();
-  const { preview, error, reloadPreview } = useMergePreview(kept, other);
+  const [keptCustomer, otherCustomer] = keptIndex === 0 ? customers : customers.toReversed();
+  const { preview, error, reloadPreview } = useMergePreview(keptCustomer, otherCustomer);
   const hasFailed = isOffline || Boolean(error);
 
   async function confirmMerge() {
     const question = {
-      title: `Merge into ${kept.name}?`,
-      message: `${other.name} will no longer be a separate customer. This can't be undone.`,
+      title: `Merge into ${keptCustomer.name}?`,
+      message: `${otherCustomer.name} will no longer be a separate customer. This can't be undone.`,
       confirmLabel: "Merge",
     };
     if (await confirmAction(question)) {
-      await onMerge(kept, other);
+      await onMerge(keptCustomer, otherCustomer);
     }
   }
 
@@ -126,7 +129,7 @@ function MergeChoice({ customers, isMerging, errorMessage, onMerge }) {
         {!preview && !hasFailed && <ListSkeleton rowCount={3} />}
         {!preview && hasFailed && (
           <LoadFailure
-            title="Can't merge yet"
+            title="Couldn't prepare the merge"
             offlineMessage="Merging needs a connection."
             error={error}
             errorMessages={ERROR_MESSAGES}
@@ -138,6 +141,7 @@ function MergeChoice({ customers, isMerging, errorMessage, onMerge }) {
   );
 }
 
+/** @param {{ customer: Customer }} props */
 function CandidateRow({ customer, ...rowProps }) {
   const { formatDate } = useFormatter();
   const jobs = useRecordsWhere("jobs", "customerId", customer.id);

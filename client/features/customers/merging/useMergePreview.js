@@ -5,25 +5,39 @@ import { useIsOffline } from "@/store/syncStore";
 
 import { useSyncedRequest } from "@/store/useSyncedRequest";
 
-/** Loads again when either customer changes and on reconnect. `preview` and `error` are undefined while it loads. */
-export function useMergePreview(kept, other) {
+/** @typedef {import("@/api/schema").components["schemas"]["CustomerResponse"]} Customer */
+
+/**
+ * Loads again when either customer changes and on reconnect. `preview` and `error` are undefined while it loads.
+ *
+ * @param {Customer} keptCustomer
+ * @param {Customer} otherCustomer
+ */
+export function useMergePreview(keptCustomer, otherCustomer) {
   const sendSyncedRequest = useSyncedRequest();
   const isOffline = useIsOffline();
   const [attemptCount, setAttemptCount] = useState(0);
   const [response, setResponse] = useState({});
-  const requestKey = [kept.id, kept.updatedAt, other.id, other.updatedAt, isOffline, attemptCount].join();
+  const requestKey = [
+    keptCustomer.id,
+    keptCustomer.updatedAt,
+    otherCustomer.id,
+    otherCustomer.updatedAt,
+    isOffline,
+    attemptCount,
+  ].join();
 
   useEffect(() => {
     let isCurrent = true;
     const storeResponse = (fields) => isCurrent && setResponse({ ...fields, requestKey });
-    sendSyncedRequest(previewMerge, kept.id, other.id).then(
+    sendSyncedRequest(previewMerge, keptCustomer.id, otherCustomer.id).then(
       (preview) => storeResponse({ preview }),
       (error) => storeResponse({ error }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [sendSyncedRequest, kept.id, other.id, requestKey]);
+  }, [sendSyncedRequest, keptCustomer.id, otherCustomer.id, requestKey]);
 
   const { preview, error } = response.requestKey === requestKey ? response : {};
   return { preview, error, reloadPreview: () => setAttemptCount(attemptCount + 1) };

@@ -6,7 +6,7 @@ import { useColors } from "@/components/theme/useColors";
 export function BusyIndicator({ label }) {
   return (
     <View className="h-11 w-11 items-center justify-center">
-      <ActivityIndicator aria-label={label} color={useColors().accentText} />
+      <ActivityIndicator accessible accessibilityLabel={label} color={useColors().accentText} />
     </View>
   );
 }

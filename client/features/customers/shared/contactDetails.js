@@ -1,6 +1,10 @@
 import { joinLines } from "@/utils/text";
 
-/** The values that tell a customer from a namesake. */
+/**
+ * The values that tell a customer from a namesake.
+ *
+ * @param {import("@/api/schema").components["schemas"]["CustomerResponse"]} customer
+ */
 export function listContactDetails({ name, company, phone, email, address }) {
   return [company !== name && company, phone, email, joinLines(address)].filter(Boolean);
 }
