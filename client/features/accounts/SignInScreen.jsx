@@ -30,6 +30,7 @@ export function SignInScreen() {
   const { apiClient, startSession } = useRuntime();
   const hasSessionExpired = useSessionStore((state) => state.hasExpired);
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_HEIGHT;
+  const linkVariant = isCompact ? "caption" : "body";
   const form = useForm({
     initialValues: { email: "", password: "" },
     schema: credentialsSchema,
@@ -63,9 +64,17 @@ export function SignInScreen() {
             returnKeyType="go"
             onSubmitEditing={form.submitForm}
           />
-          <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-2">
-            <TextButton label="Invited? Enter a code" onPress={() => openWithLogin("/enter-code")} />
-            <TextButton label="Forgot password?" onPress={() => openWithLogin("/forgot-password")} />
+          <View className="-my-1.5 flex-row flex-wrap justify-between gap-x-4 px-0.5">
+            <TextButton
+              variant={linkVariant}
+              label="Invited? Enter a code"
+              onPress={() => openWithLogin("/enter-code")}
+            />
+            <TextButton
+              variant={linkVariant}
+              label="Forgot password?"
+              onPress={() => openWithLogin("/forgot-password")}
+            />
           </View>
           <SubmitButton label="Sign in" />
           <View className="grow justify-end gap-2.5 pt-6">
