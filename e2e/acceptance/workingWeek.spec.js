@@ -48,7 +48,7 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
     await fillFields(page, {
       "Business name": "Lindner Elektro",
       "Your e-mail": `owner-${loginSuffix}@example.com`,
-      "New password": "correct horse",
+      Password: "correct horse",
     });
     await getButton(page, "Create account").click();
 
@@ -60,7 +60,7 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
     await chooseImportFile(page, CUSTOMER_FILE);
     await pressButtons(page, ["Upgrade to import 4", "Start 7-day free trial"]);
     await getText(page, "Pay").click();
-    await pressButtons(page, ["Import 4 customers", "Show customers"]);
+    await getButton(page, "Show customers").click();
 
     await expect(getText(page, "Chloé Dubois")).toBeVisible();
   });
@@ -144,7 +144,8 @@ test("a working week leads from an empty account to a paid invoice", async ({ pa
   });
 
   await test.step("the owner marks the job as done and invoices the quote", async () => {
-    await getButton(page, "Mark as done").click();
+    await getButton(page, /^Status: /).click();
+    await page.getByRole("radio", { name: "Done" }).click();
     await expect(getButton(page, "Status: Done")).toBeVisible();
     await pressButtons(page, ["Create invoice", /^Accepted quote/, "Generate PDF"]);
 
