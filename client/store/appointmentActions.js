@@ -8,20 +8,24 @@ import { useViewerId } from "./sessionStore";
 
 /** The signed-in user's own markers on an appointment. Both are queued, so they work offline. */
 export function useAppointmentActions() {
-  const { runAction } = useRuntime();
+  const { runAction, runActions } = useRuntime();
   const viewerId = useViewerId();
 
   return useMemo(
     () => ({
-      /** @param {Appointment} appointment */
-      async markRead({ id, start, unreadBy }) {
-        if (unreadBy.includes(viewerId)) {
-          await runAction("appointments", id, {
+      /** @param {Appointment[]} appointments */
+      async markRead(appointments) {
+        const actions = appointments
+          .filter(({ unreadBy }) => unreadBy.includes(viewerId))
+          .map(({ id, start, unreadBy }) => ({
+            recordId: id,
             action: "read",
             payload: { start },
             optimisticFields: { unreadBy: without(unreadBy, viewerId) },
             isDiscardable: true,
-          });
+          }));
+        if (actions.length > 0) {
+          await runActions("appointments", actions);
         }
       },
 
@@ -38,6 +42,6 @@ export function useAppointmentActions() {
         });
       },
     }),
-    [runAction, viewerId],
+    [runAction, runActions, viewerId],
   );
 }

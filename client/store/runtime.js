@@ -123,6 +123,7 @@ export function createRuntime({ adapters, apiUrl }) {
     updateRecord: bindRecordAction("updateRecord"),
     deleteRecord: bindRecordAction("deleteRecord"),
     runAction: bindRecordAction("runAction"),
+    runActions: bindRecordAction("runActions"),
     retryMutation: bindRecordAction("retryMutation"),
     discardMutation: bindRecordAction("discardMutation"),
   };

@@ -78,7 +78,7 @@ function AppointmentDetail({ appointment }) {
 function useReadMarker(appointment) {
   const { markRead } = useAppointmentActions();
   const isFocused = useIsFocused();
-  const markShownVersion = useEffectEvent(() => runWithFeedback(() => markRead(appointment)));
+  const markShownVersion = useEffectEvent(() => runWithFeedback(() => markRead([appointment])));
 
   useEffect(() => {
     if (isFocused) {

@@ -36,12 +36,7 @@ export function UnreadNotice() {
   async function markAllRead() {
     closeSheet();
     setIsMarkingAll(true);
-    await runWithFeedback(async () => {
-      // In sequence, so that a save on another screen does not wait for all of these writes.
-      for (const appointment of unreadAppointments) {
-        await markRead(appointment);
-      }
-    }, "All marked as read");
+    await runWithFeedback(() => markRead(unreadAppointments), "All marked as read");
     setIsMarkingAll(false);
   }
 
