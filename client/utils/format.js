@@ -42,16 +42,22 @@ export function createFormatter(languageTag, uses24hourClock) {
     return getNumberFormat({ useGrouping: false, minimumFractionDigits, maximumFractionDigits: 3 }).format(value);
   }
 
+  const formatNumber = (value) => getNumberFormat({ maximumFractionDigits: 3 }).format(value);
+
   return {
     decimalSeparator: formatInput(1.5, 0).replace(/\d/g, ""),
     /** "€1,249.50" */
     formatMoney: (cents, currency) => formatCurrency(cents, currency, 2, 2),
-    /** "€1,250", for summaries. Rounded here, because iOS and Android round halves differently. */
+    /** "€1,250", for summaries. Rounded here, because iOS and Android round halves differently. Adding 0 turns -0 into 0. */
     formatWholeMoney: (cents, currency) => formatCurrency(Math.round(cents / 100) * 100 + 0, currency, 0, 0),
     /** "€0.4025": `cents` may have two decimals. */
     formatUnitPrice: (cents, currency) => formatCurrency(cents, currency, Number.isInteger(cents) ? 2 : 4, 4),
     /** "1,200.5" */
-    formatNumber: (value) => getNumberFormat({ maximumFractionDigits: 3 }).format(value),
+    formatNumber,
+    /** "7.5 h" */
+    formatHours: (hours) => `${formatNumber(hours)} h`,
+    /** "€50.74/h" */
+    formatHourlyRate: (cents, currency) => `${formatCurrency(cents, currency, 2, 2)}/h`,
     /** "1200.5", as a field's initial text. Blank for a missing value. */
     formatInputNumber: (value) => (isNil(value) ? "" : formatInput(value, 0)),
     /** "1200.50", as a field's initial text. Blank for a missing value. */

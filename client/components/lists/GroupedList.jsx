@@ -9,6 +9,7 @@ import { useSyncRefreshControl } from "../layout/useSyncRefreshControl";
 import { LayoutGate } from "./LayoutGate";
 import { RowDivider } from "./RowGroup";
 import { SectionHeader } from "./SectionHeader";
+import { useScrollBorder } from "../layout/useScrollBorder";
 
 /**
  * A virtualised list that draws each section as a card, with pull to refresh.
@@ -32,6 +33,7 @@ export function GroupedList({
   const entries = useMemo(() => flattenSections(sections), [sections]);
   const paddingBottom = useContentBottomPadding();
   const refreshControl = useSyncRefreshControl();
+  const scrollBorderProps = useScrollBorder(onScroll);
 
   useImperativeHandle(ref, () => ({
     scrollToSection(title) {
@@ -75,7 +77,7 @@ export function GroupedList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={refreshControl}
-        onScroll={onScroll}
+        {...scrollBorderProps}
       />
     </LayoutGate>
   );

@@ -70,7 +70,7 @@ export function StaffListScreen() {
 
 /** @param {{ member: import("@/api/schema").components["schemas"]["StaffResponse"] }} props */
 function StaffRow({ member }) {
-  const { formatMoney } = useFormatter();
+  const { formatHourlyRate } = useFormatter();
   const { currency } = useBusiness();
   const skillsText = member.skills.map((skill) => PROJECT_TYPES[skill].label).join(", ");
   const scoreTone = member.score >= MIN_HIGHLIGHTED_SCORE ? "success" : "neutral";
@@ -80,7 +80,7 @@ function StaffRow({ member }) {
       leading={<Avatar name={member.name} tone={member.active ? undefined : "neutral"} />}
       title={member.name}
       titleAccessory={<UnsyncedMark recordId={member.id} />}
-      subtitle={joinDetails(`${formatMoney(member.hourlyRate, currency)}/h`, skillsText)}
+      subtitle={joinDetails(formatHourlyRate(member.hourlyRate, currency), skillsText)}
       summary={member.active && <Badge tone={scoreTone} label={`Score ${member.score}`} />}
       onPress={() => router.push(`/staff/${member.id}`)}
     />

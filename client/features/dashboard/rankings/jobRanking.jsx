@@ -42,13 +42,13 @@ export function JobRankingRow({ dashboard: { jobRanking, currency }, entry, isDe
 
 /** @param {JobEntryProps} props */
 export function JobProfitSheet({ dashboard, entry, ...sheetProps }) {
-  const { formatNumber } = useFormatter();
+  const { formatNumber, formatHours } = useFormatter();
   const revenueNote = `Revenue is this job's sent and paid invoices to ${entry.customerName}, before VAT.`;
   const link = entry.isJobDeleted
     ? { label: "See invoices", url: "/documents?filter=revenue" }
     : { label: "Open job", url: `/jobs/${entry.jobId}` };
   const costs = [
-    { label: `Labour, ${formatNumber(entry.hours)} h`, amount: entry.labourCost },
+    { label: `Labour, ${formatHours(entry.hours)}`, amount: entry.labourCost },
     { label: "Materials", amount: entry.materialCost },
   ];
 

@@ -59,11 +59,11 @@ export function InvoiceSourceChoice({ job, customer, sources, invoices, onSelect
 
 /** @param {{ source: DraftSource }} props */
 function SourceRow({ source: { type, draft, quote }, onPress }) {
-  const { formatMoney, formatNumber } = useFormatter();
+  const { formatMoney, formatHours } = useFormatter();
   const { title, icon, tone } = SOURCE_TYPES[type];
   const hours = sumBy(draft.labourLines, "hours");
   const contentText = joinDetails(
-    hours > 0 && `${formatNumber(hours)} h`,
+    hours > 0 && formatHours(hours),
     draft.materialLines.length > 0 && formatCount(draft.materialLines.length, "material"),
   );
   const totalText = !needsHourlyRate(draft) && formatMoney(calculateTotals(draft).grossTotal, draft.currency);

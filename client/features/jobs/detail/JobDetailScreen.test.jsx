@@ -189,7 +189,7 @@ describe("price suggestion", () => {
     const { server } = await renderDetail();
     await pressButton("Suggest price");
 
-    await pressButton("Create quote at €50.74/h");
+    await pressButton("Create quote at this rate (€50.74/h)");
 
     expect(server.listRecords("documents")).toMatchObject([
       { kind: "quote", labourLines: [{ rate: 5074 }, { rate: 5074 }] },

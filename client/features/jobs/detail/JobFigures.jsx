@@ -13,7 +13,7 @@ import { useBusiness } from "@/store/records";
 
 /** @param {{ job: import("@/domain/jobs").Job, timeEntries: import("@/domain/hours").TimeEntry[] }} props */
 export function JobFigures({ job, timeEntries }) {
-  const { formatMoney, formatNumber, formatWholeMoney } = useFormatter();
+  const { formatMoney, formatNumber, formatHours, formatWholeMoney } = useFormatter();
   const { currency } = useBusiness();
   const { openSheet, sheetProps } = useSheet();
   const { labourCost, materialCost, totalCost } = calculateJobCosts(job, timeEntries);
@@ -40,7 +40,7 @@ export function JobFigures({ job, timeEntries }) {
       )}
       <Sheet {...sheetProps} title="Cost so far">
         <View className="gap-3 rounded-card bg-background p-4">
-          <KeyValueRow label={`${formatNumber(loggedHours)} h of work`} value={formatMoney(labourCost, currency)} />
+          <KeyValueRow label={`${formatHours(loggedHours)} of work`} value={formatMoney(labourCost, currency)} />
           <KeyValueRow label="Materials" value={formatMoney(materialCost, currency)} />
           <KeyValueRow label="Total" value={formatMoney(totalCost, currency)} isTotal />
         </View>

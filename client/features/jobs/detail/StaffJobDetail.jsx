@@ -18,7 +18,7 @@ import { useJobRecords } from "./useJobRecords";
 
 /** @param {{ job: import("@/api/schema").components["schemas"]["JobStaffView"] }} props */
 export function StaffJobDetail({ job }) {
-  const { formatNumber } = useFormatter();
+  const { formatHours } = useFormatter();
   const viewerId = useViewerId();
   const records = useJobRecords(job.id);
   const { headerTitle, handleScroll } = useScrolledTitle(job.title);
@@ -26,8 +26,8 @@ export function StaffJobDetail({ job }) {
 
   const plannedHours = sumHours(job.plannedHours.filter(({ staffId }) => staffId === viewerId));
   const stats = [
-    { label: "Logged by you", value: `${formatNumber(sumHours(records.timeEntries))} h` },
-    plannedHours > 0 && { label: "Planned for you", value: `${formatNumber(plannedHours)} h` },
+    { label: "Logged by you", value: formatHours(sumHours(records.timeEntries)) },
+    plannedHours > 0 && { label: "Planned for you", value: formatHours(plannedHours) },
   ];
   const listHeader = (
     <>

@@ -17,7 +17,7 @@ import { useWorker } from "./workers";
 /** @param {{ entry: import("@/domain/hours").TimeEntry }} props `entry` is the record as it was when the sheet opened. */
 export function EditTimeEntrySheet({ entry, ...sheetProps }) {
   const { updateRecord, deleteRecord } = useRuntime();
-  const { formatDate, formatInputNumber, formatNumber } = useFormatter();
+  const { formatDate, formatInputNumber, formatHours } = useFormatter();
   const isOwner = useIsOwner();
   const jobTitle = useEntryJobTitle(entry);
   const worker = useWorker(entry.staffId);
@@ -31,7 +31,7 @@ export function EditTimeEntrySheet({ entry, ...sheetProps }) {
   async function deleteEntry() {
     const isConfirmed = await confirmAction({
       title: "Delete these hours?",
-      message: `This removes ${formatNumber(entry.hours)} h on ${formatDate(entry.date, "longDay")}.`,
+      message: `This removes ${formatHours(entry.hours)} on ${formatDate(entry.date, "longDay")}.`,
       confirmLabel: "Delete",
       isDestructive: true,
     });

@@ -33,7 +33,7 @@ const newTimeEntrySchema = timeEntrySchema.shape({
 /** Logs hours on `jobId`. With `canChangeJob`, that job is only the initial choice. */
 export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }) {
   const { createRecord, updateRecord } = useRuntime();
-  const { formatInputNumber, formatNumber } = useFormatter();
+  const { formatInputNumber, formatHours } = useFormatter();
   const business = useBusiness();
   const isOwner = useIsOwner();
   const workday = { jobId, staffId: useUser()?.staffId, date: useToday() };
@@ -47,7 +47,7 @@ export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }
     const ownerRate = defaultHourlyRate ?? business.defaultHourlyRate ?? 0;
     const hourlyCost = entry.staffId ? getRecords().staff[entry.staffId]?.hourlyCost : ownerRate;
     await createRecord("timeEntries", entry, { optimisticFields: { hourlyCost } });
-    showToast(`${formatNumber(entry.hours)} h logged`);
+    showToast(`${formatHours(entry.hours)} logged`);
   }
 
   return (
@@ -105,7 +105,7 @@ function WorkerFields() {
 /** Until the user sets the hours, they follow the chosen job, worker and date. */
 function WorkdayFields() {
   const { initialValues, values, touched, isSubmitting, isSaved, setFieldValue } = useFormikContext();
-  const { formatInputNumber, formatNumber } = useFormatter();
+  const { formatInputNumber, formatHours } = useFormatter();
   const { loggedHours, suggestedHours } = useWorkday(values);
   const suggestedTextRef = useRef(initialValues.hours);
 
@@ -122,7 +122,7 @@ function WorkdayFields() {
   const hasEarlierEntries = loggedHours > 0 && !isSubmitting && !isSaved;
   return (
     <TimeEntryFields
-      hoursHint={hasEarlierEntries && `${formatNumber(loggedHours)} h already logged on this job that day.`}
+      hoursHint={hasEarlierEntries && `${formatHours(loggedHours)} already logged on this job that day.`}
     />
   );
 }

@@ -61,14 +61,14 @@ export function PlannedHoursLines({ lines, onChange }) {
 }
 
 function PlannedHoursRow({ line, onPress }) {
-  const { formatNumber } = useFormatter();
+  const { formatHours } = useFormatter();
   const { label, avatarName } = useWorker(line.staffId);
 
   return (
     <ListRow
       leading={<Avatar name={avatarName} size={40} />}
       title={label}
-      trailing={<Text weight="semibold">{`${formatNumber(line.hours)} h`}</Text>}
+      trailing={<Text weight="semibold">{formatHours(line.hours)}</Text>}
       onPress={onPress}
     />
   );

@@ -31,7 +31,7 @@ export function JobTimeEntryRow({ entry, onPress }) {
 
 /** @param {{ entry: import("@/domain/hours").TimeEntry }} props */
 function TimeEntryRow({ entry, ...rowProps }) {
-  const { formatNumber } = useFormatter();
+  const { formatHours } = useFormatter();
   const dayLabel = useDayLabel(entry.date);
 
   return (
@@ -39,7 +39,7 @@ function TimeEntryRow({ entry, ...rowProps }) {
       {...rowProps}
       titleAccessory={<UnsyncedMark recordId={entry.id} />}
       subtitle={joinDetails(dayLabel, entry.note)}
-      trailing={<Text weight="semibold">{`${formatNumber(entry.hours)} h`}</Text>}
+      trailing={<Text weight="semibold">{formatHours(entry.hours)}</Text>}
     />
   );
 }

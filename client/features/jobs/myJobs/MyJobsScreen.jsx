@@ -93,15 +93,15 @@ function useAgenda() {
 }
 
 function WorkStats({ timeEntries, openJobCount }) {
-  const { formatNumber } = useFormatter();
+  const { formatNumber, formatHours } = useFormatter();
   const { firstWeekday } = useAdapters().locale;
   const { todayHours, weekHours } = sumRecentHours(timeEntries, { now: useNow(), firstWeekday });
 
   return (
     <StatCard
       stats={[
-        { label: "Today", value: `${formatNumber(todayHours)} h` },
-        { label: "This week", value: `${formatNumber(weekHours)} h` },
+        { label: "Today", value: formatHours(todayHours) },
+        { label: "This week", value: formatHours(weekHours) },
         { label: openJobCount === 1 ? "Open job" : "Open jobs", value: formatNumber(openJobCount) },
       ]}
     />
@@ -110,11 +110,11 @@ function WorkStats({ timeEntries, openJobCount }) {
 
 /** @param {{ job: import("@/api/schema").components["schemas"]["JobStaffView"] }} props */
 function AssignedJobRow({ job, nextAppointment }) {
-  const { formatNumber } = useFormatter();
+  const { formatHours } = useFormatter();
   const customer = useRecord("customers", job.customerId);
   const loggedHours = sumHours(useRecordsWhere("timeEntries", "jobId", job.id));
   const startLabel = useDateTimeLabel(nextAppointment?.start);
-  const progressText = startLabel ?? (loggedHours > 0 && `${formatNumber(loggedHours)} h logged`);
+  const progressText = startLabel ?? (loggedHours > 0 && `${formatHours(loggedHours)} logged`);
 
   return <JobRow job={job} subtitle={joinDetails(progressText, customer?.name)} />;
 }

@@ -12,10 +12,10 @@ import { useMarketRates } from "../MarketRatesRefresh";
 /** @param {{ suggestion: ReturnType<typeof import("@/domain/pricing").suggestPrice> }} props */
 export function PriceReasoning({ suggestion, hours, marketRate, hasStaff }) {
   const { averageRate, averageScore, scoreFactor, isMarketRateUsed } = suggestion;
-  const { formatDate, formatMoney, formatNumber } = useFormatter();
+  const { formatDate, formatHourlyRate, formatNumber } = useFormatter();
   const { currency, defaultMarginPct } = useBusiness();
   const marketRates = useMarketRates();
-  const formatRate = (cents) => `${formatMoney(cents, currency)}/h`;
+  const formatRate = (cents) => formatHourlyRate(cents, currency);
   const usedRateBadge = <Badge tone="accent" label="Higher, so used" />;
 
   return (

@@ -21,7 +21,7 @@ import { PriceReasoning } from "./PriceReasoning";
  * @param {{ job: import("@/domain/jobs").Job }} props
  */
 export function PriceSuggestion({ job, assignedStaff, onClose }) {
-  const { formatMoney, formatNumber } = useFormatter();
+  const { formatMoney, formatHourlyRate, formatNumber } = useFormatter();
   const { currency, defaultHourlyRate, defaultMarginPct: marginPct } = useBusiness();
   const marketRate = findMarketRate(useMarketRates(), { projectType: job.projectType, currency });
   const hours = sumHours(job.plannedHours);
@@ -49,7 +49,10 @@ export function PriceSuggestion({ job, assignedStaff, onClose }) {
         </Text>
       </View>
       <PriceReasoning suggestion={suggestion} hours={hours} marketRate={marketRate} hasStaff={hasStaff} />
-      <Button label={`Create quote at ${formatMoney(suggestion.blendedRate, currency)}/h`} onPress={createQuote} />
+      <Button
+        label={`Create quote at this rate (${formatHourlyRate(suggestion.blendedRate, currency)})`}
+        onPress={createQuote}
+      />
       <Button label="Not now" variant="secondary" onPress={onClose} />
     </>
   );
