@@ -38,3 +38,16 @@ export function Banner({ message, icon = "information-circle-outline", tone = "a
     </View>
   );
 }
+
+/** Renders nothing without `message`. */
+export function ErrorBanner({ message, onRetry }) {
+  return message ? (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      message={message}
+      actionLabel={onRetry && "Try again"}
+      onPress={onRetry}
+    />
+  ) : null;
+}

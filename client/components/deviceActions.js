@@ -25,5 +25,6 @@ export const startCall = (phone) => openExternalUrl(buildCallUrl(phone), "phone"
 export const composeTextMessage = (phone) => openExternalUrl(buildTextMessageUrl(phone), "messages");
 export const composeEmail = (email) => openExternalUrl(buildEmailUrl(email), "e-mail");
 export const openDirections = (address) => openExternalUrl(buildDirectionsUrl(address, Platform.OS), "maps");
+export const openStorePage = (url) => openExternalUrl(url, "store");
 export const copyText = (text, successMessage = "Copied") =>
   runWithFeedback(() => setStringAsync(text), successMessage);

@@ -3,7 +3,7 @@
  * Each casts a field's text to its API value, and blank text to null.
  */
 
-import { number, string } from "yup";
+import { number, object, string } from "yup";
 
 import { isAmbiguousDecimal, isMisreadAsThousands, parseDecimal } from "@/utils/parseDecimal";
 
@@ -60,6 +60,7 @@ export const centsSchema = buildDecimalSchema(2, "Enter an amount, like 12.50.")
   .min(0, "Enter an amount of 0 or more.")
   .max(MAX_CENTS, "Enter an amount under 10 million.")
   .test(TWO_DECIMALS_TEST);
+export const ownerRateSchema = object({ defaultHourlyRate: centsSchema.required("Enter your hourly rate.") });
 export const hoursSchema = buildRangeSchema({ min: 0.01, max: 10_000 }, "Enter hours above 0, up to 10000.").test(
   TWO_DECIMALS_TEST,
 );

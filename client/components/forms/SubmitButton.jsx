@@ -1,6 +1,6 @@
 import { useFormikContext } from "formik";
 
-import { Banner } from "../Banner";
+import { ErrorBanner } from "../Banner";
 import { Button } from "../Button";
 
 /** The form's primary button, under the reason why the last save failed. */
@@ -9,7 +9,7 @@ export function SubmitButton(buttonProps) {
 
   return (
     <>
-      {submitError && <Banner tone="danger" icon="alert-circle-outline" message={submitError} />}
+      <ErrorBanner message={submitError} />
       <Button {...buttonProps} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );

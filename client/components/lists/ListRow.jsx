@@ -1,7 +1,8 @@
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Icon } from "../Icon";
 import { Text } from "../Text";
+import { useScaledWindowSize } from "../layout/useScaledWindowSize";
 
 // Below this width, in points at normal font size, a badge or an amount beside the title would squeeze it.
 const MIN_WIDTH_FOR_INLINE_SUMMARY = 350;
@@ -29,8 +30,8 @@ export function ListRow({
   onPress,
   ...pressableProps
 }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isSummaryInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_SUMMARY;
+  const { width } = useScaledWindowSize();
+  const isSummaryInline = width >= MIN_WIDTH_FOR_INLINE_SUMMARY;
   const Container = onPress ? Pressable : View;
   const hasChevron = onPress && !summary && !action && trailing === undefined;
 

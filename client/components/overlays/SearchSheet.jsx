@@ -5,17 +5,31 @@ import { EmptyState } from "../EmptyState";
 import { SearchField } from "../forms/SearchField";
 import { GroupedList } from "../lists/GroupedList";
 import { Sheet } from "./Sheet";
+import { RowGroup } from "../lists/RowGroup";
+import { AddRow } from "../lists/AddRow";
 
 /**
  * A searchable list in a sheet, for choosing among many records.
  *
  * @param {object} props
  * @param {(query: string) => { title?: string, items: object[] }[]} props.findSections Called only while it is open.
+ * @param {{ label: string, onPress: () => void }} [props.addAction] A row in place of `header`. It closes the sheet.
  */
-export function SearchSheet({ title, isOpen, onClose, ...listProps }) {
+export function SearchSheet({ title, isOpen, onClose, header, addAction, ...listProps }) {
+  function runAddAction() {
+    onClose();
+    addAction.onPress();
+  }
+
+  const addRow = addAction && (
+    <RowGroup>
+      <AddRow label={addAction.label} onPress={runAddAction} />
+    </RowGroup>
+  );
+
   return (
     <Sheet title={title} isOpen={isOpen} onClose={onClose} isFullHeight>
-      <SearchableList {...listProps} />
+      <SearchableList {...listProps} header={addRow ?? header} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
-/** The fields that the business profile shares with the questions before the first PDF. */
+/** The fields that the business profile shares with the forms that ask for a missing value. */
 
 import { TextField } from "../forms/TextField";
+import { useBusiness } from "@/store/records";
 
 export function BusinessAddressField() {
   return (
@@ -25,6 +26,22 @@ export function PaymentDetailsField() {
       autoCorrect={false}
       lineCount={2}
       placeholder="Your bank and IBAN, or how to pay"
+    />
+  );
+}
+
+/** Props go to `TextField`. */
+export function OwnerRateField(fieldProps) {
+  const { currency } = useBusiness();
+
+  return (
+    <TextField
+      name="defaultHourlyRate"
+      label="Your hourly rate"
+      icon="time-outline"
+      keyboard="decimal"
+      suffix={currency}
+      {...fieldProps}
     />
   );
 }

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { getCapEffect, getReminderTime } from "@/domain/reminders";
@@ -9,9 +8,8 @@ import { openPaywall } from "@/store/plan";
 import { usePushAllocation } from "@/store/pushAllocation";
 import { useRecord } from "@/store/records";
 
-import { Icon } from "../Icon";
-import { Text } from "../Text";
 import { TextButton } from "../TextButton";
+import { HintLine } from "../HintLine";
 
 /**
  * Says whether and when an appointment at `start` gets its reminder.
@@ -45,12 +43,17 @@ export function ReminderHint({ start, hasStaff = false, appointmentId }) {
   const capNote =
     effect === "displacesLater" ? ` The free plan sends ${cap} a day, so a later one waits until the next day.` : "";
   if (areRemindersOn) {
-    return <HintLine message={`${hasStaff ? "The team gets" : "You get"} a reminder at ${time}.${capNote}`} />;
+    return (
+      <HintLine
+        icon="notifications-outline"
+        message={`${hasStaff ? "The team gets" : "You get"} a reminder at ${time}.${capNote}`}
+      />
+    );
   }
 
   const message = hasStaff ? `The team gets a reminder at ${time}. You won't.` : `Want a reminder at ${time}?`;
   return (
-    <HintLine message={message + capNote}>
+    <HintLine icon="notifications-outline" message={message + capNote}>
       <TextButton
         label="Turn on"
         accessibilityLabel="Turn on reminders"
@@ -58,17 +61,5 @@ export function ReminderHint({ start, hasStaff = false, appointmentId }) {
         onPress={() => (permission === "denied" ? router.push("/notifications") : setPushEnabled("reminder", true))}
       />
     </HintLine>
-  );
-}
-
-function HintLine({ icon = "notifications-outline", message, children }) {
-  return (
-    <View className="flex-row items-center gap-2 px-1">
-      <Icon name={icon} size={16} />
-      <Text variant="caption" color="textMuted" className="flex-1">
-        {message}
-      </Text>
-      {children}
-    </View>
   );
 }

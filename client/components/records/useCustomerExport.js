@@ -1,11 +1,10 @@
-import { useState } from "react";
-
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { exportCustomers } from "@/api/customers";
 import { useToday } from "@/store/clock";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
 
 import { runWithFeedback } from "../overlays/toast";
+import { useExclusiveTask } from "../useExclusiveTask";
 
 const FILE_EXTENSIONS = { csv: "csv", vcard: "vcf" };
 
@@ -13,18 +12,14 @@ export function useCustomerExport() {
   const { sharing } = useAdapters();
   const sendSyncedRequest = useSyncedRequest();
   const today = useToday();
-  const [isExporting, setIsExporting] = useState(false);
+  const { isRunning: isExporting, runTask } = useExclusiveTask();
 
   /** @param {"csv" | "vcard"} format */
-  async function shareExport(format) {
-    setIsExporting(true);
-    await runWithFeedback(async () => {
-      const bytes = await sendSyncedRequest(exportCustomers, format);
-      const name = `customers-${today}.${FILE_EXTENSIONS[format]}`;
-      await sharing.shareBytes({ bytes, name, type: `text/${format}` });
-    });
-    setIsExporting(false);
+  async function downloadAndShare(format) {
+    const bytes = await sendSyncedRequest(exportCustomers, format);
+    const name = `customers-${today}.${FILE_EXTENSIONS[format]}`;
+    await sharing.shareBytes({ bytes, name, type: `text/${format}` });
   }
 
-  return { isExporting, shareExport };
+  return { isExporting, shareExport: (format) => runTask(() => runWithFeedback(() => downloadAndShare(format))) };
 }

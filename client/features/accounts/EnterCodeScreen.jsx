@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
 import { object, string } from "yup";
 
 import { redeemCode, requestResetCode } from "@/api/auth";
@@ -16,6 +15,7 @@ import { useRuntime } from "@/store/runtime";
 
 import { LoginField, loginSchema, NewPasswordField } from "./credentialFields";
 import { RESET_ERROR_MESSAGES } from "./resetErrorMessages";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 const confirmationSchema = object({
   email: loginSchema,
@@ -71,17 +71,15 @@ export function EnterCodeScreen() {
 
 function ResendSection({ email }) {
   const { apiClient } = useRuntime();
-  const [isSending, setIsSending] = useState(false);
+  const { isRunning: isSending, runTask } = useExclusiveTask();
 
   async function resendCode() {
-    setIsSending(true);
     try {
       await requestResetCode(apiClient, email);
       showToast("New code sent. It replaces the earlier one.");
     } catch (error) {
       showErrorToast(describeError(error, RESET_ERROR_MESSAGES));
     }
-    setIsSending(false);
   }
 
   return (
@@ -89,7 +87,7 @@ function ResendSection({ email }) {
       <Text variant="caption" color="textMuted" className="mt-3 text-center">
         No e-mail? Check your spam folder.
       </Text>
-      <Button label="Send a new code" variant="secondary" isLoading={isSending} onPress={resendCode} />
+      <Button label="Send a new code" variant="secondary" isLoading={isSending} onPress={() => runTask(resendCode)} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useForm } from "@/components/forms/useForm";
 import { Columns } from "@/components/layout/Columns";
 import { closeScreen } from "@/components/layout/navigation";
 import { showToast } from "@/components/overlays/toast";
-import { BusinessAddressField, PaymentDetailsField } from "@/components/records/BusinessFields";
+import { BusinessAddressField, OwnerRateField, PaymentDetailsField } from "@/components/records/BusinessFields";
 import { Text } from "@/components/Text";
 import { useBusiness } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
@@ -116,14 +116,7 @@ function PriceFields({ currency, previousCurrency }) {
           message={`Nothing is converted: a rate or price of 50 ${previousCurrency} becomes 50 ${currency}. Existing quotes and invoices keep their currency.`}
         />
       )}
-      <TextField
-        name="defaultHourlyRate"
-        label="Your hourly rate"
-        icon="time-outline"
-        keyboard="decimal"
-        suffix={currency}
-        hint="For your own hours, before margin and VAT."
-      />
+      <OwnerRateField suffix={currency} hint="For your own hours, before margin and VAT." />
       <Columns>
         <TextField
           name="defaultMarginPct"

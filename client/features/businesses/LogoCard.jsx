@@ -1,10 +1,9 @@
-import { Image } from "expo-image";
 import { useState } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { deleteLogo, uploadLogo } from "@/api/businesses";
-import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { IconTile } from "@/components/IconTile";
@@ -17,6 +16,7 @@ import { useBusinessLogo } from "@/store/businessLogo";
 import { useBusiness } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
+import { LogoTile } from "@/components/LogoTile";
 
 const ERROR_MESSAGES = {
   logo_not_an_image: "That file isn't a picture we can read. Choose a PNG or JPEG.",
@@ -72,7 +72,7 @@ export function LogoCard() {
     <>
       <Card>
         <ListRow
-          leading={<LogoTile />}
+          leading={<LogoPreview />}
           title={hasLogo ? "Replace logo" : "Add your logo"}
           titleColor={isEditable ? "text" : "textMuted"}
           subtitle={isOffline ? "Changing the logo needs a connection." : "Printed on your quotes and invoices"}
@@ -84,19 +84,16 @@ export function LogoCard() {
           onPress={isEditable ? chooseLogo : undefined}
         />
       </Card>
-      {errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
     </>
   );
 }
 
-/** On the colour of paper in both themes, because logos are drawn for it. */
-function LogoTile() {
+function LogoPreview() {
   const logoDataUri = useBusinessLogo();
 
   return logoDataUri ? (
-    <View className="h-16 w-16 rounded-input border border-border bg-paper p-1.5">
-      <Image source={{ uri: logoDataUri }} accessibilityLabel="Your logo" contentFit="contain" style={{ flex: 1 }} />
-    </View>
+    <LogoTile uri={logoDataUri} size={64} />
   ) : (
     <IconTile icon="image-outline" tone="accent" size={64} />
   );

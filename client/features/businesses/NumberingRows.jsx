@@ -1,7 +1,7 @@
 import { number, object } from "yup";
 
 import { fetchNumbering, raiseNextNumber } from "@/api/documents";
-import { Banner } from "@/components/Banner";
+import { Banner, ErrorBanner } from "@/components/Banner";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { useFormField } from "@/components/forms/useFormField";
@@ -55,15 +55,7 @@ export function NumberingRows() {
         </RowGroup>
       )}
       <OfflineBanner activity="Changing numbers" />
-      {!isOffline && error && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message="Couldn't load the next numbers."
-          actionLabel="Try again"
-          onPress={refreshResource}
-        />
-      )}
+      {!isOffline && error && <ErrorBanner message="Couldn't load the next numbers." onRetry={refreshResource} />}
       {!isOffline && !error && !numbering && <ListSkeleton rowCount={2} />}
       {editedSeries && <NextNumberSheet {...sheetProps} series={editedSeries} onSaved={refreshResource} />}
     </>

@@ -1,15 +1,13 @@
 /** What stands beside or in place of the server's figures. `resource` is the result of `useDashboard`. */
 
 import { formatDistance } from "date-fns";
-import { View } from "react-native";
 
 import { Banner } from "@/components/Banner";
-import { Icon } from "@/components/Icon";
 import { LoadFailure } from "@/components/records/LoadFailure";
-import { Text } from "@/components/Text";
 import { useNow } from "@/store/clock";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount } from "@/utils/text";
+import { HintLine } from "@/components/HintLine";
 
 /** True while nothing is cached and a response can still arrive. */
 export function useIsFirstLoad({ data, error }) {
@@ -37,7 +35,7 @@ export function StaleFiguresNotice({ resource: { fetchedAt, error, refreshResour
   const age = `${formatDistance(fetchedAt, useNow())} ago`;
 
   if (useIsOffline()) {
-    return <Footnote icon="time-outline" text={`Figures updated ${age}`} />;
+    return <HintLine icon="time-outline" message={`Figures updated ${age}`} />;
   }
   const message = `Couldn't update. These figures are from ${age}.`;
   return (
@@ -50,16 +48,5 @@ export function StaleFiguresNotice({ resource: { fetchedAt, error, refreshResour
 /** @param {{ dashboard: import("@/domain/dashboard").Dashboard }} props */
 export function OtherCurrencyNote({ dashboard: { currency, otherCurrencyInvoiceCount } }) {
   const text = `Figures in ${currency} leave out ${formatCount(otherCurrencyInvoiceCount, "invoice")} in another currency.`;
-  return otherCurrencyInvoiceCount > 0 && <Footnote icon="information-circle-outline" text={text} />;
-}
-
-function Footnote({ icon, text }) {
-  return (
-    <View className="flex-row gap-1.5 px-1">
-      <Icon name={icon} size={17} />
-      <Text variant="caption" color="textMuted" className="flex-1">
-        {text}
-      </Text>
-    </View>
-  );
+  return otherCurrencyInvoiceCount > 0 && <HintLine icon="information-circle-outline" message={text} />;
 }

@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { router } from "expo-router";
 import { View } from "react-native";
 
@@ -11,6 +10,7 @@ import { useBusinessLogo } from "@/store/businessLogo";
 import { useNow } from "@/store/clock";
 import { openPaywall, usePlan } from "@/store/plan";
 import { useBusiness } from "@/store/records";
+import { LogoTile } from "@/components/LogoTile";
 
 const LOGO_SIZE = 52;
 
@@ -25,7 +25,13 @@ export function BusinessCard() {
   return (
     <Card>
       <ListRow
-        leading={logoUri ? <Logo uri={logoUri} /> : <Avatar name={business.name} size={LOGO_SIZE} tone="solid" />}
+        leading={
+          logoUri ? (
+            <LogoTile uri={logoUri} size={LOGO_SIZE} />
+          ) : (
+            <Avatar name={business.name} size={LOGO_SIZE} tone="solid" />
+          )
+        }
         title={business.name}
         subtitle="Business profile, logo and tax ID"
         subtitleLineCount={2}
@@ -35,14 +41,5 @@ export function BusinessCard() {
         <Banner icon="star" message={describePlan(business, useNow())} {...planAction} />
       </View>
     </Card>
-  );
-}
-
-/** A logo is drawn for paper, so it keeps a white ground in the dark theme. */
-function Logo({ uri }) {
-  return (
-    <View className="rounded-input border border-border bg-paper p-1" style={{ width: LOGO_SIZE, height: LOGO_SIZE }}>
-      <Image source={{ uri }} contentFit="contain" accessibilityLabel="Your logo" style={{ flex: 1 }} />
-    </View>
   );
 }

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { Linking } from "react-native";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { ChangePasswordRow, NotificationsRow, SignOutRow, SyncRow, ThemeRow } from "@/components/account/settingRows";
@@ -18,6 +17,7 @@ import { useRecordsWhere } from "@/store/records";
 import { useUser } from "@/store/sessionStore";
 
 import { BusinessCard } from "./BusinessCard";
+import { openStorePage } from "@/components/deviceActions";
 
 export function MoreScreen() {
   const { appVersion } = useAdapters();
@@ -77,7 +77,7 @@ function RatingRow() {
     // The system may suppress its prompt without saying so, whereas the store page always opens.
     const storeUrl = storeReview.getStoreUrl();
     try {
-      await (storeUrl ? Linking.openURL(storeUrl) : storeReview.requestReview());
+      await (storeUrl ? openStorePage(storeUrl) : storeReview.requestReview());
     } catch {
       showErrorToast("Couldn't open the app store.");
     }

@@ -1,4 +1,4 @@
-import { Banner } from "@/components/Banner";
+import { Banner, ErrorBanner } from "@/components/Banner";
 
 /** @param {{ billingActions: ReturnType<typeof import("./useBillingActions").useBillingActions> }} props */
 export function BillingNotice({ billingActions: { isActivationPending, errorMessage } }) {
@@ -11,5 +11,5 @@ export function BillingNotice({ billingActions: { isActivationPending, errorMess
       />
     );
   }
-  return errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />;
+  return <ErrorBanner message={errorMessage} />;
 }

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { useState } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { composeEmail } from "@/components/deviceActions";
 import { closeScreen } from "@/components/layout/navigation";
@@ -28,6 +27,7 @@ import { PaywallHero } from "./PaywallHero";
 import { UsageList } from "./UsageList";
 import { useBillingActions } from "./useBillingActions";
 import { useOffers } from "./useOffers";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 const MIN_HEIGHT_FOR_FULL_HERO = 780;
 // A deep link can set `next`, and the router opens any other URL outside the app.
@@ -37,7 +37,7 @@ const INTERNAL_URL_PATTERN = /^\/\w/;
 export function PaywallScreen() {
   const { limit, next } = useLocalSearchParams();
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useScaledWindowSize();
   const isFree = usePlan() === "free";
   const { status, paidOffers, trialOffer, loadOffers } = useOffers();
   const [selectedPlanId, setSelectedPlanId] = useState(null);
@@ -73,16 +73,10 @@ export function PaywallScreen() {
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent>
-        <PaywallHero limit={isFree ? limit : undefined} isCompact={height / fontScale < MIN_HEIGHT_FOR_FULL_HERO} />
+        <PaywallHero limit={isFree ? limit : undefined} isCompact={height < MIN_HEIGHT_FOR_FULL_HERO} />
         {status === "loading" && <ListSkeleton rowCount={2} />}
         {status === "failed" && (
-          <Banner
-            tone="danger"
-            icon="alert-circle-outline"
-            message="Couldn't load the plans. Check your connection."
-            actionLabel="Try again"
-            onPress={loadOffers}
-          />
+          <ErrorBanner message="Couldn't load the plans. Check your connection." onRetry={loadOffers} />
         )}
         {paidOffers.length > 0 && !billingActions.isActivationPending && (
           <OfferPicker offers={paidOffers} selectedOffer={offer} onSelect={setSelectedPlanId} />

@@ -9,6 +9,7 @@ import { useAppConfig } from "@/store/appConfig";
 import { useNow } from "@/store/clock";
 import { usePlan, useRecordCounts } from "@/store/plan";
 import { useBusiness } from "@/store/records";
+import { ProgressBar } from "@/components/ProgressBar";
 
 const USAGE_ROWS = [
   { collection: "customers", label: "Customers", icon: "people-outline" },
@@ -64,12 +65,7 @@ function UsageRow({ label, icon, count, freeLimit, isLimited, hasSubscription })
             <Text variant="heading">{label}</Text>
             {valueText}
           </View>
-          <View className="mt-1.5 h-1.5 overflow-hidden rounded-full bg-border">
-            <View
-              className="h-full rounded-full bg-accent"
-              style={{ width: `${Math.min(count / freeLimit, 1) * 100}%` }}
-            />
-          </View>
+          <ProgressBar share={count / freeLimit} trackColor="border" height={6} className="mt-1.5" />
         </View>
       ) : (
         <>

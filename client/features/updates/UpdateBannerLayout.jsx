@@ -1,12 +1,12 @@
 import { useMemo, useState } from "react";
-import { Linking, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { Banner } from "@/components/Banner";
-import { showErrorToast } from "@/components/overlays/toast";
 import { isVersionOlder } from "@/domain/versions";
 import { useAppConfig } from "@/store/appConfig";
+import { openStorePage } from "@/components/deviceActions";
 
 /**
  * Shows a banner above `children` while the app is older than the server's minimum version. The banner extends their
@@ -44,6 +44,6 @@ function UpdateBanner() {
   if (!storeUrl) {
     return <Banner icon="arrow-up-circle" message="Crewslate is out of date. Please update." />;
   }
-  const openStore = () => Linking.openURL(storeUrl).catch(() => showErrorToast("Couldn't open your app store."));
+  const openStore = () => openStorePage(storeUrl);
   return <Banner icon="arrow-up-circle" message="Crewslate is out of date." actionLabel="Update" onPress={openStore} />;
 }

@@ -1,7 +1,6 @@
 import { addMinutes } from "date-fns";
 import isEqual from "lodash/isEqual";
 import pickBy from "lodash/pickBy";
-import { useWindowDimensions } from "react-native";
 
 import { DateField } from "@/components/forms/DateField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -20,6 +19,7 @@ import {
 import { DurationField } from "./DurationField";
 import { JobField } from "./JobField";
 import { TeamPanel } from "./TeamPanel";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // Below this width, in points at normal font size, an icon would make the half-width date wrap.
 const MIN_WIDTH_FOR_ICONS = 350;
@@ -45,8 +45,8 @@ export function AppointmentForm({ title, appointment, leadingContent, onSave }) 
   const start = getStart(form.values);
   const durationMin = getDurationMin(form.values);
   const end = isValidDuration(durationMin) ? addMinutes(start, durationMin) : null;
-  const { width, fontScale } = useWindowDimensions();
-  const iconProps = width / fontScale < MIN_WIDTH_FOR_ICONS ? { icon: null } : {};
+  const { width } = useScaledWindowSize();
+  const iconProps = width < MIN_WIDTH_FOR_ICONS ? { icon: null } : {};
 
   return (
     <FormScreen form={form} title={title} submitLabel="Save appointment">

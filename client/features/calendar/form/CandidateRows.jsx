@@ -1,5 +1,3 @@
-import { useWindowDimensions } from "react-native";
-
 import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
@@ -8,6 +6,7 @@ import { formatTimeRange } from "@/domain/appointmentInterval";
 import { PROJECT_TYPES } from "@/domain/jobs";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // Below this width, in points at normal font size, the badge would squeeze the name.
 const MIN_WIDTH_FOR_BADGE = 360;
@@ -15,8 +14,8 @@ const BEST_MATCH_LABEL = "Best match";
 
 /** @param {{ candidate: import("@/domain/teamRanking").Candidate }} props Further props go to `SelectableRow`. */
 export function FreeCandidateRow({ candidate: { member, hasSkill }, projectType, isBestMatch, ...rowProps }) {
-  const { width, fontScale } = useWindowDimensions();
-  const hasBadge = isBestMatch && width / fontScale >= MIN_WIDTH_FOR_BADGE;
+  const { width } = useScaledWindowSize();
+  const hasBadge = isBestMatch && width >= MIN_WIDTH_FOR_BADGE;
   const skillText = hasSkill && `${PROJECT_TYPES[projectType].label} skill`;
 
   return (

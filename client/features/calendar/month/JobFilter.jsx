@@ -1,11 +1,10 @@
-import { useWindowDimensions } from "react-native";
-
 import { Chip } from "@/components/Chip";
 import { IconTile } from "@/components/IconTile";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { SelectableRow } from "@/components/lists/SelectableRow";
 import { useSheet } from "@/components/overlays/useSheet";
 import { JobPickerSheet } from "@/components/records/JobPickerSheet";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // Below this width, in points at normal font size, the header has room for one short word.
 const MIN_WIDTH_FOR_FULL_LABEL = 360;
@@ -16,7 +15,7 @@ const MIN_WIDTH_FOR_FULL_LABEL = 360;
  * @param {{ job?: import("@/domain/jobs").Job }} props
  */
 export function JobFilter({ job, onChange }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useScaledWindowSize();
   const { openSheet, closeSheet, sheetProps } = useSheet();
   const label = job?.title ?? "All projects";
 
@@ -41,7 +40,7 @@ export function JobFilter({ job, onChange }) {
     <>
       <Chip
         icon="funnel-outline"
-        label={!job && width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL ? label : "Filter"}
+        label={!job && width >= MIN_WIDTH_FOR_FULL_LABEL ? label : "Filter"}
         accessibilityLabel={`Project filter: ${label}`}
         isSelected={Boolean(job)}
         onPress={openSheet}

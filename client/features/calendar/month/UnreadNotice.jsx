@@ -1,6 +1,6 @@
 import groupBy from "lodash/groupBy";
 import partition from "lodash/partition";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -19,6 +19,7 @@ import { toCalendarDate } from "@/utils/dates";
 import { formatCount } from "@/utils/text";
 
 import { AgendaRow } from "./AgendaRow";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 /** Counts the unread appointments of all days, and lists them in a sheet. */
 export function UnreadNotice() {
@@ -26,7 +27,7 @@ export function UnreadNotice() {
   const isOwner = useIsOwner();
   const { markRead } = useAppointmentActions();
   const { openSheet, closeSheet, sheetProps } = useSheet();
-  const [isMarkingAll, setIsMarkingAll] = useState(false);
+  const { isRunning: isMarkingAll, runTask } = useExclusiveTask();
   const unreadCount = unreadAppointments.length;
 
   if (unreadCount === 0 && sheetProps.isOpen) {
@@ -35,9 +36,7 @@ export function UnreadNotice() {
 
   async function markAllRead() {
     closeSheet();
-    setIsMarkingAll(true);
-    await runWithFeedback(() => markRead(unreadAppointments), "All marked as read");
-    setIsMarkingAll(false);
+    await runTask(() => runWithFeedback(() => markRead(unreadAppointments), "All marked as read"));
   }
 
   return (

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from "react";
 
 import { fetchDeletedCustomers } from "@/api/customers";
-import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
@@ -51,15 +51,7 @@ export function DeletedCustomersScreen() {
   const header = customers?.length > 0 && (
     <>
       <OfflineBanner activity="Restoring" />
-      {error && !isOffline && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message="Couldn't update the list."
-          actionLabel="Try again"
-          onPress={refreshResource}
-        />
-      )}
+      {error && !isOffline && <ErrorBanner message="Couldn't update the list." onRetry={refreshResource} />}
       <Text color="textSecondary" className="px-1">
         Tap a customer to restore them. After 30 days they are erased for good.
       </Text>

@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { restoreCustomer } from "@/api/customers";
-import { Banner } from "@/components/Banner";
+import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
@@ -90,7 +90,7 @@ function RestoreAction({ customer, onRestored }) {
   return (
     <>
       <OfflineBanner activity="Restoring" />
-      {errorMessage && !isOffline && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />}
+      {!isOffline && <ErrorBanner message={errorMessage} />}
       <Button label="Restore customer" isLoading={isRestoring} isDisabled={isOffline} onPress={submitRestore} />
     </>
   );

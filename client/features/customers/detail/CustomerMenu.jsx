@@ -2,39 +2,31 @@ import { router } from "expo-router";
 
 import { copyText } from "@/components/deviceActions";
 import { IconButton } from "@/components/IconButton";
-import { closeScreen } from "@/components/layout/navigation";
-import { confirmAction } from "@/components/overlays/dialog";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
-import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { CustomerPickerSheet } from "@/components/records/CustomerPickerSheet";
 import { describeDeletedChildren } from "@/domain/deletionSummary";
 import { getRecords } from "@/store/records";
-import { useRuntime } from "@/store/runtime";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
 /** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props */
 export function CustomerMenu({ customer, hasInvoices }) {
-  const { deleteRecord } = useRuntime();
+  const confirmDeletion = useRecordDeletion("customers");
   const { openSheet, sheetProps } = useSheet();
   const mergeSheet = useSheet();
 
-  async function deleteCustomer() {
+  function deleteCustomer() {
     const childrenText = describeDeletedChildren(getRecords(), "customers", customer.id);
     const paragraphs = [
       childrenText && `This also deletes ${childrenText}.`,
       hasInvoices && "Invoices stay under Documents.",
       "You can restore them from Recently deleted for 30 days.",
     ];
-    const isConfirmed = await confirmAction({
+    return confirmDeletion(customer.id, {
       title: `Delete ${customer.name}?`,
       message: paragraphs.filter(Boolean).join("\n\n"),
-      confirmLabel: "Delete",
-      isDestructive: true,
+      successMessage: "Customer deleted",
     });
-    if (isConfirmed) {
-      closeScreen();
-      await runWithFeedback(() => deleteRecord("customers", customer.id), "Customer deleted");
-    }
   }
 
   function copyDetails() {

@@ -2,11 +2,11 @@ import { object } from "yup";
 
 import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
-import { confirmAction } from "@/components/overlays/dialog";
-import { runWithFeedback, showToast } from "@/components/overlays/toast";
+import { showToast } from "@/components/overlays/toast";
 import { TextButton } from "@/components/TextButton";
 import { noteSchema } from "@/domain/validation";
 import { useRuntime } from "@/store/runtime";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
 const customerNoteSchema = object({ text: noteSchema.required("Write the note first.") });
 
@@ -16,7 +16,8 @@ const customerNoteSchema = object({ text: noteSchema.required("Write the note fi
  * @param {{ note?: import("@/api/schema").components["schemas"]["CustomerNoteResponse"] }} props
  */
 export function NoteSheet({ customerId, note, ...sheetProps }) {
-  const { createRecord, updateRecord, deleteRecord } = useRuntime();
+  const { createRecord, updateRecord } = useRuntime();
+  const confirmDeletion = useRecordDeletion("customerNotes");
 
   async function saveNote(values, changedValues) {
     await (note
@@ -25,17 +26,13 @@ export function NoteSheet({ customerId, note, ...sheetProps }) {
     showToast("Note saved");
   }
 
-  async function deleteNote() {
-    const question = {
+  function deleteNote() {
+    return confirmDeletion(note.id, {
       title: "Delete this note?",
       message: "This can't be undone.",
-      confirmLabel: "Delete",
-      isDestructive: true,
-    };
-    if (await confirmAction(question)) {
-      sheetProps.onClose();
-      await runWithFeedback(() => deleteRecord("customerNotes", note.id), "Note deleted");
-    }
+      successMessage: "Note deleted",
+      onConfirm: sheetProps.onClose,
+    });
   }
 
   return (

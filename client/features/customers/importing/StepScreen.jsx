@@ -1,4 +1,4 @@
-import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/Banner";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { useIsOffline } from "@/store/syncStore";
@@ -21,7 +21,7 @@ export function StepScreen({ flow, title = "Import customers", actions, children
   const footer = actions && (
     <>
       <OfflineBanner activity="Importing" />
-      {errorMessage && !isOffline && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />}
+      {!isOffline && <ErrorBanner message={errorMessage} />}
       {actions}
     </>
   );

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useFormatter } from "@/adapters/useFormatter";
 import { mergeCustomers } from "@/api/customers";
 import { Avatar } from "@/components/Avatar";
-import { Banner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -100,7 +100,7 @@ function MergeChoice({ customers, isMerging, errorMessage, onMerge }) {
 
   const footer = (
     <>
-      {errorMessage && <Banner tone="danger" icon="alert-circle-outline" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <Button
         label="Merge customers"
         icon="git-merge-outline"

@@ -1,6 +1,7 @@
 import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/Text";
+import { ProgressBar } from "@/components/ProgressBar";
 
 /** `share` is the length of the bar, from 0 to 1. The reports add a `subtitle` and the `calculation`. */
 export function RankingRow({ title, subtitle, value, share, isLoss, calculation, onPress }) {
@@ -31,12 +32,7 @@ export function RankingRow({ title, subtitle, value, share, isLoss, calculation,
           </Text>
         )}
       </View>
-      <View className="h-2 overflow-hidden rounded-full bg-surface-variant">
-        <View
-          className={`h-2 rounded-full ${isLoss ? "bg-danger" : "bg-accent"}`}
-          style={{ width: `${share * 100}%` }}
-        />
-      </View>
+      <ProgressBar share={share} color={isLoss ? "danger" : "accent"} />
       {Boolean(calculation) && (
         <Text variant="caption" color="textSecondary">
           {calculation}

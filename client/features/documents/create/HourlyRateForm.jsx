@@ -1,19 +1,13 @@
-import { object } from "yup";
-
 import { FormIntro } from "@/components/forms/FormIntro";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
-import { centsSchema } from "@/domain/validation";
-import { useBusiness } from "@/store/records";
+import { ownerRateSchema } from "@/domain/validation";
 import { useRuntime } from "@/store/runtime";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";
-
-const hourlyRateSchema = object({ defaultHourlyRate: centsSchema.required("Enter your hourly rate.") });
+import { OwnerRateField } from "@/components/records/BusinessFields";
 
 /** Stores the business's `defaultHourlyRate` and passes it to `onSaved`. */
 export function HourlyRateForm({ kind, onSaved }) {
-  const { currency } = useBusiness();
   const { updateRecord } = useRuntime();
 
   async function saveHourlyRate(values) {
@@ -23,21 +17,13 @@ export function HourlyRateForm({ kind, onSaved }) {
 
   const form = useForm({
     initialValues: { defaultHourlyRate: "" },
-    schema: hourlyRateSchema,
+    schema: ownerRateSchema,
     onSubmit: saveHourlyRate,
   });
   return (
     <FormScreen form={form} submitLabel={`Create ${kind}`}>
       <FormIntro title="What do you charge?" message="Set the rate for your own hours." />
-      <TextField
-        name="defaultHourlyRate"
-        label="Your hourly rate"
-        icon="time-outline"
-        keyboard="decimal"
-        suffix={currency}
-        hint="Before margin and VAT. You can change it in your business profile."
-        autoFocus
-      />
+      <OwnerRateField hint="Before margin and VAT. You can change it in your business profile." autoFocus />
     </FormScreen>
   );
 }

@@ -1,8 +1,6 @@
 import { router } from "expo-router";
-import { useRef } from "react";
 
 import { IconButton } from "@/components/IconButton";
-import { closeScreen } from "@/components/layout/navigation";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { confirmAction } from "@/components/overlays/dialog";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
@@ -13,7 +11,6 @@ import { buildDuplicate } from "@/domain/documentDrafts";
 import { getTitle } from "@/domain/pdf/wording";
 import { useToday } from "@/store/clock";
 import { useRecord } from "@/store/records";
-import { useRuntime } from "@/store/runtime";
 import { joinDetails } from "@/utils/text";
 
 import { confirmMarkSent } from "../sendConfirmation";
@@ -21,6 +18,8 @@ import { getDocument } from "../useDocument";
 import { useDocumentWrites } from "../useDocumentWrites";
 import { BusinessDetailsSheet } from "./BusinessDetailsSheet";
 import { useDraftChecks } from "./useDraftChecks";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 /**
  * The title, and the menu of the actions that the document's kind and status allow.
@@ -30,15 +29,15 @@ import { useDraftChecks } from "./useDraftChecks";
 export function DocumentHeader({ document }) {
   const { id, kind, status, number, jobId, customerId } = document;
   const { createDraft, changeStatus } = useDocumentWrites();
-  const { deleteRecord } = useRuntime();
+  const confirmDeletion = useRecordDeletion("documents");
   const job = useRecord("jobs", jobId);
   const customer = useRecord("customers", customerId);
   const today = useToday();
   const menuSheet = useSheet();
   const jobSheet = useSheet();
   const { checkDraft, detailsSheetProps } = useDraftChecks(document, markSent);
-  // A second tap can arrive before the next render, and each duplicate consumes a document number.
-  const isDuplicatingRef = useRef(false);
+  // Each duplicate consumes a document number.
+  const { runTask } = useExclusiveTask();
   const documentName = number ?? `this ${kind}`;
 
   function requestMarkSent() {
@@ -62,11 +61,7 @@ export function DocumentHeader({ document }) {
       const duplicateId = await createDraft(buildDuplicate(document, { jobId: targetJob.id, today }));
       router.push(`/documents/${duplicateId}`);
     }
-    if (!isDuplicatingRef.current) {
-      isDuplicatingRef.current = true;
-      await runWithFeedback(openDuplicate, "Duplicated as a new draft");
-      isDuplicatingRef.current = false;
-    }
+    await runTask(() => runWithFeedback(openDuplicate, "Duplicated as a new draft"));
   }
 
   async function markVoid() {
@@ -81,17 +76,12 @@ export function DocumentHeader({ document }) {
     }
   }
 
-  async function deleteQuote() {
-    const isConfirmed = await confirmAction({
+  function deleteQuote() {
+    return confirmDeletion(id, {
       title: `Delete ${documentName}?`,
       message: "The quote and its lines are deleted for good. The job stays.",
-      confirmLabel: "Delete",
-      isDestructive: true,
+      successMessage: "Quote deleted",
     });
-    if (isConfirmed) {
-      closeScreen();
-      await runWithFeedback(() => deleteRecord("documents", id), "Quote deleted");
-    }
   }
 
   const items = [

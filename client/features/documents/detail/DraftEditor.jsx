@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/layout/Screen";
@@ -14,6 +14,7 @@ import { SubtotalRows, TotalRows } from "./DocumentTotals";
 import { GeneratePdfButton } from "./GeneratePdfButton";
 import { LabourLines } from "./LabourLines";
 import { PriceRows } from "./PriceRows";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // Below this height, in points at normal font size, the full calculation in the footer would crowd out the lines.
 const MIN_HEIGHT_FOR_FULL_FOOTER = 700;
@@ -25,8 +26,8 @@ const MIN_HEIGHT_FOR_FULL_FOOTER = 700;
  */
 export function DraftEditor({ document }) {
   const { updateDraft } = useDocumentWrites();
-  const { height, fontScale } = useWindowDimensions();
-  const isFooterCompact = height / fontScale < MIN_HEIGHT_FOR_FULL_FOOTER;
+  const { height } = useScaledWindowSize();
+  const isFooterCompact = height < MIN_HEIGHT_FOR_FULL_FOOTER;
   const { labourLines, materialLines, currency } = document;
   const saveChanges = (changedFields) => updateDraft(document.id, changedFields);
 

@@ -1,8 +1,6 @@
 import { router, useFocusEffect, useLocalSearchParams } from "expo-router";
 import { useCallback } from "react";
 
-import { Card } from "@/components/Card";
-import { AddRow } from "@/components/lists/AddRow";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheet } from "@/components/overlays/useSheet";
 import { JobPickerSheet } from "@/components/records/JobPickerSheet";
@@ -17,7 +15,7 @@ function openNewDocument(jobId, kind) {
 
 /** Asks for the kind of a new document, then for its job. */
 export function NewDocumentSheets(kindSheetProps) {
-  const { value: kind, openSheet, closeSheet, sheetProps } = useSheet();
+  const { value: kind, openSheet, sheetProps } = useSheet();
   const { openCreateForm } = usePlanLimit("jobs");
   const { jobId: createdJobId } = useLocalSearchParams();
 
@@ -31,21 +29,12 @@ export function NewDocumentSheets(kindSheetProps) {
     }, [createdJobId, kind]),
   );
 
-  function createJob() {
-    closeSheet();
-    openCreateForm("/jobs/new?returnTo=/documents");
-  }
-
   const kindItems = Object.entries(DOCUMENT_KINDS).map(([value, appearance]) => ({
     ...appearance,
     subtitle: KIND_DESCRIPTIONS[value],
     onPress: () => openSheet(value),
   }));
-  const newJobRow = (
-    <Card>
-      <AddRow label="New job" onPress={createJob} />
-    </Card>
-  );
+  const addAction = { label: "New job", onPress: () => openCreateForm("/jobs/new?returnTo=/documents") };
 
   return (
     <>
@@ -53,7 +42,7 @@ export function NewDocumentSheets(kindSheetProps) {
       <JobPickerSheet
         {...sheetProps}
         title={`Job for this ${kind}`}
-        header={newJobRow}
+        addAction={addAction}
         onSelect={(job) => openNewDocument(job.id, kind)}
       />
     </>

@@ -1,5 +1,4 @@
 import { useNavigation } from "expo-router";
-import { useRef, useState } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { useFormatter } from "@/adapters/useFormatter";
@@ -13,6 +12,7 @@ import { useBusiness } from "@/store/records";
 
 import { confirmMarkSent } from "../sendConfirmation";
 import { useDocumentWrites } from "../useDocumentWrites";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 /** @param {import("@/domain/documentStatus").Document} document */
 export function usePdfSharing(document) {
@@ -23,9 +23,8 @@ export function usePdfSharing(document) {
   const logoDataUri = useBusinessLogo();
   const { recordPdfGeneration, changeStatus } = useDocumentWrites();
   const { recordGeneratedDocument } = useRatingPrompt();
-  const [isSharing, setIsSharing] = useState(false);
-  // Android rejects a second share sheet, and the second tap of a double tap can arrive before the next render.
-  const isLockedRef = useRef(false);
+  // Android rejects a second share sheet.
+  const { isRunning: isSharing, runTask } = useExclusiveTask();
 
   async function printAndShare() {
     const generatedAt = new Date();
@@ -48,14 +47,7 @@ export function usePdfSharing(document) {
   }
 
   async function sharePdf() {
-    if (isLockedRef.current) {
-      return;
-    }
-    isLockedRef.current = true;
-    setIsSharing(true);
-    const isShared = await runWithFeedback(printAndShare);
-    isLockedRef.current = false;
-    setIsSharing(false);
+    const isShared = await runTask(() => runWithFeedback(printAndShare));
     if (isShared) {
       await offerMarkSent();
       await recordGeneratedDocument(document.id);

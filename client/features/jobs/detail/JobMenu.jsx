@@ -1,21 +1,18 @@
 import { IconButton } from "@/components/IconButton";
-import { closeScreen } from "@/components/layout/navigation";
-import { confirmAction } from "@/components/overlays/dialog";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
-import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { describeDeletedChildren } from "@/domain/deletionSummary";
 import { usePlanLimit } from "@/store/plan";
 import { getRecords } from "@/store/records";
-import { useRuntime } from "@/store/runtime";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
 /** @param {{ job: import("@/domain/jobs").Job }} props */
 export function JobMenu({ job, hasInvoices }) {
-  const { deleteRecord } = useRuntime();
+  const confirmDeletion = useRecordDeletion("jobs");
   const { openCreateForm } = usePlanLimit("jobs");
   const { openSheet, sheetProps } = useSheet();
 
-  async function deleteJob() {
+  function deleteJob() {
     const childrenText = describeDeletedChildren(getRecords(), "jobs", job.id);
     const message = [
       childrenText && `This also deletes ${childrenText}.`,
@@ -24,10 +21,7 @@ export function JobMenu({ job, hasInvoices }) {
     ]
       .filter(Boolean)
       .join(" ");
-    if (await confirmAction({ title: `Delete ${job.title}?`, message, confirmLabel: "Delete", isDestructive: true })) {
-      closeScreen();
-      await runWithFeedback(() => deleteRecord("jobs", job.id), "Job deleted");
-    }
+    return confirmDeletion(job.id, { title: `Delete ${job.title}?`, message, successMessage: "Job deleted" });
   }
 
   const items = [

@@ -4,8 +4,6 @@ import { useEffect, useEffectEvent } from "react";
 
 import { PickerField } from "@/components/forms/PickerField";
 import { useFormField } from "@/components/forms/useFormField";
-import { AddRow } from "@/components/lists/AddRow";
-import { RowGroup } from "@/components/lists/RowGroup";
 import { useSheet } from "@/components/overlays/useSheet";
 import { CustomerPickerSheet } from "@/components/records/CustomerPickerSheet";
 import { getDefaultSite, isCustomSite } from "@/domain/jobSites";
@@ -17,7 +15,7 @@ export function CustomerField() {
   const { values, setValues } = useFormikContext();
   const { error } = useFormField("customerId");
   const customer = useRecord("customers", values.customerId);
-  const { openSheet, closeSheet, sheetProps } = useSheet();
+  const { openSheet, sheetProps } = useSheet();
   const { openCreateForm } = usePlanLimit("customers");
   const pathname = usePathname();
   const { customerId: returnedCustomerId } = useLocalSearchParams();
@@ -32,16 +30,10 @@ export function CustomerField() {
   const selectReturnedCustomer = useEffectEvent((customerId) => selectCustomer(getRecords().customers[customerId]));
   useEffect(() => selectReturnedCustomer(returnedCustomerId), [returnedCustomerId]);
 
-  function addCustomer() {
-    closeSheet();
-    openCreateForm(`/customers/new?returnTo=${encodeURIComponent(pathname)}`);
-  }
-
-  const pickerHeader = (
-    <RowGroup>
-      <AddRow label="New customer" onPress={addCustomer} />
-    </RowGroup>
-  );
+  const addAction = {
+    label: "New customer",
+    onPress: () => openCreateForm(`/customers/new?returnTo=${encodeURIComponent(pathname)}`),
+  };
   return (
     <>
       <PickerField
@@ -53,7 +45,7 @@ export function CustomerField() {
         isRequired
         onPress={openSheet}
       />
-      <CustomerPickerSheet {...sheetProps} header={pickerHeader} onSelect={selectCustomer} />
+      <CustomerPickerSheet {...sheetProps} addAction={addAction} onSelect={selectCustomer} />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useFormatter } from "@/adapters/useFormatter";
 import { FormSheet } from "@/components/forms/FormSheet";
-import { confirmAction } from "@/components/overlays/dialog";
-import { runWithFeedback, showToast } from "@/components/overlays/toast";
+import { showToast } from "@/components/overlays/toast";
 import { DeletedRecordBanner } from "@/components/records/editedRecord";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
@@ -13,10 +12,12 @@ import { joinDetails } from "@/utils/text";
 import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
 import { useEntryJobTitle } from "./TimeEntryRow";
 import { useWorker } from "./workers";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
 /** @param {{ entry: import("@/domain/hours").TimeEntry }} props `entry` is the record as it was when the sheet opened. */
 export function EditTimeEntrySheet({ entry, ...sheetProps }) {
-  const { updateRecord, deleteRecord } = useRuntime();
+  const { updateRecord } = useRuntime();
+  const confirmDeletion = useRecordDeletion("timeEntries");
   const { formatDate, formatInputNumber, formatHours } = useFormatter();
   const isOwner = useIsOwner();
   const jobTitle = useEntryJobTitle(entry);
@@ -28,17 +29,13 @@ export function EditTimeEntrySheet({ entry, ...sheetProps }) {
     showToast("Hours saved");
   }
 
-  async function deleteEntry() {
-    const isConfirmed = await confirmAction({
+  function deleteEntry() {
+    return confirmDeletion(entry.id, {
       title: "Delete these hours?",
       message: `This removes ${formatHours(entry.hours)} on ${formatDate(entry.date, "longDay")}.`,
-      confirmLabel: "Delete",
-      isDestructive: true,
+      successMessage: "Hours deleted",
+      onConfirm: sheetProps.onClose,
     });
-    if (isConfirmed) {
-      sheetProps.onClose();
-      await runWithFeedback(() => deleteRecord("timeEntries", entry.id), "Hours deleted");
-    }
   }
 
   return (

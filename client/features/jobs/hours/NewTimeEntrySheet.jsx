@@ -5,24 +5,20 @@ import { string } from "yup";
 import { useFormatter } from "@/adapters/useFormatter";
 import { ChipField } from "@/components/forms/ChipField";
 import { FormSheet } from "@/components/forms/FormSheet";
-import { PickerField } from "@/components/forms/PickerField";
-import { useFormField } from "@/components/forms/useFormField";
 import { showToast } from "@/components/overlays/toast";
-import { useSheet } from "@/components/overlays/useSheet";
-import { JobPickerSheet } from "@/components/records/JobPickerSheet";
 import { centsSchema } from "@/domain/validation";
 import { useToday } from "@/store/clock";
 import { buildRecordIdSchema } from "@/store/recordIdSchema";
-import { getRecords, useBusiness, useRecord } from "@/store/records";
+import { getRecords, useBusiness } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useIsOwner, useUser } from "@/store/sessionStore";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";
-import { joinDetails } from "@/utils/text";
 
-import { OwnerRateField } from "./OwnerRateField";
 import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
 import { useWorkday } from "./useWorkday";
 import { useWorkerOptions } from "./workers";
+import { JobPickerField } from "@/components/records/JobPickerField";
+import { OwnerRateField } from "@/components/records/BusinessFields";
 
 const newTimeEntrySchema = timeEntrySchema.shape({
   jobId: buildRecordIdSchema("jobs", "Choose a job."),
@@ -59,31 +55,10 @@ export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }
       submitLabel="Save hours"
       onSubmit={createEntry}
     >
-      {canChangeJob && <JobField />}
+      {canChangeJob && <JobPickerField />}
       {isOwner && <WorkerFields />}
       <WorkdayFields />
     </FormSheet>
-  );
-}
-
-function JobField() {
-  const { value: jobId, error, setValue } = useFormField("jobId");
-  const job = useRecord("jobs", jobId);
-  const customer = useRecord("customers", job?.customerId);
-  const { openSheet, sheetProps } = useSheet();
-
-  return (
-    <>
-      <PickerField
-        label="Job"
-        icon="construct-outline"
-        placeholder="Choose a job"
-        text={joinDetails(job?.title, customer?.name)}
-        error={error}
-        onPress={openSheet}
-      />
-      <JobPickerSheet {...sheetProps} onSelect={({ id }) => setValue(id)} />
-    </>
   );
 }
 

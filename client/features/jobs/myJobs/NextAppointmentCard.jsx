@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
@@ -16,6 +16,7 @@ import { useNow } from "@/store/clock";
 import { useRecord } from "@/store/records";
 import { useViewerId } from "@/store/sessionStore";
 import { joinDetails, joinLines } from "@/utils/text";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // In points at normal font size. Below it, the icon would make the arrival button's label wrap.
 const MIN_WIDTH_FOR_ARRIVAL_ICON = 350;
@@ -25,7 +26,7 @@ export function NextAppointmentCard({ appointment, isArrivalDue }) {
   const { markRead, recordArrival } = useAppointmentActions();
   const { title, site, customerId } = useRecord("jobs", appointment.jobId);
   const customer = useRecord("customers", customerId);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useScaledWindowSize();
   const shortcuts = [
     site.address && { label: "Directions", icon: "navigate", onPress: () => openDirections(site.address) },
     customer?.phone && { label: "Call", icon: "call", onPress: () => startCall(customer.phone) },
@@ -63,7 +64,7 @@ export function NextAppointmentCard({ appointment, isArrivalDue }) {
             <View className="flex-1">
               <Button
                 label="I've arrived"
-                icon={width / fontScale >= MIN_WIDTH_FOR_ARRIVAL_ICON ? "checkmark" : undefined}
+                icon={width >= MIN_WIDTH_FOR_ARRIVAL_ICON ? "checkmark" : undefined}
                 onPress={() => runWithFeedback(saveArrival, "Arrival recorded")}
               />
             </View>

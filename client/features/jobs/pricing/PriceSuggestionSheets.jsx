@@ -1,20 +1,16 @@
-import { object } from "yup";
-
 import { FormSheet } from "@/components/forms/FormSheet";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Text } from "@/components/Text";
 import { listAssignedStaffIds } from "@/domain/jobs";
-import { centsSchema } from "@/domain/validation";
+import { ownerRateSchema } from "@/domain/validation";
 import { useBusiness, useRecordsWhere } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";
 
-import { OwnerRateField } from "../hours/OwnerRateField";
 import { PlannedHoursSheet } from "../hours/PlannedHoursSheet";
 import { useWorkerOptions } from "../hours/workers";
 import { PriceSuggestion } from "./PriceSuggestion";
-
-const ownerRateSchema = object({ defaultHourlyRate: centsSchema.required("Enter what you charge per hour.") });
+import { OwnerRateField } from "@/components/records/BusinessFields";
 
 /**
  * Asks for the planned hours and the owner's rate where they are missing, then shows the suggested price.

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { regeneratePassword } from "@/api/staff";
@@ -18,6 +17,7 @@ import { getFirstName } from "@/utils/text";
 
 import { CredentialsSheet } from "../CredentialsSheet";
 import { InvitationSheet } from "./InvitationSheet";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 /** @param {{ member: import("@/api/schema").components["schemas"]["StaffResponse"] }} props */
 export function LoginSection({ member }) {
@@ -25,7 +25,7 @@ export function LoginSection({ member }) {
   const colors = useColors();
   const isFreePlan = usePlan() === "free";
   const offlineText = useIsOffline() ? "Needs a connection" : null;
-  const [isRegenerating, setIsRegenerating] = useState(false);
+  const { isRunning: isRegenerating, runTask } = useExclusiveTask();
   const credentialsSheet = useSheet();
   const invitationSheet = useSheet();
 

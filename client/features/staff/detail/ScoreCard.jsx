@@ -9,6 +9,7 @@ import { useSheet } from "@/components/overlays/useSheet";
 import { Text } from "@/components/Text";
 import { listScoreParts } from "@/domain/staffScore";
 import { formatCount } from "@/utils/text";
+import { ProgressBar } from "@/components/ProgressBar";
 
 const formatPoints = ({ points, maxPoints }) => `${points} of ${maxPoints} points`;
 
@@ -69,9 +70,7 @@ function ScoreBar({ part }) {
           {formatPoints(part)}
         </Text>
       </View>
-      <View className="h-1.5 rounded-full bg-inverse-control">
-        <View className="h-1.5 rounded-full bg-accent" style={{ width: `${(part.points / part.maxPoints) * 100}%` }} />
-      </View>
+      <ProgressBar share={part.points / part.maxPoints} trackColor="inverseControl" height={6} />
     </View>
   );
 }
