@@ -45,3 +45,7 @@ export function convertAxiosError({ code, message, response }) {
 export function isJsonResponse(response) {
   return Boolean(response.headers["content-type"]?.startsWith("application/json"));
 }
+
+export function isPlanLimitError(error) {
+  return error?.code === "plan_limit_reached";
+}

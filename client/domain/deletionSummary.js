@@ -1,7 +1,7 @@
 import countBy from "lodash/countBy";
 
 import { listRemovals } from "@/sync/recordChanges";
-import { formatCount, formatList } from "@/utils/text";
+import { formatCount, formatList, formatTruncatedList } from "@/utils/text";
 
 const MAX_NAMED_JOB_COUNT = 3;
 const NOUNS = {
@@ -29,7 +29,5 @@ export function describeDeletedChildren(records, collection, recordId) {
 }
 
 function describeJobs(titles) {
-  const unnamedCount = titles.length - MAX_NAMED_JOB_COUNT;
-  const suffix = unnamedCount > 0 ? ` and ${unnamedCount} more` : "";
-  return `${formatCount(titles.length, "job")} (${titles.slice(0, MAX_NAMED_JOB_COUNT).join(", ")}${suffix})`;
+  return `${formatCount(titles.length, "job")} (${formatTruncatedList(titles, MAX_NAMED_JOB_COUNT)})`;
 }

@@ -6,7 +6,7 @@ import pick from "lodash/pick";
 import { toCalendarDate } from "@/utils/dates";
 
 import { calculateTotals } from "./totals";
-import { MAX_LINE_COUNT } from "./validation";
+import { MAX_LINE_COUNT, MAX_LINE_LENGTH } from "./validation";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 /** @typedef {Schemas["DocumentResponse"]} Document */
@@ -103,5 +103,5 @@ export function getShownContent(document) {
 /** @param {{ name: string } | undefined} member Undefined for the owner. */
 export function getDefaultLabourDescription(member) {
   // The prefix must not push a long name beyond the limit of a single-line text.
-  return member ? [...`Labour, ${member.name}`].slice(0, 200).join("").trim() : "Labour";
+  return member ? [...`Labour, ${member.name}`].slice(0, MAX_LINE_LENGTH).join("").trim() : "Labour";
 }

@@ -62,3 +62,8 @@ export function sumDocuments(documents, { currency, today }) {
   }
   return sums;
 }
+
+/** "Invoice · number pending" */
+export function getPendingNumberLabel(kind) {
+  return `${DOCUMENT_KINDS[kind].label} · number pending`;
+}

@@ -1,6 +1,6 @@
 import sumBy from "lodash/sumBy";
 
-import { calculateLineAmount } from "./totals";
+import { calculateLineAmount, sumMaterialAmounts } from "./totals";
 
 /**
  * Each time entry counts at the hourly cost that was stored with it.
@@ -11,6 +11,6 @@ import { calculateLineAmount } from "./totals";
  */
 export function calculateJobCosts(job, timeEntries) {
   const labourCost = sumBy(timeEntries, ({ hours, hourlyCost }) => calculateLineAmount(hours, hourlyCost));
-  const materialCost = sumBy(job.materialLines, ({ qty, unitPrice }) => calculateLineAmount(qty, unitPrice));
+  const materialCost = sumMaterialAmounts(job.materialLines);
   return { labourCost, materialCost, totalCost: labourCost + materialCost };
 }

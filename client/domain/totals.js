@@ -15,6 +15,11 @@ export function calculateLineAmount(quantity, unitCents) {
   return Number(divideHalfUp(toScaledInteger(quantity, QUANTITY_SCALE) * BigInt(unitCents), QUANTITY_SCALE));
 }
 
+/** @param {Document["materialLines"]} materialLines */
+export function sumMaterialAmounts(materialLines) {
+  return sumBy(materialLines, (line) => calculateLineAmount(line.qty, line.unitPrice));
+}
+
 function calculatePercentage(cents, percent) {
   return Number(divideHalfUp(BigInt(cents) * toScaledInteger(percent, PERCENT_SCALE), 100n * PERCENT_SCALE));
 }
@@ -25,7 +30,7 @@ function calculatePercentage(cents, percent) {
  */
 export function calculateTotals({ labourLines, materialLines, marginPct, vatPct }) {
   const labourAmount = sumBy(labourLines, (line) => calculateLineAmount(line.hours, line.rate));
-  const materialAmount = sumBy(materialLines, (line) => calculateLineAmount(line.qty, line.unitPrice));
+  const materialAmount = sumMaterialAmounts(materialLines);
   const subtotal = labourAmount + materialAmount;
   const total = subtotal + calculatePercentage(subtotal, marginPct);
   const vatAmount = calculatePercentage(total, vatPct);

@@ -8,7 +8,10 @@ import { number, object, string } from "yup";
 import { isAmbiguousDecimal, isMisreadAsThousands, parseDecimal } from "@/utils/parseDecimal";
 
 export const MAX_LINE_COUNT = 500;
+export const MAX_LINE_LENGTH = 200;
+export const MAX_MARGIN_PCT = 200;
 export const MAX_CENTS = 999_999_999;
+const MARGIN_MESSAGE = `Enter a margin from 0 to ${MAX_MARGIN_PCT}%.`;
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 
 function buildTextSchema(maxLength) {
@@ -19,7 +22,7 @@ function buildTextSchema(maxLength) {
     .max(maxLength, ({ value }) => `Use up to ${maxLength} characters. This has ${value.length}.`);
 }
 
-export const lineSchema = buildTextSchema(200);
+export const lineSchema = buildTextSchema(MAX_LINE_LENGTH);
 export const addressSchema = buildTextSchema(500);
 export const noteSchema = buildTextSchema(10_000);
 export const emailSchema = lineSchema.matches(EMAIL_PATTERN, "Enter a full address, like name@example.com.");
@@ -64,7 +67,7 @@ export const ownerRateSchema = object({ defaultHourlyRate: centsSchema.required(
 export const hoursSchema = buildRangeSchema({ min: 0.01, max: 10_000 }, "Enter hours above 0, up to 10000.").test(
   TWO_DECIMALS_TEST,
 );
-export const marginSchema = buildRangeSchema({ min: 0, max: 200 }, "Enter a margin from 0 to 200%.");
+export const marginSchema = buildRangeSchema({ min: 0, max: MAX_MARGIN_PCT }, MARGIN_MESSAGE).required(MARGIN_MESSAGE);
 export const vatSchema = buildRangeSchema({ min: 0, max: 100 }, "Enter a VAT rate from 0 to 100%.");
 export const quantitySchema = buildRangeSchema(
   { min: 0.001, max: 1_000_000, decimalPlaces: 3 },

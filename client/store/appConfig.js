@@ -2,8 +2,8 @@ import { fetchConfig } from "@/api/config";
 
 import { useToday } from "./clock";
 import { useSessionStore } from "./sessionStore";
-import { deviceValues, useDeviceValue } from "./storedValues";
-import { useServerResource } from "./useServerResource";
+import { deviceValues } from "./storedValues";
+import { useCachedResource, useServerResource } from "./useServerResource";
 
 const RESOURCE_NAME = "config";
 
@@ -17,5 +17,5 @@ export function useAppConfigRefresh() {
 
 /** @returns {import("@/api/schema").components["schemas"]["AppConfig"] | undefined} */
 export function useAppConfig() {
-  return useDeviceValue(RESOURCE_NAME)?.data;
+  return useCachedResource(RESOURCE_NAME, deviceValues);
 }

@@ -24,9 +24,9 @@ const DETAILS_VALUE_NAME = "deviceEventDetails";
 // Two concurrent saves of one appointment would each create an event.
 const runExclusive = createMutex();
 const getUserId = () => useSessionStore.getState().user?.id;
-const getEventIdsByUserId = () => deviceValues.useStore.getState()[EVENT_IDS_VALUE_NAME] ?? {};
+const getEventIdsByUserId = () => deviceValues.getValue(EVENT_IDS_VALUE_NAME) ?? {};
 const getEventIds = (userId) => getEventIdsByUserId()[userId] ?? {};
-const getWrittenDetails = () => userValues.useStore.getState()[DETAILS_VALUE_NAME] ?? {};
+const getWrittenDetails = () => userValues.getValue(DETAILS_VALUE_NAME) ?? {};
 
 /** Creates the appointment's event, or updates the one that exists. The caller has obtained the permission. */
 export function saveDeviceEvent(deviceCalendar, appointmentId) {

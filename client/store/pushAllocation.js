@@ -1,9 +1,8 @@
 import { fetchPushAllocation } from "@/api/pushes";
 
 import { useUser } from "./sessionStore";
-import { useUserValue } from "./storedValues";
 import { useSyncStore } from "./syncStore";
-import { useServerResource } from "./useServerResource";
+import { useCachedResource, useServerResource } from "./useServerResource";
 
 const RESOURCE_NAME = "pushAllocation";
 // Bounds the stored value. It covers all 30 days of a capped plan; without a cap, the device derives the rest.
@@ -23,5 +22,5 @@ export function usePushAllocationRefresh() {
 
 /** @returns {import("@/api/schema").components["schemas"]["PushAllocation"] | undefined} */
 export function usePushAllocation() {
-  return useUserValue(RESOURCE_NAME)?.data;
+  return useCachedResource(RESOURCE_NAME);
 }

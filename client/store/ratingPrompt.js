@@ -10,7 +10,7 @@ export function useRatingPrompt() {
 
   /** Never rejects: the user did not ask for the prompt, so its failure is not reported. */
   async function recordGeneratedDocument(documentId) {
-    const storedHistory = deviceValues.useStore.getState()[VALUE_NAME];
+    const storedHistory = deviceValues.getValue(VALUE_NAME);
     const { history, isPromptDue } = addGeneratedDocument(storedHistory, documentId, new Date());
     await deviceValues.setValue(VALUE_NAME, history);
     if (isPromptDue) {

@@ -10,6 +10,7 @@ function createValueStore() {
 
   return {
     useStore,
+    getValue: (name) => useStore.getState()[name],
 
     async loadValues(storage, parentKey) {
       const entries = await readJsonEntries(storage, await listStorageKeys(storage, parentKey));

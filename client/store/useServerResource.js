@@ -44,3 +44,8 @@ export function useServerResource(name, fetchResource, { refreshKey, isEnabled =
 
   return { data: cachedValue?.data, fetchedAt: cachedValue?.fetchedAt, error, refreshResource };
 }
+
+/** The `data` that `useServerResource` has cached under `name`. Sends no request. */
+export function useCachedResource(name, valueStore = userValues) {
+  return useStore(valueStore.useStore, (values) => values[name]?.data);
+}

@@ -8,6 +8,12 @@ export function formatList(items) {
   return items.length < 2 ? items.join("") : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
 }
 
+/** "a, b and 3 more" */
+export function formatTruncatedList(items, maxCount) {
+  const omittedCount = items.length - maxCount;
+  return items.slice(0, maxCount).join(", ") + (omittedCount > 0 ? ` and ${omittedCount} more` : "");
+}
+
 /** Joins the non-empty `parts` of a subtitle. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(" · ");

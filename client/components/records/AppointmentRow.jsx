@@ -3,14 +3,15 @@ import { router } from "expo-router";
 import { useFormatter } from "@/adapters/useFormatter";
 import { formatTimeRange } from "@/domain/appointmentInterval";
 import { JOB_STATUSES } from "@/domain/jobs";
-import { useRecord, useRecordsById } from "@/store/records";
-import { getFirstName, joinDetails } from "@/utils/text";
+import { useRecord } from "@/store/records";
+import { joinDetails } from "@/utils/text";
 
 import { Badge } from "../Badge";
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
 import { useDateTimeLabel } from "./dateLabels";
 import { UnsyncedMark } from "./UnsyncedMark";
+import { useTeamNames } from "@/store/useTeamNames";
 
 /** @param {{ appointment: import("@/domain/appointmentInterval").Appointment, hasDate?: boolean }} props */
 export function AppointmentRow({ appointment, hasDate = true }) {
@@ -30,10 +31,4 @@ export function AppointmentRow({ appointment, hasDate = true }) {
       onPress={() => router.push(`/appointments/${appointment.id}`)}
     />
   );
-}
-
-/** "Anna, Marek" */
-export function useTeamNames(staffIds) {
-  const staffById = useRecordsById("staff");
-  return staffIds.flatMap((staffId) => (staffById[staffId] ? getFirstName(staffById[staffId].name) : [])).join(", ");
 }

@@ -6,6 +6,7 @@ import { Avatar } from "../Avatar";
 import { HighlightedText } from "../HighlightedText";
 import { ListRow } from "../lists/ListRow";
 import { UnsyncedMark } from "./UnsyncedMark";
+import { getDistinctCompany } from "@/domain/customers";
 
 /**
  * With a `query`, shows and highlights the field that matched. Further props go to `ListRow`.
@@ -15,7 +16,7 @@ import { UnsyncedMark } from "./UnsyncedMark";
 export function CustomerRow({ customer, query, ...rowProps }) {
   const { countryCode } = useBusiness();
   const match = query ? describeMatch(customer, query, { countryCode }) : null;
-  const summaryText = (customer.company !== customer.name && customer.company) || joinLines(customer.address);
+  const summaryText = getDistinctCompany(customer) || joinLines(customer.address);
 
   return (
     <ListRow

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { DOCUMENT_KINDS, getStatusBadge, isUnpaid } from "@/domain/documentStatus";
+import { DOCUMENT_KINDS, getPendingNumberLabel, getStatusBadge, isUnpaid } from "@/domain/documentStatus";
 import { useToday } from "@/store/clock";
 import { joinDetails } from "@/utils/text";
 
@@ -32,7 +32,7 @@ export function DocumentRow({ document, title, subtitle }) {
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} />}
-      title={title ?? document.number ?? `${label}, number pending`}
+      title={title ?? document.number ?? getPendingNumberLabel(document.kind)}
       titleAccessory={<UnsyncedMark recordId={document.id} />}
       subtitle={subtitle ?? joinDetails(formatDate(document.issuedAt, "day"), dueText)}
       summary={summary}

@@ -1,4 +1,5 @@
 import uniq from "lodash/uniq";
+import { formatTruncatedList } from "@/utils/text";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 
@@ -82,10 +83,5 @@ export function listUnusedContent({ columns, skippedRows, unusedSheets, unusedPr
   };
   return Object.entries(itemsByLabel)
     .filter(([, items]) => items.length > 0)
-    .map(([label, items]) => ({ label, text: joinFirstItems(items) }));
-}
-
-function joinFirstItems(items) {
-  const unnamedCount = items.length - MAX_NAMED_ITEM_COUNT;
-  return items.slice(0, MAX_NAMED_ITEM_COUNT).join(", ") + (unnamedCount > 0 ? ` and ${unnamedCount} more` : "");
+    .map(([label, items]) => ({ label, text: formatTruncatedList(items, MAX_NAMED_ITEM_COUNT) }));
 }

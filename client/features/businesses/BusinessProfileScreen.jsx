@@ -11,21 +11,20 @@ import { showToast } from "@/components/overlays/toast";
 import { BusinessAddressField, OwnerRateField, PaymentDetailsField } from "@/components/records/BusinessFields";
 import { Text } from "@/components/Text";
 import { useBusiness } from "@/store/records";
-import { useRuntime } from "@/store/runtime";
-import { BUSINESS_RECORD_ID } from "@/sync/collections";
 
 import { buildFormValues, businessSchema } from "./businessSchema";
 import { LogoCard } from "./LogoCard";
 import { NumberingRows } from "./NumberingRows";
 import { OptionField } from "./OptionField";
 import { COUNTRY_OPTIONS, CURRENCY_OPTIONS, TIME_ZONE_OPTIONS } from "./profileOptions";
+import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 export function BusinessProfileScreen() {
-  const { updateRecord } = useRuntime();
+  const updateBusiness = useBusinessUpdate();
   const initialValues = buildFormValues(useBusiness(), useFormatter());
 
   async function saveProfile(_, changedValues) {
-    await updateRecord("businesses", BUSINESS_RECORD_ID, changedValues);
+    await updateBusiness(changedValues);
     showToast("Profile saved");
     closeScreen();
   }

@@ -12,7 +12,7 @@ export const businessSchema = object({
   taxId: lineSchema,
   currency: string().required(),
   defaultHourlyRate: centsSchema,
-  defaultMarginPct: marginSchema.required("Enter a margin from 0 to 200%."),
+  defaultMarginPct: marginSchema,
   defaultVatPct: vatSchema,
   paymentTermDays: number()
     .typeError(PAYMENT_TERM_MESSAGE)

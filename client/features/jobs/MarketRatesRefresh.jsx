@@ -1,8 +1,7 @@
 import { fetchMarketRates } from "@/api/marketRates";
 import { useToday } from "@/store/clock";
 import { useIsOwner } from "@/store/sessionStore";
-import { useUserValue } from "@/store/storedValues";
-import { useServerResource } from "@/store/useServerResource";
+import { useCachedResource, useServerResource } from "@/store/useServerResource";
 
 const RESOURCE_NAME = "marketRates";
 
@@ -14,5 +13,5 @@ export function MarketRatesRefresh() {
 
 /** @returns {import("@/api/schema").components["schemas"]["MarketRateResponse"][] | undefined} */
 export function useMarketRates() {
-  return useUserValue(RESOURCE_NAME)?.data;
+  return useCachedResource(RESOURCE_NAME);
 }

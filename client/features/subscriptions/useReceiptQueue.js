@@ -19,7 +19,7 @@ export function useReceiptQueue() {
 }
 
 function createReceiptQueue({ apiClient, requestSync }, valueName) {
-  const listReceipts = () => deviceValues.useStore.getState()[valueName] ?? [];
+  const listReceipts = () => deviceValues.getValue(valueName) ?? [];
   const removeReceipt = (receipt) => deviceValues.setValue(valueName, without(listReceipts(), receipt));
 
   // The server ignores a repeated or an older receipt, so concurrent submissions need no order.

@@ -11,6 +11,7 @@ import { formatDuration, formatTimeRange, getAppointmentInterval } from "@/domai
 import { useNow } from "@/store/clock";
 import { joinDetails } from "@/utils/text";
 import { getRelativeDayLabel } from "@/utils/dates";
+import { getDistinctCompany } from "@/domain/customers";
 
 // At a larger scale, "8:30 AM–12:30 PM" does not fit on one line.
 const MAX_TIME_FONT_SCALE = 1.1;
@@ -53,11 +54,7 @@ export function AppointmentSummary({ appointment, job, customer }) {
           <Text variant="figure" color="onInverse" role="heading">
             {job?.title ?? "Appointment"}
           </Text>
-          {customer && (
-            <Text color="onInverseMuted">
-              {joinDetails(customer.name, customer.company !== customer.name && customer.company)}
-            </Text>
-          )}
+          {customer && <Text color="onInverseMuted">{joinDetails(customer.name, getDistinctCompany(customer))}</Text>}
           <UnsyncedBadge recordId={appointment.id} />
         </View>
       </Card>

@@ -7,7 +7,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/lists/ListRow";
-import { useTeamNames } from "@/components/records/AppointmentRow";
+import { useTeamNames } from "@/store/useTeamNames";
 import { UnsyncedMark } from "@/components/records/UnsyncedMark";
 import { MAX_FONT_SCALE, Text } from "@/components/Text";
 import { getAppointmentInterval } from "@/domain/appointmentInterval";

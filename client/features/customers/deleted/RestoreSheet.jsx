@@ -17,6 +17,7 @@ import { useIsOffline } from "@/store/syncStore";
 
 import { OfflineBanner } from "@/components/records/OfflineBanner";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
+import { isPlanLimitError } from "@/api/errors";
 
 const ERROR_MESSAGES = {
   customer_merged: "This customer has since been merged into another one.",
@@ -69,7 +70,7 @@ function RestoreAction({ customer, onRestored }) {
       onRestored();
     } catch (error) {
       setStatus({ errorMessage: describeError(error, ERROR_MESSAGES) });
-      if (error.code === "plan_limit_reached") {
+      if (isPlanLimitError(error)) {
         openPaywall(limit);
       }
     }

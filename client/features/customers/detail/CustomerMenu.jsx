@@ -8,6 +8,7 @@ import { CustomerPickerSheet } from "@/components/records/CustomerPickerSheet";
 import { describeDeletedChildren } from "@/domain/deletionSummary";
 import { getRecords } from "@/store/records";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
+import { getDistinctCompany } from "@/domain/customers";
 
 /** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props */
 export function CustomerMenu({ customer, hasInvoices }) {
@@ -31,7 +32,10 @@ export function CustomerMenu({ customer, hasInvoices }) {
 
   function copyDetails() {
     const { name, company, phone, email, address } = customer;
-    copyText([name, company !== name && company, address, phone, email].filter(Boolean).join("\n"), "Details copied");
+    copyText(
+      [name, getDistinctCompany({ name, company }), address, phone, email].filter(Boolean).join("\n"),
+      "Details copied",
+    );
   }
 
   const items = [

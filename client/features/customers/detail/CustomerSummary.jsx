@@ -14,6 +14,7 @@ import { joinDetails } from "@/utils/text";
 
 import { ContactActions } from "./ContactActions";
 import { CustomerDetails } from "./CustomerDetails";
+import { getDistinctCompany } from "@/domain/customers";
 
 /** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props */
 export function CustomerSummary({ customer, jobs, documents, onSelectView }) {
@@ -21,7 +22,7 @@ export function CustomerSummary({ customer, jobs, documents, onSelectView }) {
   const { currency } = useBusiness();
   const { invoiced, unpaid, overdue } = sumDocuments(documents, { currency, today: useToday() });
   const isUnsynced = useIsUnsynced(customer.id);
-  const company = customer.company !== customer.name && customer.company;
+  const company = getDistinctCompany(customer);
   const sinceText = `${company ? "since" : "Customer since"} ${new Date(customer.createdAt).getFullYear()}`;
   const showDocuments = () => onSelectView("documents");
 

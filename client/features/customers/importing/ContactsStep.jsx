@@ -17,6 +17,7 @@ import { formatCount, joinDetails } from "@/utils/text";
 
 import { SelectionBar } from "./SelectionBar";
 import { StepScreen } from "./StepScreen";
+import { getDistinctCompany } from "@/domain/customers";
 
 /** @param {{ flow: import("./useImportFlow").ImportFlow }} props */
 export function ContactsStep({ flow }) {
@@ -33,7 +34,7 @@ export function ContactsStep({ flow }) {
     <SelectableRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={joinDetails(company !== name && company, (phones[0] ?? emails[0])?.value)}
+      subtitle={joinDetails(getDistinctCompany({ name, company }), (phones[0] ?? emails[0])?.value)}
       isSelected={selectedContactIds.has(id)}
       onPress={() => selectContacts(toggleSelection(selectedContactIds, [id]))}
     />

@@ -4,7 +4,7 @@ import { useRef, useState } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { importCustomers, previewContactsImport, previewFileImport } from "@/api/customers";
-import { isConnectionError } from "@/api/errors";
+import { isConnectionError, isPlanLimitError } from "@/api/errors";
 import { confirmAction } from "@/components/overlays/dialog";
 import { showErrorToast } from "@/components/overlays/toast";
 import { isNameColumnMissing } from "@/domain/customerImport/columns";
@@ -148,10 +148,10 @@ export function useImportFlow() {
     const errorMessage = isConnectionError(error) ? INTERRUPTED_MESSAGE : describeError(error, FILE_ERROR_MESSAGES);
     if (!navigation.isFocused()) {
       showErrorToast(`Your import didn't finish. ${errorMessage}`);
-    } else if (error.code === "plan_limit_reached") {
+    } else if (isPlanLimitError(error)) {
       openPaywall("customers");
     }
-    updateState({ step: "review", errorMessage: error.code === "plan_limit_reached" ? null : errorMessage });
+    updateState({ step: "review", errorMessage: isPlanLimitError(error) ? null : errorMessage });
   }
 
   return {

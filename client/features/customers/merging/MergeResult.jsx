@@ -7,6 +7,7 @@ import { describeRecordCounts } from "@/domain/customerRecordCounts";
 import { joinDetails } from "@/utils/text";
 
 import { FurtherDetails, hasMainDetails, MainDetails } from "../detail/CustomerDetails";
+import { getDistinctCompany } from "@/domain/customers";
 
 /** @param {{ preview: import("@/api/schema").components["schemas"]["MergePreview"] }} props */
 export function MergeResult({ preview: { customer, counts } }) {
@@ -26,7 +27,7 @@ export function MergeResult({ preview: { customer, counts } }) {
         }
       />
       <RowGroup title="After the merge">
-        <ListRow leading={<Avatar name={name} />} title={name} subtitle={company !== name && company} />
+        <ListRow leading={<Avatar name={name} />} title={name} subtitle={getDistinctCompany({ name, company })} />
         {hasDetails && (
           <>
             <MainDetails customer={customer} />

@@ -1,4 +1,5 @@
 import { joinLines } from "@/utils/text";
+import { getDistinctCompany } from "@/domain/customers";
 
 /**
  * The values that tell a customer from a namesake.
@@ -6,5 +7,5 @@ import { joinLines } from "@/utils/text";
  * @param {import("@/api/schema").components["schemas"]["CustomerResponse"]} customer
  */
 export function listContactDetails({ name, company, phone, email, address }) {
-  return [company !== name && company, phone, email, joinLines(address)].filter(Boolean);
+  return [getDistinctCompany({ name, company }), phone, email, joinLines(address)].filter(Boolean);
 }

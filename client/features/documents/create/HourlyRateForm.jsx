@@ -2,16 +2,15 @@ import { FormIntro } from "@/components/forms/FormIntro";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useForm } from "@/components/forms/useForm";
 import { ownerRateSchema } from "@/domain/validation";
-import { useRuntime } from "@/store/runtime";
-import { BUSINESS_RECORD_ID } from "@/sync/collections";
 import { OwnerRateField } from "@/components/records/BusinessFields";
+import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 /** Stores the business's `defaultHourlyRate` and passes it to `onSaved`. */
 export function HourlyRateForm({ kind, onSaved }) {
-  const { updateRecord } = useRuntime();
+  const updateBusiness = useBusinessUpdate();
 
   async function saveHourlyRate(values) {
-    await updateRecord("businesses", BUSINESS_RECORD_ID, values);
+    await updateBusiness(values);
     onSaved(values.defaultHourlyRate);
   }
 

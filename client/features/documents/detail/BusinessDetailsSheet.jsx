@@ -12,9 +12,8 @@ import { BusinessAddressField, PaymentDetailsField } from "@/components/records/
 import { Text } from "@/components/Text";
 import { addressSchema, vatSchema } from "@/domain/validation";
 import { useBusiness } from "@/store/records";
-import { useRuntime } from "@/store/runtime";
 import { userValues, useUserValue } from "@/store/storedValues";
-import { BUSINESS_RECORD_ID } from "@/sync/collections";
+import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 const ANSWERED_VALUE_NAME = "hasAnsweredBusinessDetails";
 
@@ -39,14 +38,14 @@ export function useUnansweredFields() {
  */
 export function BusinessDetailsSheet({ fields, draft, onSaved, ...sheetProps }) {
   const { formatNumber, formatInputNumber } = useFormatter();
-  const { updateRecord } = useRuntime();
+  const updateBusiness = useBusinessUpdate();
   const isFirstMargin = useBusiness().defaultMarginPct === 0 && draft.marginPct > 0;
   const vatText = draft.vatPct > 0 ? formatInputNumber(draft.vatPct) : "";
 
   async function saveDetails(values) {
     const answers = pickBy(values, (value) => value !== null);
     const changedFields = isFirstMargin ? { ...answers, defaultMarginPct: draft.marginPct } : answers;
-    await updateRecord("businesses", BUSINESS_RECORD_ID, changedFields);
+    await updateBusiness(changedFields);
     await userValues.setValue(ANSWERED_VALUE_NAME, true);
     await onSaved(answers);
   }

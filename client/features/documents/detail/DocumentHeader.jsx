@@ -11,7 +11,6 @@ import { buildDuplicate } from "@/domain/documentDrafts";
 import { getTitle } from "@/domain/pdf/wording";
 import { useToday } from "@/store/clock";
 import { useRecord } from "@/store/records";
-import { joinDetails } from "@/utils/text";
 
 import { confirmMarkSent } from "../sendConfirmation";
 import { getDocument } from "../useDocument";
@@ -20,6 +19,7 @@ import { BusinessDetailsSheet } from "./BusinessDetailsSheet";
 import { useDraftChecks } from "./useDraftChecks";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 import { useExclusiveTask } from "@/components/useExclusiveTask";
+import { getPendingNumberLabel } from "@/domain/documentStatus";
 
 /**
  * The title, and the menu of the actions that the document's kind and status allow.
@@ -107,7 +107,7 @@ export function DocumentHeader({ document }) {
   ];
 
   return (
-    <StackHeader title={joinDetails(getTitle(document), !number && "number pending")}>
+    <StackHeader title={number ? getTitle(document) : getPendingNumberLabel(kind)}>
       <IconButton icon="ellipsis-horizontal" label="More actions" onPress={menuSheet.openSheet} />
       <MenuSheet {...menuSheet.sheetProps} title={getTitle(document)} items={items} />
       <JobPickerSheet {...jobSheet.sheetProps} onSelect={duplicateDocument} />

@@ -1,5 +1,4 @@
 import { useFormikContext } from "formik";
-import sortBy from "lodash/sortBy";
 import { object, string } from "yup";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -11,8 +10,8 @@ import { LineGroup } from "@/components/records/LineGroup";
 import { getDefaultLabourDescription } from "@/domain/documentDrafts";
 import { centsSchema, hoursSchema, lineSchema } from "@/domain/validation";
 import { useBusiness, useRecordsById } from "@/store/records";
-import { useRuntime } from "@/store/runtime";
-import { BUSINESS_RECORD_ID } from "@/sync/collections";
+import { useBusinessUpdate } from "@/store/useBusinessUpdate";
+import { useWorkerOptions } from "@/store/workers";
 
 /** @typedef {import("@/api/schema").components["schemas"]["LabourLine"]} LabourLine */
 
@@ -32,7 +31,7 @@ export function LabourLines({ lines, currency, maxLineCount, onChange }) {
   const { formatInputNumber, formatInputMoney } = useFormatter();
   const { defaultHourlyRate } = useBusiness();
   const staffById = useRecordsById("staff");
-  const { updateRecord } = useRuntime();
+  const updateBusiness = useBusinessUpdate();
 
   function describeLine({ staffId, description, hours, rate }) {
     const member = staffById[staffId];
@@ -54,7 +53,7 @@ export function LabourLines({ lines, currency, maxLineCount, onChange }) {
     await onChange(nextLines);
     const enteredOwnerLine = nextLines.find((line) => line.staffId === null && !lines.includes(line));
     if (defaultHourlyRate === null && enteredOwnerLine) {
-      await updateRecord("businesses", BUSINESS_RECORD_ID, { defaultHourlyRate: enteredOwnerLine.rate });
+      await updateBusiness({ defaultHourlyRate: enteredOwnerLine.rate });
     }
   }
 
@@ -86,7 +85,7 @@ function WorkerField() {
   const { defaultHourlyRate } = useBusiness();
   const staffById = useRecordsById("staff");
   const { values, initialValues, setValues } = useFormikContext();
-  const members = sortBy(staffById, "name").filter(({ id, active }) => active || id === initialValues.staffId);
+  const options = useWorkerOptions(initialValues.staffId);
 
   function selectWorker(staffId) {
     if (staffId === values.staffId) {
@@ -101,9 +100,8 @@ function WorkerField() {
     });
   }
 
-  const options = [{ value: null, label: "You" }, ...members.map(({ id, name }) => ({ value: id, label: name }))];
   return (
-    members.length > 0 && (
+    options.length > 1 && (
       <Field label="Who">
         <FilterChips label="Who" options={options} value={values.staffId} onChange={selectWorker} />
       </Field>

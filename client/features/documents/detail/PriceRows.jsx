@@ -10,13 +10,12 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { SwitchRow } from "@/components/lists/SwitchRow";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { marginSchema, vatSchema } from "@/domain/validation";
+import { marginSchema, MAX_MARGIN_PCT, vatSchema } from "@/domain/validation";
 import { useBusiness } from "@/store/records";
 
 const MARGIN_STEP = 5;
-const MAX_MARGIN = 200;
 
-const marginFormSchema = object({ marginPct: marginSchema.required("Enter a margin from 0 to 200%.") });
+const marginFormSchema = object({ marginPct: marginSchema });
 const vatFormSchema = object({ vatPct: vatSchema.required("Enter a VAT rate, or 0 for no VAT.") });
 
 /**
@@ -33,7 +32,7 @@ export function PriceRows({ document: { marginPct, showMargin, vatPct }, onChang
   const saveChangedValues = (_, changedValues) => onChange(changedValues);
 
   function selectMarginStep(stepIndex) {
-    const nextMarginPct = clamp(stepIndex * MARGIN_STEP, 0, MAX_MARGIN);
+    const nextMarginPct = clamp(stepIndex * MARGIN_STEP, 0, MAX_MARGIN_PCT);
     if (nextMarginPct !== marginPct) {
       runWithFeedback(() => onChange({ marginPct: nextMarginPct }));
     }

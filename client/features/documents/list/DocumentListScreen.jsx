@@ -14,7 +14,7 @@ import { useSheet } from "@/components/overlays/useSheet";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { SyncNotice } from "@/components/records/SyncNotice";
 import { filterDocuments, groupByMonth, sortNewestFirst, SUM_FILTERS } from "@/domain/documentList";
-import { DOCUMENT_KINDS } from "@/domain/documentStatus";
+import { getPendingNumberLabel } from "@/domain/documentStatus";
 import { filterByQuery } from "@/domain/search";
 import { useToday } from "@/store/clock";
 import { useValueWhileFocused } from "@/store/navigatorState";
@@ -112,7 +112,7 @@ const DocumentListRow = memo(function DocumentListRow({ documentId }) {
   }
   const subtitle = document.number
     ? joinDetails(document.number, formatDate(document.issuedAt, "day"))
-    : joinDetails(DOCUMENT_KINDS[document.kind].label, "number pending");
+    : getPendingNumberLabel(document.kind);
 
   return <DocumentRow document={document} title={document.recipient.name} subtitle={subtitle} />;
 });

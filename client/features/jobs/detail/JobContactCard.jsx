@@ -7,6 +7,7 @@ import { DetailRow } from "@/components/lists/DetailRow";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { useRecord } from "@/store/records";
+import { getDistinctCompany } from "@/domain/customers";
 
 /**
  * The customer and site of a job. The customer is a link only with `onOpenCustomer`.
@@ -31,7 +32,7 @@ function JobCustomerRow({ customer: { name, company, phone }, onPress }) {
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={(company !== name && company) || phone}
+      subtitle={getDistinctCompany({ name, company }) || phone}
       action={phone && <IconButton icon="call" color="accentText" label="Call" onPress={() => startCall(phone)} />}
       onPress={onPress}
     />

@@ -4,7 +4,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { useSheet } from "@/components/overlays/useSheet";
-import { useTeamNames } from "@/components/records/AppointmentRow";
+import { useTeamNames } from "@/store/useTeamNames";
 import { useDayLabel } from "@/components/records/dateLabels";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { UnsyncedMark } from "@/components/records/UnsyncedMark";

@@ -11,7 +11,7 @@ import { joinDetails } from "@/utils/text";
 
 import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
 import { useEntryJobTitle } from "./TimeEntryRow";
-import { useWorker } from "./workers";
+import { useWorker } from "@/store/workers";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
 /** @param {{ entry: import("@/domain/hours").TimeEntry }} props `entry` is the record as it was when the sheet opened. */

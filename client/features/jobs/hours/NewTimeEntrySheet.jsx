@@ -12,13 +12,13 @@ import { buildRecordIdSchema } from "@/store/recordIdSchema";
 import { getRecords, useBusiness } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useIsOwner, useUser } from "@/store/sessionStore";
-import { BUSINESS_RECORD_ID } from "@/sync/collections";
 
 import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
 import { useWorkday } from "./useWorkday";
-import { useWorkerOptions } from "./workers";
+import { useWorkerOptions } from "@/store/workers";
 import { JobPickerField } from "@/components/records/JobPickerField";
 import { OwnerRateField } from "@/components/records/BusinessFields";
+import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 const newTimeEntrySchema = timeEntrySchema.shape({
   jobId: buildRecordIdSchema("jobs", "Choose a job."),
@@ -28,7 +28,8 @@ const newTimeEntrySchema = timeEntrySchema.shape({
 
 /** Logs hours on `jobId`. With `canChangeJob`, that job is only the initial choice. */
 export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }) {
-  const { createRecord, updateRecord } = useRuntime();
+  const { createRecord } = useRuntime();
+  const updateBusiness = useBusinessUpdate();
   const { formatInputNumber, formatHours } = useFormatter();
   const business = useBusiness();
   const isOwner = useIsOwner();
@@ -38,7 +39,7 @@ export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }
   async function createEntry({ defaultHourlyRate, ...entry }) {
     // Queued first, because the server copies the rate into the owner's entry.
     if (defaultHourlyRate !== null) {
-      await updateRecord("businesses", BUSINESS_RECORD_ID, { defaultHourlyRate });
+      await updateBusiness({ defaultHourlyRate });
     }
     const ownerRate = defaultHourlyRate ?? business.defaultHourlyRate ?? 0;
     const hourlyCost = entry.staffId ? getRecords().staff[entry.staffId]?.hourlyCost : ownerRate;

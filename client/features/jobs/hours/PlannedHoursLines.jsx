@@ -10,7 +10,7 @@ import { TextButton } from "@/components/TextButton";
 import { MAX_LINE_COUNT } from "@/domain/validation";
 
 import { PlannedHoursSheet } from "./PlannedHoursSheet";
-import { useWorker, useWorkerOptions } from "./workers";
+import { useWorker, useWorkerOptions } from "@/store/workers";
 
 /** @typedef {import("@/api/schema").components["schemas"]["PlannedHoursLine"]} PlannedHoursLine */
 

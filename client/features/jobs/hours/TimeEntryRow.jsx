@@ -8,7 +8,7 @@ import { Text } from "@/components/Text";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
-import { useWorker } from "./workers";
+import { useWorker } from "@/store/workers";
 
 /** A staff member keeps their time entries after the job has left their device. */
 export function useEntryJobTitle(entry) {

@@ -8,7 +8,7 @@ import { useRuntime } from "@/store/runtime";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";
 
 import { PlannedHoursSheet } from "../hours/PlannedHoursSheet";
-import { useWorkerOptions } from "../hours/workers";
+import { useWorkerOptions } from "@/store/workers";
 import { PriceSuggestion } from "./PriceSuggestion";
 import { OwnerRateField } from "@/components/records/BusinessFields";
 

@@ -1,6 +1,6 @@
 import { object } from "yup";
 
-import { ApiError } from "@/api/errors";
+import { ApiError, isPlanLimitError } from "@/api/errors";
 import { sendInvitation } from "@/api/staff";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { showToast } from "@/components/overlays/toast";
@@ -53,7 +53,7 @@ export function InvitationSheet({ member, ...sheetProps }) {
       });
       showToast(`Invitation sent to ${invitation.email}`);
     } catch (error) {
-      if (error.code !== "plan_limit_reached") {
+      if (!isPlanLimitError(error)) {
         throw error;
       }
       openPaywall("invitations");

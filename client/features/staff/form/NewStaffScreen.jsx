@@ -19,6 +19,7 @@ import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { CredentialsSheet } from "../CredentialsSheet";
 import { EmploymentFields, NameField } from "./StaffFields";
 import { newStaffSchema, suggestLoginName } from "./staffSchema";
+import { isPlanLimitError } from "@/api/errors";
 
 export function NewStaffScreen() {
   const hourlyRate = useFormatter().formatInputMoney(useBusiness().defaultHourlyRate);
@@ -86,7 +87,7 @@ function useStaffCreation(onCreated) {
       const member = await sendSyncedRequest(createStaffMember, { id: staffId, loginName, ...fields });
       onCreated(member.password === null ? await completeEarlierAttempt(member, fields) : member);
     } catch (error) {
-      if (error.code !== "plan_limit_reached") {
+      if (!isPlanLimitError(error)) {
         throw error;
       }
       openPaywall("staff");

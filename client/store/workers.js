@@ -2,8 +2,8 @@
 
 import sortBy from "lodash/sortBy";
 
-import { useBusiness, useRecord, useRecords } from "@/store/records";
-import { useUser } from "@/store/sessionStore";
+import { useBusiness, useRecord, useRecords } from "./records";
+import { useUser } from "./sessionStore";
 
 const VIEWER_LABEL = "You";
 

@@ -1,0 +1,9 @@
+import { getFirstName } from "@/utils/text";
+
+import { useRecordsById } from "./records";
+
+/** "Anna, Marek" */
+export function useTeamNames(staffIds) {
+  const staffById = useRecordsById("staff");
+  return staffIds.flatMap((staffId) => (staffById[staffId] ? getFirstName(staffById[staffId].name) : [])).join(", ");
+}
