@@ -1,6 +1,6 @@
 const { kebabCase, mapValues } = require("lodash");
 
-const { COLORS, FONTS, RADII, TEXT_SIZES } = require("./config/theme");
+const { COLORS, FONTS, RADII } = require("./config/theme");
 
 module.exports = {
   content: { relative: true, files: ["./{app,features,components,adapters,dev}/**/*.{js,jsx}"] },
@@ -15,7 +15,7 @@ module.exports = {
       ...Object.fromEntries(Object.keys(COLORS.light).map((name) => [kebabCase(name), `var(--color-${name})`])),
     },
     fontFamily: mapValues(FONTS, (family) => [family]),
-    fontSize: mapValues(TEXT_SIZES, ({ fontSize, lineHeight }) => [`${fontSize}px`, `${lineHeight}px`]),
+    fontSize: {},
     extend: { borderRadius: mapValues(RADII, (radius) => `${radius}px`) },
   },
 };

@@ -13,8 +13,8 @@ export const imagePicker = {
 
     const image = await loadScaledImage(assets[0].uri);
     // PNG keeps transparency, and the picker can return formats that the server does not read, such as HEIC.
-    const { uri, base64 } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
-    return { part: { uri, name: "logo.png", type: "image/png" }, dataUri: `data:image/png;base64,${base64}` };
+    const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
+    return { part: { uri, name: "logo.png", type: "image/png" } };
   },
 };
 

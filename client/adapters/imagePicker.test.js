@@ -10,7 +10,7 @@ jest.mock("expo-image-manipulator", () => ({
 }));
 
 function mockPickedImage(width, height) {
-  const saveAsync = async ({ format }) => ({ uri: `file:///cache/1.${format}`, base64: "AAAA" });
+  const saveAsync = async ({ format }) => ({ uri: `file:///cache/1.${format}` });
   const context = {
     resize: jest.fn().mockReturnThis(),
     renderAsync: jest.fn(async () => ({ width, height, saveAsync })),
@@ -25,7 +25,6 @@ test("re-encodes the logo as PNG", async () => {
 
   expect(await imagePicker.pickLogo()).toEqual({
     part: { uri: "file:///cache/1.png", name: "logo.png", type: "image/png" },
-    dataUri: "data:image/png;base64,AAAA",
   });
 });
 

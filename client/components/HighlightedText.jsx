@@ -1,6 +1,7 @@
 import { Text as NativeText } from "react-native";
 
 const MAX_EXCERPT_PREFIX_LENGTH = 16;
+const SHORTENED_PREFIX_LENGTH = 12;
 
 /**
  * Renders inside a `Text`. `ranges` holds sorted, disjoint `[start, end)` index pairs.
@@ -14,7 +15,7 @@ export function HighlightedText({ text, ranges, isExcerpt = false }) {
     </NativeText>,
   ]);
   if (isExcerpt && segments[0].length > MAX_EXCERPT_PREFIX_LENGTH) {
-    segments[0] = `…${segments[0].slice(-MAX_EXCERPT_PREFIX_LENGTH + 4)}`;
+    segments[0] = `…${segments[0].slice(-SHORTENED_PREFIX_LENGTH)}`;
   }
   return [...segments, text.slice(ranges.at(-1)?.[1] ?? 0)];
 }

@@ -1,6 +1,6 @@
 /** The stack's screens by the role that may open them. `isModal` screens slide in from the bottom. */
 
-export const MEMBER_ROUTES = [
+export const SIGNED_IN_ROUTES = [
   { name: "appointments/[id]/index" },
   { name: "change-password", isModal: true },
   { name: "jobs/[id]/index" },

@@ -3,7 +3,7 @@ import path from "node:path";
 
 import { redirectSystemPath } from "@/app/+native-intent";
 
-import { MEMBER_ROUTES, OWNER_ROUTES } from "./routes";
+import { SIGNED_IN_ROUTES, OWNER_ROUTES } from "./routes";
 
 const UNGUARDED_PATTERN = /^(\(auth\)|\(tabs\)|_layout|\+|index)/;
 
@@ -12,7 +12,7 @@ test("every route file outside the two groups has a role", () => {
     .filter((filePath) => filePath.endsWith(".jsx") && !UNGUARDED_PATTERN.test(filePath))
     .map((filePath) => filePath.replace(".jsx", ""));
 
-  expect(routeNames.sort()).toEqual([...MEMBER_ROUTES, ...OWNER_ROUTES].map(({ name }) => name).sort());
+  expect(routeNames.sort()).toEqual([...SIGNED_IN_ROUTES, ...OWNER_ROUTES].map(({ name }) => name).sort());
 });
 
 test("a link from outside the app loses its parameters", () => {

@@ -14,10 +14,10 @@ import { foldText, splitWords } from "./search/normalization";
  * @param {DeviceContact} contact
  */
 export function applyDeviceContact(values, contact, countryCode) {
-  function distributeValues(field, entries, labelledValues, buildKey) {
+  function distributeValues(field, entries, labeledValues, buildKey) {
     const getKey = ({ value }) => buildKey(value ?? "");
     const knownValues = [values, ...entries].map((entry) => ({ value: entry[field] }));
-    const newValues = differenceBy(uniqBy(labelledValues, getKey), knownValues, getKey);
+    const newValues = differenceBy(uniqBy(labeledValues, getKey), knownValues, getKey);
     return values[field].trim() ? [values[field], newValues] : [newValues[0]?.value ?? "", newValues.slice(1)];
   }
   const buildPhoneKey = (text) => parsePhoneNumber(text, countryCode)?.international ?? text;

@@ -38,7 +38,7 @@ export function isOpenQuote(document) {
 }
 
 /** @param {Document} document */
-export function getStatusBadge(document, today) {
+export function getDocumentStatusBadge(document, today) {
   if (!isOverdue(document, today)) {
     return DOCUMENT_STATUSES[document.status];
   }

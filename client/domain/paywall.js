@@ -11,6 +11,7 @@ import { getPlan, isSubscribed } from "./plans";
 
 const TRIAL_DAY_COUNT = 7;
 const TRIAL_LABEL = `Start ${TRIAL_DAY_COUNT}-day free trial`;
+const GENERAL_DESCRIPTION = { title: "Crewslate Pro", message: "Run your whole business, without limits." };
 
 export const BILLING_PERIODS = {
   monthly: { label: "Monthly", unit: "month", monthCount: 1 },
@@ -38,7 +39,10 @@ export function describeLimit(limit, freeLimits, recordCounts) {
       : `The free plan has room for ${allowance}.`;
   }
 
-  switch (freeLimits && limit) {
+  if (!freeLimits) {
+    return GENERAL_DESCRIPTION;
+  }
+  switch (limit) {
     case "customers":
       return { title: "Room for every customer", message: describeUsage("customer") };
     case "jobs":
@@ -55,7 +59,7 @@ export function describeLimit(limit, freeLimits, recordCounts) {
         message: `The free plan sends ${formatCount(freeLimits.pushPerDay, "notification")} a day.`,
       };
     default:
-      return { title: "Crewslate Pro", message: "Run your whole business, without limits." };
+      return GENERAL_DESCRIPTION;
   }
 }
 

@@ -1,4 +1,4 @@
-/** The effective plan and its limits. The server applies the same rules and has the last word. */
+/** The effective plan and its limits. The server applies the same rules and is authoritative. */
 
 import { differenceInCalendarDays } from "date-fns";
 

@@ -87,7 +87,7 @@ function selectWithinCapacity(appointments, { allocation, stalePushes, now }) {
   return selectedAppointments;
 }
 
-/** Staff receive no days, and an owner's end after 30. Under a cap, an unknown day waits for the server. */
+/** `days` is empty for staff and covers 30 days for an owner. Under `dailyCap`, a `date` outside `days` has capacity 0. */
 function getDayCapacity({ days, dailyCap }, date) {
   const day = days.find((candidate) => candidate.date === date);
   if (!day) {

@@ -1,4 +1,4 @@
-/** Estimates from the cached allocation. The server allocates by the business's day and has the last word. */
+/** Estimates from the cached allocation. The server allocates by the business's day and is authoritative. */
 
 import { subMinutes } from "date-fns";
 

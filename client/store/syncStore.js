@@ -6,7 +6,7 @@ import { isConnectionError } from "@/api/errors";
 import { createEmptyRecords } from "@/sync/collections";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
-/** Written only by the sync session. */
+/** Written by the sync session, and reset by the runtime at sign-out. */
 export const useSyncStore = create(() => ({
   records: createEmptyRecords(),
   loadedCollections: [],

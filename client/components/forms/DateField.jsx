@@ -16,12 +16,12 @@ const MODES = {
 };
 
 /** A picker for the form value `name`, which is "YYYY-MM-DD" text, or "HH:mm" with `mode="time"`. */
-export function DateField({ name, mode = "date", dateStyle = MODES[mode].dateStyle, ...fieldProps }) {
+export function DateField({ name, mode = "date", ...fieldProps }) {
   const { value, error, setValue } = useFormField(name);
   const { formatDate } = useFormatter();
   const { openSheet, sheetProps } = useSheet();
   const now = useNow();
-  const { pattern, icon, placeholder } = MODES[mode];
+  const { pattern, icon, dateStyle, placeholder } = MODES[mode];
   const date = value ? parse(value, pattern, REFERENCE_DATE) : null;
 
   return (

@@ -11,13 +11,8 @@ import { SubmitButton } from "./SubmitButton";
  * @param {ReturnType<typeof import("./useForm").useForm>} props.form
  * @param {string} [props.offlineActivity] For a form that needs a connection, the `activity` of its `OfflineBanner`.
  */
-export function FormScreen({ form, title, submitLabel, submitVariant, offlineActivity, headerActions, children }) {
+export function FormScreen({ form, title, submitLabel, submitVariant, offlineActivity, children }) {
   useDiscardGuard(form.hasUnsavedChanges);
-  const header = (
-    <StackHeader title={title} isModal>
-      {headerActions}
-    </StackHeader>
-  );
   const footer = (
     <>
       {offlineActivity && <OfflineBanner activity={offlineActivity} />}
@@ -27,7 +22,7 @@ export function FormScreen({ form, title, submitLabel, submitVariant, offlineAct
 
   return (
     <Form form={form}>
-      <Screen header={header} footer={footer}>
+      <Screen header={<StackHeader title={title} isModal />} footer={footer}>
         <FormContent>{children}</FormContent>
       </Screen>
     </Form>

@@ -18,7 +18,7 @@ export function PasswordField({ isNew = false, ...fieldProps }) {
   return (
     <TextField
       icon="lock-closed-outline"
-      keyboard="login"
+      keyboard="verbatim"
       autoComplete={isNew ? "new-password" : "current-password"}
       secureTextEntry={!isRevealed}
       action={revealButton}

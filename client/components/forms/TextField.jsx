@@ -9,7 +9,7 @@ const KEYBOARD_PROPS = {
   text: { autoCapitalize: "sentences" },
   name: { autoCapitalize: "words", autoCorrect: false },
   code: { autoCapitalize: "characters", autoCorrect: false },
-  login: { autoCapitalize: "none", autoCorrect: false },
+  verbatim: { autoCapitalize: "none", autoCorrect: false },
   email: { autoCapitalize: "none", autoCorrect: false, inputMode: "email" },
   phone: { inputMode: "tel" },
   decimal: { inputMode: "decimal", selectTextOnFocus: true },

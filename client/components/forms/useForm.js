@@ -13,7 +13,8 @@ import { describeError } from "@/domain/errorMessages";
  * @param {object} options
  * @param {import("yup").ObjectSchema} options.schema Validates the fields' text and casts it to API values.
  * @param {(values: object, changedValues: object) => Promise<void | false>} options.onSubmit Receives the cast values,
- *   and those that differ from the initial ones. It returns false if the form stays open; otherwise the form is spent.
+ *   and those that differ from the initial ones. It returns false if the form stays open; otherwise further
+ *   submits are ignored.
  * @param {Record<string, string>} [options.errorMessages] The user's words for API error codes.
  * @param {Record<string, string>} [options.errorFields] For an API error code, the field that shows its message.
  */

@@ -12,16 +12,16 @@ const MAX_LARGE_TITLE_LENGTH = 48;
 const useDialogStore = create(() => ({ request: null }));
 
 /**
- * Asks a question and resolves to whether the user confirmed.
+ * Shows a dialog and resolves to whether the user confirmed.
  *
- * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean }} question
+ * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean }} options
  */
-export function confirmAction(question) {
-  answerRequest(false);
-  return new Promise((resolve) => useDialogStore.setState({ request: { ...question, resolve } }));
+export function confirmAction(options) {
+  resolveRequest(false);
+  return new Promise((resolve) => useDialogStore.setState({ request: { ...options, resolve } }));
 }
 
-function answerRequest(isConfirmed) {
+function resolveRequest(isConfirmed) {
   useDialogStore.getState().request?.resolve(isConfirmed);
   useDialogStore.setState({ request: null });
 }
@@ -29,14 +29,14 @@ function answerRequest(isConfirmed) {
 export function DialogHost() {
   const request = useDialogStore((state) => state.request);
   useIsTopOverlay(request !== null);
-  useEffect(() => () => answerRequest(false), []);
+  useEffect(() => () => resolveRequest(false), []);
   if (!request) {
     return null;
   }
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = request;
 
   return (
-    <AlertDialog isOpen onClose={() => answerRequest(false)}>
+    <AlertDialog isOpen onClose={() => resolveRequest(false)}>
       <AlertDialogBackdrop />
       <AlertDialogContent role="alertdialog" aria-label={title}>
         <ScrollView alwaysBounceVertical={false}>
@@ -53,9 +53,9 @@ export function DialogHost() {
           <Button
             label={confirmLabel}
             variant={isDestructive ? "danger" : "primary"}
-            onPress={() => answerRequest(true)}
+            onPress={() => resolveRequest(true)}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={() => answerRequest(false)} />
+          <Button label={cancelLabel} variant="secondary" onPress={() => resolveRequest(false)} />
         </View>
       </AlertDialogContent>
     </AlertDialog>

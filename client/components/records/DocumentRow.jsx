@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { DOCUMENT_KINDS, getPendingNumberLabel, getStatusBadge, isUnpaid } from "@/domain/documentStatus";
+import { DOCUMENT_KINDS, getPendingNumberLabel, getDocumentStatusBadge, isUnpaid } from "@/domain/documentStatus";
 import { useToday } from "@/store/clock";
 import { joinDetails } from "@/utils/text";
 
@@ -25,7 +25,7 @@ export function DocumentRow({ document, title, subtitle }) {
       <Text weight="semibold" className={document.status === "void" ? "line-through" : ""}>
         {formatMoney(document.grossTotal, document.currency)}
       </Text>
-      <Badge {...getStatusBadge(document, useToday())} />
+      <Badge {...getDocumentStatusBadge(document, useToday())} />
     </>
   );
 

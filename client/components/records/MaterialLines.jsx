@@ -51,7 +51,7 @@ export function MaterialLines({ lines, currency, maxLineCount, onChange }) {
       <TextField name="name" label="Material name" icon="cube-outline" placeholder="Cable, paint, fittings…" />
       <Columns>
         <TextField name="qty" label="Quantity" keyboard="decimal" />
-        <TextField name="unit" label="Unit" keyboard="login" placeholder="pcs, m, kg" />
+        <TextField name="unit" label="Unit" keyboard="verbatim" placeholder="pcs, m, kg" />
       </Columns>
       <TextField
         name="unitPrice"

@@ -27,9 +27,9 @@ export function RecordsGate({ header, collections = COLLECTION_NAMES, children }
 function LoadingState() {
   const { requestSync } = useRuntime();
   const { isOffline, hasServerError } = useSyncStatus();
-  const isCacheEmpty = useSyncStore((state) => state.loadedCollections.length === COLLECTION_NAMES.length);
+  const isCacheLoaded = useSyncStore((state) => state.loadedCollections.length === COLLECTION_NAMES.length);
 
-  if (!isCacheEmpty || (!isOffline && !hasServerError)) {
+  if (!isCacheLoaded || (!isOffline && !hasServerError)) {
     return <ListSkeleton />;
   }
   return (

@@ -1,12 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
-
-const PAGE_WIDTH_PX = 794;
+import { PREVIEW_PAGE } from "@/domain/pdf/styles";
 
 export function PdfPreview({ html }) {
   const [layout, setLayout] = useState({ width: 0, height: 0 });
   // An iframe ignores the viewport tag that fits the page to a WebView.
-  const scale = layout.width / PAGE_WIDTH_PX;
+  const scale = layout.width / PREVIEW_PAGE.width;
 
   return (
     <View style={{ flex: 1, overflow: "hidden" }} onLayout={(event) => setLayout(event.nativeEvent.layout)}>
@@ -17,7 +16,7 @@ export function PdfPreview({ html }) {
           srcDoc={html}
           style={{
             position: "absolute",
-            width: PAGE_WIDTH_PX,
+            width: PREVIEW_PAGE.width,
             height: layout.height / scale,
             border: 0,
             transform: `scale(${scale})`,

@@ -30,16 +30,7 @@ const connectivity = {
   },
 };
 
-function createFakeStoreReview() {
-  const storeReview = {
-    requestCount: 0,
-    async requestReview() {
-      storeReview.requestCount += 1;
-    },
-    getStoreUrl: () => null,
-  };
-  return storeReview;
-}
+const storeReview = { requestReview: async () => {}, getStoreUrl: () => null };
 
 export function createBrowserAdapters() {
   return {
@@ -54,7 +45,7 @@ export function createBrowserAdapters() {
     imagePicker,
     contacts: createFakeContacts(SAMPLE_CONTACTS),
     deviceCalendar: createFakeCalendar(),
-    storeReview: createFakeStoreReview(),
+    storeReview,
     DatePicker,
     PdfPreview,
   };

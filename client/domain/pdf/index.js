@@ -12,7 +12,7 @@ import { buildPaymentSections } from "./paymentSections";
 import { CONTENT_HEIGHT, PREVIEW_PAGE, STYLE_SHEET, TEXT_STYLES } from "./styles";
 import { buildTableSection } from "./tableSection";
 import { estimateTextWidth } from "./textWrapping";
-import { getTitle, LABELS_BY_KIND, renderStatusBadge } from "./wording";
+import { getDocumentTitle, LABELS_BY_KIND, renderStatusBadge } from "./wording";
 
 /** @typedef {import("@/api/schema").components["schemas"]["DocumentResponse"]} Document */
 
@@ -22,7 +22,7 @@ const MAX_FOOTER_NAME_WIDTH = 280;
 function renderFooterLabel(document) {
   const { name } = document.issuer;
   const hasShortName = estimateTextWidth(name, TEXT_STYLES.caption) <= MAX_FOOTER_NAME_WIDTH;
-  return `<span>${escape(joinDetails(hasShortName && name, getTitle(document)))}</span>${renderStatusBadge(document)}`;
+  return `<span>${escape(joinDetails(hasShortName && name, getDocumentTitle(document)))}</span>${renderStatusBadge(document)}`;
 }
 
 function renderPage({ document, contentHtml, pageNumber, pageCount, isWatermarked }) {
@@ -65,7 +65,7 @@ export function buildDocumentHtml({ document, logoDataUri, isWatermarked, format
   <meta name="viewport" content="width=${PREVIEW_PAGE.width}">
   <meta name="format-detection" content="telephone=no">
   <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
-  <title>${escape(getTitle(document))}</title>
+  <title>${escape(getDocumentTitle(document))}</title>
   <style>${STYLE_SHEET}</style>
 </head>
 <body class="status-${escape(document.status)}">${pagesHtml.join("")}</body>

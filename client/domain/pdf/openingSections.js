@@ -4,7 +4,7 @@ import escape from "lodash/escape";
 
 import { buildRowBlocks, buildTextBlocks, joinBlocks } from "./blocks";
 import { CONTENT_WIDTH, SIZES, TEXT_STYLES } from "./styles";
-import { getTitle, LABELS_BY_KIND, renderStatusBadge } from "./wording";
+import { getDocumentTitle, LABELS_BY_KIND, renderStatusBadge } from "./wording";
 
 const LETTERHEAD_COLUMN_WIDTH = (CONTENT_WIDTH - SIZES.columnGap) / 2;
 const RECIPIENT_WIDTH = 400;
@@ -48,7 +48,7 @@ function buildDateBlocks(document, formatter) {
 }
 
 function buildTitleBlocks(document) {
-  const titleHtml = `<h1 class="text title">${escape(getTitle(document))}</h1>${renderStatusBadge(document)}`;
+  const titleHtml = `<h1 class="text title">${escape(getDocumentTitle(document))}</h1>${renderStatusBadge(document)}`;
   return [
     { html: `<div class="title-row">${titleHtml}</div>`, height: TEXT_STYLES.title.lineHeight },
     ...buildTextBlocks(document.jobTitle, "subtitle"),

@@ -1,6 +1,6 @@
 import { buildRowBlocks, buildTextBlocks } from "./blocks";
 import { CONTENT_WIDTH, SIZES, TEXT_STYLES } from "./styles";
-import { isClosed, LABELS_BY_KIND } from "./wording";
+import { isDocumentClosed, LABELS_BY_KIND } from "./wording";
 
 const PANEL_TEXT_WIDTH = CONTENT_WIDTH - 2 * SIZES.panelPadding;
 
@@ -10,7 +10,7 @@ const PANEL_TEXT_WIDTH = CONTENT_WIDTH - 2 * SIZES.panelPadding;
  */
 export function buildPaymentSections(document) {
   const { kind, number, issuer } = document;
-  if (!issuer.paymentDetails || isClosed(document)) {
+  if (!issuer.paymentDetails || isDocumentClosed(document)) {
     return [];
   }
   const textBlocks = [issuer.paymentDetails, number && `Payment reference: ${number}`].flatMap((text) =>

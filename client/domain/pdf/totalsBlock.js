@@ -2,7 +2,7 @@ import { calculateTotals } from "@/domain/totals";
 
 import { buildTextBlocks, joinBlocks } from "./blocks";
 import { SIZES } from "./styles";
-import { isClosed, LABELS_BY_KIND } from "./wording";
+import { isDocumentClosed, LABELS_BY_KIND } from "./wording";
 
 function listBreakdownRows({ showMargin, marginPct, vatPct }, { subtotal, total, vatAmount }, formatter) {
   const rows = [];
@@ -30,7 +30,10 @@ export function buildTotalsBlock(document, formatter) {
 
   const totals = calculateTotals(document);
   const breakdownRows = listBreakdownRows(document, totals, formatter);
-  const grossTotalRow = [isClosed(document) ? "Total" : LABELS_BY_KIND[document.kind].grossTotal, totals.grossTotal];
+  const grossTotalRow = [
+    isDocumentClosed(document) ? "Total" : LABELS_BY_KIND[document.kind].grossTotal,
+    totals.grossTotal,
+  ];
   return {
     html: `<div class="totals">
       ${breakdownRows.map((row) => `<div class="row">${renderCells(row, "secondary", "body")}</div>`).join("")}

@@ -24,7 +24,7 @@ export const LABELS_BY_KIND = {
 };
 
 /** @param {Document} document */
-export function getTitle({ kind, number }) {
+export function getDocumentTitle({ kind, number }) {
   return [LABELS_BY_KIND[kind].kind, number].filter(Boolean).join(" ");
 }
 
@@ -33,7 +33,7 @@ export function getTitle({ kind, number }) {
  *
  * @param {Document} document
  */
-export function isClosed({ status }) {
+export function isDocumentClosed({ status }) {
   return status === "paid" || status === "void";
 }
 

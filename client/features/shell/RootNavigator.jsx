@@ -2,10 +2,10 @@ import { Stack } from "expo-router";
 
 import { StackHeader } from "@/components/layout/StackHeader";
 import { RecordsGate } from "@/components/records/RecordsGate";
-import { MEMBER_ROUTES, OWNER_ROUTES } from "@/config/routes";
+import { SIGNED_IN_ROUTES, OWNER_ROUTES } from "@/config/routes";
 import { useIsOwner, useUser } from "@/store/sessionStore";
 
-const RECORD_ROUTE_NAMES = new Set([...MEMBER_ROUTES, ...OWNER_ROUTES].map(({ name }) => name));
+const RECORD_ROUTE_NAMES = new Set([...SIGNED_IN_ROUTES, ...OWNER_ROUTES].map(({ name }) => name));
 
 export function RootNavigator() {
   const isSignedIn = useUser() !== null;
@@ -19,7 +19,7 @@ export function RootNavigator() {
       </Stack.Protected>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
-        {MEMBER_ROUTES.map(renderScreen)}
+        {SIGNED_IN_ROUTES.map(renderScreen)}
       </Stack.Protected>
       <Stack.Protected guard={isOwner}>{OWNER_ROUTES.map(renderScreen)}</Stack.Protected>
     </Stack>

@@ -19,7 +19,7 @@ import { readWithPermission } from "../shared/contactsAccess";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
 
 const INTERRUPTED_MESSAGE = "The connection dropped. Try again: nobody will be added twice.";
-const DISCARD_QUESTION = {
+const DISCARD_DIALOG_OPTIONS = {
   title: "Discard this import?",
   message: "Nobody has been added yet, and your choices will be lost.",
   confirmLabel: "Discard",
@@ -90,7 +90,7 @@ export function useImportFlow() {
 
   async function openPreviousStep() {
     const isDiscardingChoices = previousStep === "source" && state.hasChoices;
-    if (!isDiscardingChoices || (await confirmAction(DISCARD_QUESTION))) {
+    if (!isDiscardingChoices || (await confirmAction(DISCARD_DIALOG_OPTIONS))) {
       openStep(previousStep);
     }
   }

@@ -88,12 +88,12 @@ function MergeChoice({ customers, isMerging, errorMessage, onMerge }) {
   const hasFailed = isOffline || Boolean(error);
 
   async function confirmMerge() {
-    const question = {
+    const options = {
       title: `Merge into ${keptCustomer.name}?`,
       message: `${otherCustomer.name} will no longer be a separate customer. This can't be undone.`,
       confirmLabel: "Merge",
     };
-    if (await confirmAction(question)) {
+    if (await confirmAction(options)) {
       await onMerge(keptCustomer, otherCustomer);
     }
   }

@@ -2,7 +2,7 @@ import { openSystemSettings } from "@/components/deviceActions";
 import { confirmAction } from "@/components/overlays/dialog";
 import { showErrorToast } from "@/components/overlays/toast";
 
-const PERMISSION_QUESTION = {
+const PERMISSION_DIALOG_OPTIONS = {
   title: "Allow access to contacts",
   message:
     "In Settings, turn on Contacts for Crewslate, then try again. Only the contacts you choose leave this phone.",
@@ -20,7 +20,7 @@ export async function readWithPermission(contactsAdapter, readContacts) {
     showErrorToast("Couldn't read your contacts. Check Crewslate's access in Settings.");
     return null;
   }
-  if (await confirmAction(PERMISSION_QUESTION)) {
+  if (await confirmAction(PERMISSION_DIALOG_OPTIONS)) {
     await openSystemSettings();
   }
   return null;

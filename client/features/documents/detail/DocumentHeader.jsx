@@ -8,7 +8,7 @@ import { runWithFeedback, showErrorToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { JobPickerSheet } from "@/components/records/JobPickerSheet";
 import { buildDuplicate } from "@/domain/documentDrafts";
-import { getTitle } from "@/domain/pdf/wording";
+import { getDocumentTitle } from "@/domain/pdf/wording";
 import { useToday } from "@/store/clock";
 import { useRecord } from "@/store/records";
 
@@ -107,9 +107,9 @@ export function DocumentHeader({ document }) {
   ];
 
   return (
-    <StackHeader title={number ? getTitle(document) : getPendingNumberLabel(kind)}>
+    <StackHeader title={number ? getDocumentTitle(document) : getPendingNumberLabel(kind)}>
       <IconButton icon="ellipsis-horizontal" label="More actions" onPress={menuSheet.openSheet} />
-      <MenuSheet {...menuSheet.sheetProps} title={getTitle(document)} items={items} />
+      <MenuSheet {...menuSheet.sheetProps} title={getDocumentTitle(document)} items={items} />
       <JobPickerSheet {...jobSheet.sheetProps} onSelect={duplicateDocument} />
       <BusinessDetailsSheet {...detailsSheetProps} />
     </StackHeader>

@@ -21,12 +21,12 @@ export function StatusButtons({ document }) {
   const { id, jobId, number } = document;
 
   async function markAccepted() {
-    const question = {
+    const options = {
       title: `Mark ${number} as accepted?`,
       message: "This can't be undone.",
       confirmLabel: "Mark as accepted",
     };
-    if (await confirmAction(question)) {
+    if (await confirmAction(options)) {
       await runWithFeedback(() => changeStatus(document, "accepted"), "Marked as accepted");
     }
   }

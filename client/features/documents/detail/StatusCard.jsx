@@ -4,7 +4,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
-import { getStatusBadge } from "@/domain/documentStatus";
+import { getDocumentStatusBadge } from "@/domain/documentStatus";
 import { LABELS_BY_KIND } from "@/domain/pdf/wording";
 import { useToday } from "@/store/clock";
 
@@ -35,7 +35,7 @@ export function StatusCard({ document }) {
         <Text variant="caption" color="onInverseMuted">
           {document.status === "sent" ? labels.grossTotal : `${labels.kind} total`}
         </Text>
-        <Badge {...getStatusBadge(document, useToday())} />
+        <Badge {...getDocumentStatusBadge(document, useToday())} />
       </View>
       <Text
         variant="display"

@@ -57,7 +57,7 @@ export function NewStaffScreen() {
         name="loginName"
         label="Login name"
         icon="at-outline"
-        keyboard="login"
+        keyboard="verbatim"
         placeholder="first.last"
         hint={loginDomain && `Signs in as ${loginName.trim() || "first.last"}@${loginDomain}`}
         isRequired
