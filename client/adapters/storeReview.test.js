@@ -3,7 +3,7 @@ import * as StoreReview from "expo-store-review";
 import { storeReview } from "./storeReview";
 
 jest.mock("expo-store-review", () => ({
-  ...jest.requireActual("expo-store-review"),
+  storeUrl: jest.fn(),
   isAvailableAsync: jest.fn(),
   requestReview: jest.fn(),
 }));
@@ -21,6 +21,8 @@ test.each([
   expect(StoreReview.requestReview).toHaveBeenCalledTimes(expectedCount);
 });
 
-test("has no store URL while the config names none", () => {
-  expect(storeReview.getStoreUrl()).toBeNull();
+test("returns the store URL", () => {
+  StoreReview.storeUrl.mockReturnValue("https://store.example/crewslate");
+
+  expect(storeReview.getStoreUrl()).toBe("https://store.example/crewslate");
 });

@@ -1,11 +1,10 @@
 import { AxiosError } from "axios";
 
-import { buildErrorResponse, createFakeServer } from "@/test/fakeServer";
+import { buildErrorResponse, createFakeServer, UNAUTHENTICATED_RESPONSE } from "@/test/fakeServer";
 
 import { getChangeSocketUrl } from "./changes";
 import { createApiClient } from "./client";
 
-const UNAUTHENTICATED_RESPONSE = buildErrorResponse(401, "not_authenticated");
 const FRESH_TOKENS = { accessToken: "fresh", refreshToken: "refresh-2" };
 const OTHER_USER_TOKENS = { accessToken: "other-user", refreshToken: "other-refresh" };
 const HTML_HEADERS = { "content-type": "text/html" };

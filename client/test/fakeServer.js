@@ -113,3 +113,5 @@ export function createFakeServer({ business = buildBusiness(), ...recordsByColle
   }
   return server;
 }
+
+export const UNAUTHENTICATED_RESPONSE = buildErrorResponse(401, "not_authenticated");

@@ -8,7 +8,7 @@ import { useSessionStore } from "@/store/sessionStore";
 import { useSyncStore } from "@/store/syncStore";
 
 import { createFakeAdapters } from "./fakeAdapters";
-import { createFakeServer } from "./fakeServer";
+import { createFakeServer, UNAUTHENTICATED_RESPONSE } from "./fakeServer";
 
 // A test's start URL stands for navigation inside the app, so it keeps its parameters.
 jest.mock("@/app/+native-intent", () => ({}));
@@ -68,6 +68,12 @@ export async function renderApp(
     server,
     /** Pulls what the test has changed on `server`, as a live update does. */
     syncApp: () => settleApp(runtime.requestSync),
+    async expireSession() {
+      server.setHandler("GET /changes", () => UNAUTHENTICATED_RESPONSE);
+      server.setHandler("POST /auth/refresh", () => UNAUTHENTICATED_RESPONSE);
+      await settleApp(runtime.requestSync);
+      server.removeHandler("GET /changes");
+    },
     setOnline(isOnline) {
       server.isReachable = isOnline;
       return settleApp(() => adapters.connectivity.setOnline(isOnline));
@@ -96,4 +102,20 @@ export function pressButton(name) {
 export function fillField(label, text) {
   const input = screen.getByLabelText(label);
   return settleApp(() => fireEvent.changeText(input, text));
+}
+
+/** Both taps arrive before the next render. */
+export function doubleTapButton(name) {
+  const button = screen.getByRole("button", { name });
+  return settleApp(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export async function selectDate(buttonName, date) {
+  await pressButton(buttonName);
+  const picker = screen.getByTestId("date-picker");
+  await settleApp(() => fireEvent(picker, "change", date));
+  await pressButton("Done");
 }

@@ -1,8 +1,6 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import { buildCustomer, buildDocument, buildJob } from "./factories";
 import { createFakeServer } from "./fakeServer";
-import { renderApp, settleApp } from "./renderApp";
+import { renderApp } from "./renderApp";
 
 export const DOCUMENT_PATH = "/documents/document-id";
 
@@ -20,13 +18,4 @@ export async function renderDocument(documentFields, serverData) {
 
   const listStatusChanges = () => server.listRequestBodies(`POST ${DOCUMENT_PATH}/status`);
   return { ...(await renderApp(DOCUMENT_PATH, { server })), listStatusChanges };
-}
-
-/** Both taps arrive before the next render. */
-export function doubleTapButton(name) {
-  const button = screen.getByRole("button", { name });
-  return settleApp(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 }

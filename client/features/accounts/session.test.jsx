@@ -3,10 +3,9 @@ import { router } from "expo-router";
 
 import { buildCustomer, buildDocument } from "@/test/factories";
 import { createFakeAdapters } from "@/test/fakeAdapters";
-import { buildErrorResponse } from "@/test/fakeServer";
+import { buildErrorResponse, UNAUTHENTICATED_RESPONSE } from "@/test/fakeServer";
 import { buildSession, fillField, OWNER, pressButton, renderApp, settleApp } from "@/test/renderApp";
 
-const UNAUTHENTICATED_RESPONSE = buildErrorResponse(401, "not_authenticated");
 const customer = buildCustomer();
 const updateRoute = `PATCH /customers/${customer.id}`;
 
@@ -132,14 +131,19 @@ describe("sign-out", () => {
 });
 
 describe("a forced sign-out", () => {
-  async function expireSession({ server, syncApp }) {
-    server.setHandler("GET /changes", () => UNAUTHENTICATED_RESPONSE);
-    server.setHandler(updateRoute, () => UNAUTHENTICATED_RESPONSE);
-    server.setHandler("POST /auth/refresh", () => UNAUTHENTICATED_RESPONSE);
-    await syncApp();
-    server.removeHandler("GET /changes");
-    server.removeHandler(updateRoute);
+  async function expireSession(app) {
+    app.server.setHandler(updateRoute, () => UNAUTHENTICATED_RESPONSE);
+    await app.expireSession();
+    app.server.removeHandler(updateRoute);
   }
+
+  test("erases the cached files", async () => {
+    const app = await renderMore();
+
+    await expireSession(app);
+
+    expect(app.adapters.cachedFiles.eraseFiles).toHaveBeenCalledTimes(1);
+  });
 
   test("keeps only the queue on the device", async () => {
     const app = await renderMore();

@@ -1,5 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { screen as routerScreen } from "expo-router/testing-library";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { billing as trialOnlyBilling } from "@/adapters/billing";
@@ -7,7 +6,7 @@ import { createFakeBilling } from "@/dev/fakeBilling";
 import { buildBusiness, buildCustomer, buildFreeBusiness, buildStaffMember } from "@/test/factories";
 import { createFakeAdapters } from "@/test/fakeAdapters";
 import { buildErrorResponse, createFakeServer } from "@/test/fakeServer";
-import { fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
+import { doubleTapButton, fillField, pressButton, pressControl, renderApp } from "@/test/renderApp";
 
 const RECEIPTS_ROUTE = "POST /subscription/receipts";
 const TRIAL_ROUTE = "POST /subscription/trial";
@@ -56,7 +55,7 @@ describe("Paywall", () => {
 
     await pressButton(TRIAL_BUTTON);
 
-    expect(routerScreen).toHavePathname("/customers/new");
+    expect(screen).toHavePathname("/customers/new");
   });
 
   test("returns to the previous screen when the purchase is cancelled", async () => {
@@ -64,7 +63,7 @@ describe("Paywall", () => {
 
     await pressButton(TRIAL_BUTTON);
 
-    expect(routerScreen).toHavePathname("/customers");
+    expect(screen).toHavePathname("/customers");
   });
 
   test("ignores a `next` URL outside the app", async () => {
@@ -72,7 +71,7 @@ describe("Paywall", () => {
 
     await pressButton(TRIAL_BUTTON);
 
-    expect(routerScreen).toHavePathname("/dashboard");
+    expect(screen).toHavePathname("/dashboard");
   });
 
   test("buys the selected offer", async () => {
@@ -86,12 +85,8 @@ describe("Paywall", () => {
 
   test("buys once on a double tap", async () => {
     const { server } = await renderFreeApp("/paywall");
-    const button = screen.getByRole("button", { name: TRIAL_BUTTON });
 
-    await settleApp(() => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doubleTapButton(TRIAL_BUTTON);
 
     expect(listReceipts(server)).toHaveLength(1);
   });
@@ -239,7 +234,7 @@ describe("a mutation rejected with 402", () => {
 
     await renderApp("/customers", { server, adapters });
 
-    expect(routerScreen).toHavePathname("/customers");
+    expect(screen).toHavePathname("/customers");
   });
 
   test("is retried after an upgrade", async () => {

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import { buildAppointment, buildJob, buildStaffMember } from "@/test/factories";
 import { createFakeAdapters } from "@/test/fakeAdapters";
-import { fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
+import { fillField, pressButton, pressControl, renderApp, selectDate, settleApp } from "@/test/renderApp";
 
 const anna = buildStaffMember({ name: "Anna Becker", score: 71, skills: ["installation"] });
 const sara = buildStaffMember({ name: "Sara Kaya", score: 78 });
@@ -18,15 +18,9 @@ const editUrl = `/appointments/${ovenAppointment.id}/edit`;
 const getStaffRow = (name) => screen.getByRole("checkbox", { name });
 const sendPickerEvent = (...event) => settleApp(() => fireEvent(screen.getByTestId("date-picker"), ...event));
 
-async function pickValue(fieldName, localTime) {
-  await pressButton(fieldName);
-  await sendPickerEvent("change", new Date(localTime));
-  await pressButton("Done");
-}
-
 test("saves the job, its planned staff, the start and the duration", async () => {
   const { server } = await renderApp(newUrl, records);
-  await pickValue(/^Start/, "2027-03-15T13:30");
+  await selectDate(/^Start/, new Date("2027-03-15T13:30"));
   await pressControl("radio", "4 h");
 
   await pressButton("Save appointment");
@@ -53,7 +47,7 @@ test("an appointment for today starts at the next full hour", async () => {
 test("08:00, booked before the clock change for a day after it, starts at 06:00 UTC", async () => {
   const now = new Date("2027-03-26T05:00:00Z");
   const { server } = await renderApp(`/appointments/new?jobId=${oven.id}`, { ...records, now });
-  await pickValue(/^Date/, "2027-03-29T00:00");
+  await selectDate(/^Date/, new Date("2027-03-29T00:00"));
 
   await pressButton("Save appointment");
 
@@ -68,7 +62,7 @@ test("the reminder after the clock change is at 07:00 local time", async () => {
 
 test("refuses a time that the clock change skips", async () => {
   await renderApp("/appointments/new?date=2027-03-28");
-  await pickValue(/^Start/, "2027-03-15T02:30");
+  await selectDate(/^Start/, new Date("2027-03-15T02:30"));
 
   await pressButton("Save appointment");
 
@@ -126,7 +120,7 @@ test.each([
   await pressButton("Save appointment");
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Hours").props.value).toBe(hours);
+  expect(screen.getByLabelText("Hours")).toHaveDisplayValue(hours);
 });
 
 test("saves a typed duration", async () => {
@@ -145,7 +139,7 @@ test("the calendar shows the day of the saved appointment", async () => {
   await pressButton("New appointment");
   await pressButton("Job: Choose a job");
   await pressButton(/Oven circuit fault/);
-  await pickValue(/^Date/, "2027-04-07T00:00");
+  await selectDate(/^Date/, new Date("2027-04-07T00:00"));
 
   await pressButton("Save appointment");
 

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildCustomer } from "@/test/factories";
-import { fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
+import { doubleTapButton, fillField, pressButton, pressControl, renderApp } from "@/test/renderApp";
 
 const birgit = buildCustomer({ phone: "+49 171 3920045" });
 const editUrl = `/customers/${birgit.id}/edit`;
@@ -18,9 +18,8 @@ test("saving opens the new customer", async () => {
 test("a double tap creates one customer", async () => {
   const { server } = await renderApp("/customers/new");
   await fillField("Name", "Ben Okafor");
-  const saveButton = screen.getByRole("button", { name: "Save customer" });
 
-  await settleApp(() => [saveButton, saveButton].forEach((button) => fireEvent.press(button)));
+  await doubleTapButton("Save customer");
 
   expect(server.listRecords("customers")).toHaveLength(1);
 });
@@ -36,7 +35,7 @@ test.each([
   await pressButton("Save customer");
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  expect(screen.getByLabelText(label).props.value).toBe(text);
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
 });
 
 test("warns about a phone number that another customer has", async () => {

@@ -1,15 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildBusiness, buildDocument, buildStaffMember } from "@/test/factories";
-import { fillField, pressButton, pressControl, settleApp } from "@/test/renderApp";
-import { DOCUMENT_PATH, doubleTapButton, renderDocument } from "@/test/renderDocument";
-
-async function chooseDate(rowName, date) {
-  await pressButton(rowName);
-  const picker = screen.getByTestId("date-picker");
-  await settleApp(() => fireEvent(picker, "change", date));
-  await pressButton("Done");
-}
+import { doubleTapButton, fillField, pressButton, pressControl, selectDate } from "@/test/renderApp";
+import { DOCUMENT_PATH, renderDocument } from "@/test/renderDocument";
 
 describe("a draft", () => {
   test("updates its total offline", async () => {
@@ -105,7 +98,7 @@ describe("a draft", () => {
   test("refuses a due date before its issue date", async () => {
     await renderDocument();
 
-    await chooseDate(/^Due date/, new Date(2027, 2, 14));
+    await selectDate(/^Due date/, new Date(2027, 2, 14));
 
     expect(screen.getByText("Choose the invoice date or a later day.")).toBeOnTheScreen();
   });
@@ -164,7 +157,7 @@ describe("status actions", () => {
     const { listStatusChanges } = await renderDocument({ status: "sent" });
     await pressButton("Mark as paid");
 
-    await chooseDate("Another day", new Date(2027, 2, 12));
+    await selectDate("Another day", new Date(2027, 2, 12));
 
     expect(listStatusChanges()).toEqual([{ status: "paid", paidAt: "2027-03-12" }]);
   });

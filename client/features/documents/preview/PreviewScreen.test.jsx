@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { deviceValues } from "@/store/storedValues";
 import { buildBusiness } from "@/test/factories";
-import { fillField, pressButton, pressControl, settleApp } from "@/test/renderApp";
-import { doubleTapButton, renderDocument } from "@/test/renderDocument";
+import { doubleTapButton, fillField, pressButton, pressControl, settleApp } from "@/test/renderApp";
+import { renderDocument } from "@/test/renderDocument";
 
 const getPreviewHtml = () => screen.getByLabelText("PDF preview").props.html;
 

@@ -40,7 +40,7 @@ test("an edited login name no longer follows the name", async () => {
 
   await fillField("Name", "Anna Bauer");
 
-  expect(screen.getByLabelText("Login name").props.value).toBe("anna.b");
+  expect(screen.getByLabelText("Login name")).toHaveDisplayValue("anna.b");
 });
 
 test("copies the login with the password", async () => {
