@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 
 import { findChromium } from "./support/chromium";
-import { API_PORT, API_URL, WEB_PORT } from "./support/addresses";
+import { API_PORT, API_URL, WEB_PORT } from "./support/endpoints";
 
 export default defineConfig({
   tsconfig: "./jsconfig.json",

@@ -1,6 +1,7 @@
 import { logInAccount } from "../support/account";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
+import { startTrial } from "../support/plans";
 
 const NEW_PASSWORD = "battery staple";
 
@@ -28,7 +29,7 @@ test("an owner resets a forgotten password with the mailed code", async ({ page,
 test("a staff member joins with an invitation code", async ({ page, owner }) => {
   const loginName = `anna.${crypto.randomUUID().slice(0, 8)}`;
   const email = `${loginName}@example.com`;
-  await owner.post("/subscription/trial");
+  await startTrial(owner);
   await owner.post("/staff", { name: "Anna Becker", loginName, email, hourlyCost: 2500, hourlyRate: 4000 });
   const [member] = (await owner.get("/staff")).items;
   await owner.post(`/staff/${member.id}/invitations`);

@@ -1,13 +1,14 @@
 import { registerAccount } from "../support/account";
-import { API_URL } from "../support/addresses";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { buildTextFile, chooseImportFile, getFixturePath } from "../support/customerImport";
 import { expect, test } from "../support/fixtures";
+import { startTrial } from "../support/plans";
+import { dropNextResponse } from "../support/network";
 
 const listCustomers = async (owner) => (await owner.get("/customers")).items;
 
 test("600 customers from a file are searchable", async ({ page, owner }) => {
-  await owner.post("/subscription/trial");
+  await startTrial(owner);
   const lines = Array.from({ length: 600 }, (_, index) => `Customer ${index};030 2312${5000 + index}`);
   await signInUser(page, owner, "/customers");
   await getButton(page, "Import customers").click();
@@ -22,7 +23,7 @@ test("600 customers from a file are searchable", async ({ page, owner }) => {
 
 test("neither a retry nor importing a file again adds a customer", async ({ page, owner }) => {
   await signInUser(page, owner, "/customers/import");
-  await page.route(`${API_URL}/customers/import`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, "/customers/import");
   await chooseImportFile(page, getFixturePath("plain.csv"));
   await getButton(page, "Import 3 customers").click();
   await expect(getText(page, /The connection dropped/)).toBeVisible();

@@ -1,7 +1,8 @@
-import { API_URL } from "../support/addresses";
+import { API_URL } from "../support/endpoints";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
 import { createAssignedJob } from "../support/jobs";
+import { dropNextResponse } from "../support/network";
 
 async function openMyJobs(page, owner) {
   const { job, member, staffLogin } = await createAssignedJob(owner);
@@ -18,7 +19,7 @@ test("hours logged offline arrive exactly once, even if a response is lost", asy
   await getButton(page, "Increase hours").click();
   await getButton(page, "Save hours").click();
   await expect(page.getByRole("img", { name: "Not synced yet" })).toBeVisible();
-  await page.route(`${API_URL}/time-entries`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, "/time-entries");
   const retryResponse = page.waitForResponse(`${API_URL}/time-entries`);
 
   await context.setOffline(false);

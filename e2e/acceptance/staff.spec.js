@@ -1,7 +1,7 @@
 import { fillFields, getButton, getField, getText, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
 import { createStaffAccount } from "../support/planning";
-import { grantProPlan } from "../support/plans";
+import { grantProPlan, startTrial } from "../support/plans";
 
 const AMOUNTS = { "Hourly cost": "25", "Hourly rate": "40" };
 
@@ -52,7 +52,7 @@ test("deactivation signs the member out on their phone", async ({ page, secondPa
 });
 
 test("an invitation goes to the address that was just entered", async ({ page, owner }) => {
-  await owner.post("/subscription/trial");
+  await startTrial(owner);
   const member = await createStaffAccount(owner);
   await signInUser(page, owner, `/staff/${member.id}`);
   await getButton(page, /^Invite/).click();

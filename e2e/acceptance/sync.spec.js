@@ -1,8 +1,9 @@
-import { API_URL } from "../support/addresses";
+import { API_URL } from "../support/endpoints";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
+import { dropNextResponse } from "../support/network";
 
-async function openNewCustomer(owner, ...pages) {
+async function createAndOpenCustomer(owner, ...pages) {
   const { id } = await owner.post("/customers", { name: "Birgit Müller" });
   for (const page of pages) {
     await signInUser(page, owner, `/customers/${id}`);
@@ -19,7 +20,7 @@ async function editCustomer(page, valuesByLabel) {
 }
 
 test("acceptance check 11: an offline edit shows at once and syncs on reconnect", async ({ page, context, owner }) => {
-  const customerPath = await openNewCustomer(owner, page);
+  const customerPath = await createAndOpenCustomer(owner, page);
   await context.setOffline(true);
 
   await editCustomer(page, { Phone: "030 23125001" });
@@ -31,7 +32,7 @@ test("acceptance check 11: an offline edit shows at once and syncs on reconnect"
 });
 
 test("an offline edit survives a restart and then syncs", async ({ page, owner }) => {
-  const customerPath = await openNewCustomer(owner, page);
+  const customerPath = await createAndOpenCustomer(owner, page);
   // Only the API is cut off: a phone has the app installed, and the browser has to load it again.
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await editCustomer(page, { Phone: "030 23125001" });
@@ -45,7 +46,7 @@ test("an offline edit survives a restart and then syncs", async ({ page, owner }
 
 test("two devices keep and see each other's edits to different fields", async ({ page, secondPage, owner }) => {
   const devices = [page, secondPage];
-  await openNewCustomer(owner, ...devices);
+  await createAndOpenCustomer(owner, ...devices);
   await Promise.all(devices.map((device) => device.context().setOffline(true)));
   await editCustomer(page, { Phone: "030 23125001" });
   await editCustomer(secondPage, { Notes: "Call before 10:00" });
@@ -59,11 +60,7 @@ test("two devices keep and see each other's edits to different fields", async ({
 
 test("a lost response creates no duplicate", async ({ page, owner }) => {
   await signInUser(page, owner, "/customers/new");
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
-  await page.route(`${API_URL}/customers`, dropResponse, { times: 1 });
+  await dropNextResponse(page, "/customers");
   await fillFields(page, { Name: "Ben Okafor" });
   const retryResponse = page.waitForResponse(`${API_URL}/customers`);
 
@@ -74,7 +71,7 @@ test("a lost response creates no duplicate", async ({ page, owner }) => {
 });
 
 test("an edit that lost to a newer one can be applied again", async ({ page, context, owner }) => {
-  const customerPath = await openNewCustomer(owner, page);
+  const customerPath = await createAndOpenCustomer(owner, page);
   await context.setOffline(true);
   await editCustomer(page, { Phone: "030 23125001" });
   await owner.patch(customerPath, { phone: "030 23125002" });

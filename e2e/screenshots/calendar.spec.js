@@ -3,6 +3,7 @@ import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { createCustomerJob, createStaffAccount } from "../support/planning";
+import { startTrial } from "../support/plans";
 
 const LONG_NAME = "Maximiliane Alexandra von Hohenzollern-Sigmaringen-Liebstein";
 const LONG_TITLE = "Replace the main distribution board and all stairwell lights";
@@ -61,7 +62,7 @@ test("first appointment", async ({ page, owner }) => {
 });
 
 test("appointment detail", async ({ page, secondPage, owner }) => {
-  await owner.post("/subscription/trial");
+  await startTrial(owner);
   const members = [await createStaffAccount(owner), await createStaffAccount(owner, { name: LONG_NAME })];
   const job = await createCustomerJob(owner, LONG_TITLE, LONG_NAME);
   await owner.patch(`/customers/${job.customerId}`, { phone: "+49 171 3920045" });

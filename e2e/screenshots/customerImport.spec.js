@@ -1,10 +1,11 @@
-import { API_URL } from "../support/addresses";
+import { API_URL } from "../support/endpoints";
 import { getButton, getText, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { buildTextFile, chooseImportFile } from "../support/customerImport";
 import { expect, test } from "../support/fixtures";
+import { startTrial } from "../support/plans";
 
-const UNTIDY_FILE = buildTextFile("Customers 2026.csv", [
+const FILE_WITH_INVALID_ROWS = buildTextFile("Customers 2026.csv", [
   "Customer list",
   "Name,Company,Phone,E-mail,Address,Balance,Pager",
   'Inès Köhler-Weiß,Köhler Dach GmbH,+49 171 3920011,ines@koehler-dach.example,"Ulmenweg 14, Leipzig",120.00',
@@ -19,14 +20,14 @@ const UNTIDY_FILE = buildTextFile("Customers 2026.csv", [
 const holdRequest = (page, path) => new Promise((resolve) => page.route(API_URL + path, resolve, { times: 1 }));
 
 test("import a file", async ({ page, owner }) => {
-  await owner.post("/subscription/trial");
+  await startTrial(owner);
   await signInUser(page, owner, "/customers/import");
   await expect(getButton(page, "Choose a file")).toBeVisible();
   const previewRoute = holdRequest(page, "/customers/import/preview");
   const importRoute = holdRequest(page, "/customers/import");
   await captureScreen(page, "import-source");
 
-  await chooseImportFile(page, UNTIDY_FILE);
+  await chooseImportFile(page, FILE_WITH_INVALID_ROWS);
   await captureScreen(page, "import-reading");
 
   await (await previewRoute).continue();
@@ -56,7 +57,7 @@ test("import columns and limits", async ({ page, context, owner }) => {
   await captureScreen(page, "import-no-name-column");
 
   await getButton(page, "Back").click();
-  await chooseImportFile(page, UNTIDY_FILE);
+  await chooseImportFile(page, FILE_WITH_INVALID_ROWS);
   await expect(getButton(page, "Upgrade to import 5")).toBeVisible();
   await captureScreen(page, "import-plan-limit");
 

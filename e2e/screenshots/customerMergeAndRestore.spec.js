@@ -1,8 +1,8 @@
-import { API_URL } from "../support/addresses";
+import { API_URL } from "../support/endpoints";
 import { getButton, getText, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { expireTrial } from "../support/plans";
+import { expireTrial, startTrial } from "../support/plans";
 
 const LONG_NAME = "Wohnungseigentümergemeinschaft Schlossgartenallee 12–18 Nord";
 
@@ -17,7 +17,7 @@ async function createJobs(owner, customerId, titles) {
 }
 
 test("duplicates and merge", async ({ page, context, owner }) => {
-  await owner.post("/subscription/trial");
+  await startTrial(owner);
   await owner.post("/customers", {
     name: "Birgit Müller",
     company: "Müller Hausverwaltung",
@@ -73,7 +73,7 @@ test("recently deleted", async ({ page, context, owner }) => {
   await expect(getText(page, "Nothing to restore")).toBeVisible();
   await captureScreen(page, "deleted-empty");
 
-  await owner.post("/subscription/trial");
+  await startTrial(owner);
   const jobTitlesByName = { "Ben Okafor": [], [LONG_NAME]: ["Lift", "Bell", "Gate", "Roof"], "Petra Lind": ["Oven"] };
   for (const [name, jobTitles] of Object.entries(jobTitlesByName)) {
     const { id } = await owner.post("/customers", { name });

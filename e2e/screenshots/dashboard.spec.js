@@ -1,19 +1,13 @@
 import { buildDashboard, buildJobRankingEntry, buildStaffRankingEntry, buildTrend } from "@/test/dashboardFactories";
 
 import { logInDemoOwner } from "../support/account";
-import { API_URL } from "../support/addresses";
+import { API_URL } from "../support/endpoints";
 import { getButton, getText, signInUser } from "../support/app";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, captureSheet } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 
 const DASHBOARD_URL = `${API_URL}/dashboard`;
 const LONG_NAME = "Maximiliane Alexandra von Hohenzollern-Sigmaringen-Oberndorf";
-
-async function captureSheet(page, buttonName, screenName) {
-  await getButton(page, buttonName).first().click();
-  await captureScreen(page, screenName);
-  await getButton(page, "Close sheet").click();
-}
 
 test("figures of the demo business", async ({ page, context }) => {
   await signInUser(page, await logInDemoOwner());

@@ -67,7 +67,7 @@ test("document editor", async ({ page, owner }) => {
     hourlyRate: 4000,
   });
   const job = await createCustomerJob(owner);
-  const { id } = await createDraft(owner, job, { issuedAt: "2026-12-18", dueAt: "2027-01-01" });
+  const { id } = await createDraft(owner, job, { issuedAt: "2020-01-06", dueAt: "2020-01-20" });
   await signInUser(page, owner, `/documents/${id}`);
   await expect(getButton(page, "Generate PDF")).toBeVisible();
   await captureScreen(page, "documents-editor");

@@ -1,6 +1,6 @@
 import { logInDemoOwner, logInDemoStaffMember } from "../support/account";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, captureSheet } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 import { createAssignedJob } from "../support/jobs";
 
@@ -17,13 +17,6 @@ async function openDemoJob(page) {
   await fillFields(page, { "Search jobs": "stairwell lighting birgit" });
   await getButton(page, "Stairwell lighting Birgit Müller").click();
   await expect(getButton(page, "Edit job")).toBeVisible();
-}
-
-async function captureSheet(page, buttonName, screenshotName) {
-  await getButton(page, buttonName).click();
-  await captureScreen(page, screenshotName);
-  await getButton(page, /^(Close sheet|Not now)$/).click();
-  await expect(page.getByRole("dialog")).toBeHidden();
 }
 
 test("job list", async ({ page }) => {

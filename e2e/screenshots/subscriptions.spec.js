@@ -1,8 +1,8 @@
-import { API_URL } from "../support/addresses";
+import { API_URL } from "../support/endpoints";
 import { getButton, getText, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { expireTrial, fillCustomerLimit, grantProPlan } from "../support/plans";
+import { expireTrial, fillCustomerLimit, grantProPlan, startTrial } from "../support/plans";
 
 const TRIAL_BUTTON = "Start 7-day free trial";
 
@@ -38,7 +38,7 @@ test("paywall without a store", async ({ page, owner }) => {
   await getButton(page, "Upgrade to Pro").click();
   await captureScreen(page, "paywall-trial-only");
 
-  await owner.post("/subscription/trial");
+  await startTrial(owner);
   await expireTrial(owner);
   await expect(getButton(page, "Stay on the free plan")).toBeVisible();
   await captureScreen(page, "paywall-trial-used");

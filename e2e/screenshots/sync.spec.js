@@ -1,4 +1,4 @@
-import { API_URL } from "../support/addresses";
+import { API_URL } from "../support/endpoints";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";

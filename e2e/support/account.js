@@ -1,8 +1,8 @@
-/** Sets up and inspects data through the real API, so that a test spends its taps on what it is about. */
+/** Sets up and inspects data through the real API, so that a test drives the UI only for the behaviour under test. */
 
 import { randomUUID } from "node:crypto";
 
-import { API_URL } from "./addresses";
+import { API_URL } from "./endpoints";
 
 const DEMO_PASSWORD = "crewslate-demo";
 

@@ -34,3 +34,9 @@ export async function signInUser(page, { email, password }, url) {
     await page.goto(url);
   }
 }
+
+export async function chooseFile(page, buttonName, file) {
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, buttonName).click();
+  await (await fileChooser).setFiles(file);
+}

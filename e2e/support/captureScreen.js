@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import path from "node:path";
+import { getButton } from "./app";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");
 const VIEWPORTS = [
@@ -45,4 +46,11 @@ async function listSeriousViolations(page) {
   return violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+}
+
+export async function captureSheet(page, buttonName, screenshotName) {
+  await getButton(page, buttonName).first().click();
+  await captureScreen(page, screenshotName);
+  await getButton(page, /^(Close sheet|Not now)$/).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
 }

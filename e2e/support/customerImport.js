@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import { getButton } from "./app";
+import { chooseFile } from "./app";
 
 export const getFixturePath = (name) => path.join(__dirname, "../../server/tests/customers/fixtures", name);
 
@@ -10,7 +10,5 @@ export function buildTextFile(name, lines) {
 
 /** `file` is a path or the result of `buildTextFile`. */
 export async function chooseImportFile(page, file) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose a file").click();
-  await (await fileChooser).setFiles(file);
+  await chooseFile(page, "Choose a file", file);
 }

@@ -2,7 +2,7 @@
 
 import path from "node:path";
 
-import { getButton } from "./app";
+import { chooseFile } from "./app";
 
 export const LOGO_PATH = path.join(__dirname, "../../client/assets/splash-icon.png");
 // Never in the past, so "Generate PDF" does not ask about the date.
@@ -51,7 +51,5 @@ export function getPreview(page) {
 }
 
 export async function chooseLogo(page, file) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, /^Add your logo/).click();
-  await (await fileChooser).setFiles(file);
+  await chooseFile(page, /^Add your logo/, file);
 }

@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 
 import { registerAccount } from "./account";
-import { API_URL } from "./addresses";
+import { API_URL } from "./endpoints";
 
 export { expect };
 

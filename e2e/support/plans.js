@@ -4,6 +4,10 @@ import { randomUUID } from "node:crypto";
 const BACKDATE_DAY_COUNT = 8;
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
+export function startTrial(owner) {
+  return owner.post("/subscription/trial");
+}
+
 export function expireTrial(owner) {
   return owner.post("/dev/subscription/backdate", { days: BACKDATE_DAY_COUNT });
 }
