@@ -1,6 +1,6 @@
 import { Screen } from "../layout/Screen";
 import { StackHeader } from "../layout/StackHeader";
-import { OfflineBanner } from "../records/OfflineBanner";
+import { OfflineBanner } from "../sync/OfflineBanner";
 import { useDiscardGuard } from "./discardGuard";
 import { Form } from "./Form";
 import { FormContent } from "./FormContent";

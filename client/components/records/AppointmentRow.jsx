@@ -10,7 +10,7 @@ import { Badge } from "../Badge";
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
 import { useDateTimeLabel } from "./dateLabels";
-import { UnsyncedMark } from "./UnsyncedMark";
+import { UnsyncedMark } from "../sync/UnsyncedMark";
 import { useTeamNames } from "@/store/useTeamNames";
 
 /** @param {{ appointment: import("@/domain/appointmentInterval").Appointment, hasDate?: boolean }} props */

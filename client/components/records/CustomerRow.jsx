@@ -5,7 +5,7 @@ import { joinLines } from "@/utils/text";
 import { Avatar } from "../Avatar";
 import { HighlightedText } from "../HighlightedText";
 import { ListRow } from "../lists/ListRow";
-import { UnsyncedMark } from "./UnsyncedMark";
+import { UnsyncedMark } from "../sync/UnsyncedMark";
 import { getDistinctCompany } from "@/domain/customers";
 
 /**

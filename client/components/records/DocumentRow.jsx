@@ -9,7 +9,7 @@ import { Badge } from "../Badge";
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
 import { Text } from "../Text";
-import { UnsyncedMark } from "./UnsyncedMark";
+import { UnsyncedMark } from "../sync/UnsyncedMark";
 
 /**
  * Shows the number and the dates unless `title` and `subtitle` replace them.

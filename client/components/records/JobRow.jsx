@@ -5,7 +5,7 @@ import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs";
 import { Badge } from "../Badge";
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
-import { UnsyncedMark } from "./UnsyncedMark";
+import { UnsyncedMark } from "../sync/UnsyncedMark";
 
 /** @param {{ job: import("@/domain/jobs").Job, subtitle: string }} props */
 export function JobRow({ job, subtitle, hasStatusBadge = true, onPress = () => router.push(`/jobs/${job.id}`) }) {

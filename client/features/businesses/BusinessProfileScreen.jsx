@@ -8,7 +8,7 @@ import { useForm } from "@/components/forms/useForm";
 import { Columns } from "@/components/layout/Columns";
 import { closeScreen } from "@/components/layout/navigation";
 import { showToast } from "@/components/overlays/toast";
-import { BusinessAddressField, OwnerRateField, PaymentDetailsField } from "@/components/records/BusinessFields";
+import { BusinessAddressField, OwnerRateField, PaymentDetailsField } from "@/components/fields/BusinessFields";
 import { Text } from "@/components/Text";
 import { useBusiness } from "@/store/records";
 

@@ -11,7 +11,7 @@ import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { showToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { OfflineBanner } from "@/components/records/OfflineBanner";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { DOCUMENT_KINDS } from "@/domain/documentStatus";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline, useSyncStore } from "@/store/syncStore";

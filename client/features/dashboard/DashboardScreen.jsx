@@ -5,7 +5,7 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { AllJobsRow } from "@/components/records/AllJobsRow";
 import { ReminderPrompt } from "@/components/records/ReminderPrompt";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { isInvoiced } from "@/domain/documentStatus";
 import { useRecords } from "@/store/records";
 

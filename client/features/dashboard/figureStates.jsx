@@ -3,7 +3,7 @@
 import { formatDistance } from "date-fns";
 
 import { Banner } from "@/components/Banner";
-import { LoadFailure } from "@/components/records/LoadFailure";
+import { LoadFailure } from "@/components/sync/LoadFailure";
 import { useNow } from "@/store/clock";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount } from "@/utils/text";

@@ -12,7 +12,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { SwitchRow } from "@/components/lists/SwitchRow";
 import { useDateTimeLabel } from "@/components/records/dateLabels";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { Text } from "@/components/Text";
 import { useNotificationSettings } from "@/store/notificationSettings";
 import { openPaywall } from "@/store/plan";

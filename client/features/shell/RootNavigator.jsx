@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 
 import { StackHeader } from "@/components/layout/StackHeader";
-import { RecordsGate } from "@/components/records/RecordsGate";
+import { RecordsGate } from "@/components/sync/RecordsGate";
 import { SIGNED_IN_ROUTES, OWNER_ROUTES } from "@/config/routes";
 import { useIsOwner, useUser } from "@/store/sessionStore";
 

@@ -4,7 +4,7 @@ import { AccountButton } from "@/components/account/AccountButton";
 import { HasTabBarContext } from "@/components/layout/Screen";
 import { TabBar } from "@/components/layout/TabBar";
 import { TabHeader } from "@/components/layout/TabHeader";
-import { RecordsGate } from "@/components/records/RecordsGate";
+import { RecordsGate } from "@/components/sync/RecordsGate";
 import { useUnreadAppointments } from "@/store/appointmentIndex";
 import { useDeviceEventSync } from "@/store/deviceEvents";
 import { useIsOwner } from "@/store/sessionStore";

@@ -14,7 +14,7 @@ import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { ListRow } from "@/components/lists/ListRow";
-import { UnsyncedMark } from "@/components/records/UnsyncedMark";
+import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { PROJECT_TYPES } from "@/domain/jobs";
 import { foldText } from "@/domain/search/normalization";
 import { openPaywall, usePlanLimit } from "@/store/plan";

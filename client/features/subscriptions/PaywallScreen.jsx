@@ -11,7 +11,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { OfflineBanner } from "@/components/records/OfflineBanner";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { getPaywallAction } from "@/domain/paywall";

@@ -11,7 +11,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { Text } from "@/components/Text";
 import { hasPaidPeriod, isSubscribed } from "@/domain/plans";
 import { describeSubscription } from "@/domain/subscriptionStatus";

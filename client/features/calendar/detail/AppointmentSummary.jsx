@@ -5,7 +5,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
-import { UnsyncedBadge } from "@/components/records/UnsyncedMark";
+import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
 import { formatDuration, formatTimeRange, getAppointmentInterval } from "@/domain/appointmentInterval";
 import { useNow } from "@/store/clock";

@@ -6,7 +6,7 @@ import { DateField } from "@/components/forms/DateField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useForm } from "@/components/forms/useForm";
 import { Columns } from "@/components/layout/Columns";
-import { ReminderHint } from "@/components/records/ReminderHint";
+import { ReminderHint } from "./ReminderHint";
 
 import {
   appointmentSchema,

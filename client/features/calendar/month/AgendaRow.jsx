@@ -8,7 +8,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/lists/ListRow";
 import { useTeamNames } from "@/store/useTeamNames";
-import { UnsyncedMark } from "@/components/records/UnsyncedMark";
+import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { MAX_FONT_SCALE, Text } from "@/components/Text";
 import { getAppointmentInterval } from "@/domain/appointmentInterval";
 import { JOB_STATUSES } from "@/domain/jobs";

@@ -9,7 +9,7 @@ import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { GroupedList } from "@/components/lists/GroupedList";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import {
   EMPTY_APPOINTMENT_INDEX,
   getDayAppointments,

@@ -13,8 +13,8 @@ import { useRecordsById } from "@/store/records";
 import { useIsOffline, useSyncStore } from "@/store/syncStore";
 import { useServerResource } from "@/store/useServerResource";
 
-import { LoadFailure } from "@/components/records/LoadFailure";
-import { OfflineBanner } from "@/components/records/OfflineBanner";
+import { LoadFailure } from "@/components/sync/LoadFailure";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { DeletedCustomerRow } from "./DeletedCustomerRow";
 import { RestoreSheet } from "./RestoreSheet";

@@ -15,7 +15,7 @@ import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
 
-import { OfflineBanner } from "@/components/records/OfflineBanner";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { isPlanLimitError } from "@/api/errors";
 

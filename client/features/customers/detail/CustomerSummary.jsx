@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
-import { UnsyncedBadge } from "@/components/records/UnsyncedMark";
+import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { StatCard } from "@/components/StatCard";
 import { Text } from "@/components/Text";
 import { sumDocuments } from "@/domain/documentStatus";

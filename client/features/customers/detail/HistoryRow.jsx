@@ -5,7 +5,7 @@ import { IconTile } from "@/components/IconTile";
 import { AppointmentRow } from "@/components/records/AppointmentRow";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { JobRow } from "@/components/records/JobRow";
-import { UnsyncedMark } from "@/components/records/UnsyncedMark";
+import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
 import { PROJECT_TYPES } from "@/domain/jobs";
 import { joinDetails } from "@/utils/text";

@@ -10,7 +10,7 @@ import { IconTile } from "@/components/IconTile";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { describeRowIssue } from "@/domain/customerImport/rows";
 import { formatCount, formatList } from "@/utils/text";
 

@@ -3,7 +3,7 @@ import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { useIsOffline } from "@/store/syncStore";
 
-import { OfflineBanner } from "@/components/records/OfflineBanner";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 
 /**
  * The frame of an import step. The reason why its `actions` fail or are disabled appears above them.

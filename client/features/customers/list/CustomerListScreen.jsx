@@ -9,7 +9,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { SearchBar } from "@/components/layout/SearchBar";
 import { TabHeader } from "@/components/layout/TabHeader";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { useCustomerSearchIndex } from "@/store/customerSearchIndex";
 import { useValueWhileFocused } from "@/store/navigatorState";
 import { usePlanLimit } from "@/store/plan";

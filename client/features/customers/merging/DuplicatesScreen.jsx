@@ -10,7 +10,7 @@ import { TextButton } from "@/components/TextButton";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount, formatList } from "@/utils/text";
 
-import { OfflineBanner } from "@/components/records/OfflineBanner";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { DuplicatePair } from "./DuplicatePair";
 import { useDuplicatePairs } from "./useDuplicatePairs";
 

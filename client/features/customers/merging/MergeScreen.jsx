@@ -21,7 +21,7 @@ import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount, joinDetails } from "@/utils/text";
 
-import { LoadFailure } from "@/components/records/LoadFailure";
+import { LoadFailure } from "@/components/sync/LoadFailure";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { MergeResult } from "./MergeResult";
 import { useMergePreview } from "./useMergePreview";

@@ -2,7 +2,7 @@ import { FormIntro } from "@/components/forms/FormIntro";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useForm } from "@/components/forms/useForm";
 import { ownerRateSchema } from "@/domain/validation";
-import { OwnerRateField } from "@/components/records/BusinessFields";
+import { OwnerRateField } from "@/components/fields/BusinessFields";
 import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 /** Stores the business's `defaultHourlyRate` and passes it to `onSaved`. */

@@ -8,7 +8,7 @@ import { Chip } from "@/components/Chip";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { useFormField } from "@/components/forms/useFormField";
-import { BusinessAddressField, PaymentDetailsField } from "@/components/records/BusinessFields";
+import { BusinessAddressField, PaymentDetailsField } from "@/components/fields/BusinessFields";
 import { Text } from "@/components/Text";
 import { addressSchema, vatSchema } from "@/domain/validation";
 import { useBusiness } from "@/store/records";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { MaterialLines } from "@/components/records/MaterialLines";
+import { MaterialLines } from "@/components/fields/MaterialLines";
 import { MAX_LINE_COUNT } from "@/domain/validation";
 
 import { useDocumentWrites } from "../useDocumentWrites";

@@ -2,7 +2,7 @@ import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { MaterialLines } from "@/components/records/MaterialLines";
+import { MaterialLines } from "@/components/fields/MaterialLines";
 
 import { DetailRows } from "./DetailRows";
 import { DocumentHeader } from "./DocumentHeader";

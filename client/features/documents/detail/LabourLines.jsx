@@ -6,7 +6,7 @@ import { FilterChips } from "@/components/FilterChips";
 import { Field } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
 import { Columns } from "@/components/layout/Columns";
-import { LineGroup } from "@/components/records/LineGroup";
+import { LineGroup } from "@/components/fields/LineGroup";
 import { getDefaultLabourDescription } from "@/domain/documentDrafts";
 import { centsSchema, hoursSchema, lineSchema } from "@/domain/validation";
 import { useBusiness, useRecordsById } from "@/store/records";

@@ -12,7 +12,7 @@ import { TabHeader } from "@/components/layout/TabHeader";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { useSheet } from "@/components/overlays/useSheet";
 import { DocumentRow } from "@/components/records/DocumentRow";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { filterDocuments, groupByMonth, sortNewestFirst, SUM_FILTERS } from "@/domain/documentList";
 import { getPendingNumberLabel } from "@/domain/documentStatus";
 import { filterByQuery } from "@/domain/search";

@@ -3,7 +3,7 @@ import { Pressable, View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { OptionSheet } from "@/components/overlays/OptionSheet";
 import { useSheet } from "@/components/overlays/useSheet";
-import { UnsyncedBadge } from "@/components/records/UnsyncedMark";
+import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
 import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs";
 

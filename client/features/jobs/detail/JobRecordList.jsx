@@ -7,7 +7,7 @@ import { useSheet } from "@/components/overlays/useSheet";
 import { useTeamNames } from "@/store/useTeamNames";
 import { useDayLabel } from "@/components/records/dateLabels";
 import { DocumentRow } from "@/components/records/DocumentRow";
-import { UnsyncedMark } from "@/components/records/UnsyncedMark";
+import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { formatTimeRange } from "@/domain/appointmentInterval";
 import { joinDetails } from "@/utils/text";
 

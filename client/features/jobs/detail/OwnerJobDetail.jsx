@@ -10,7 +10,7 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { useScrolledTitle } from "@/components/layout/useScrolledTitle";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { MaterialLines } from "@/components/records/MaterialLines";
+import { MaterialLines } from "@/components/fields/MaterialLines";
 import { getNextActionName } from "@/domain/jobProgress";
 import { useBusiness } from "@/store/records";
 

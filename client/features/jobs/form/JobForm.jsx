@@ -5,7 +5,7 @@ import { ChipField } from "@/components/forms/ChipField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
-import { MaterialLines } from "@/components/records/MaterialLines";
+import { MaterialLines } from "@/components/fields/MaterialLines";
 import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs";
 import { addressSchema, lineSchema, noteSchema } from "@/domain/validation";
 import { buildRecordIdSchema } from "@/store/recordIdSchema";

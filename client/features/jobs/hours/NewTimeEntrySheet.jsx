@@ -17,7 +17,7 @@ import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
 import { useWorkday } from "./useWorkday";
 import { useWorkerOptions } from "@/store/workers";
 import { JobPickerField } from "@/components/records/JobPickerField";
-import { OwnerRateField } from "@/components/records/BusinessFields";
+import { OwnerRateField } from "@/components/fields/BusinessFields";
 import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 const newTimeEntrySchema = timeEntrySchema.shape({

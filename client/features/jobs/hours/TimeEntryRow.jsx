@@ -3,7 +3,7 @@ import { Avatar } from "@/components/Avatar";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { useDayLabel } from "@/components/records/dateLabels";
-import { UnsyncedMark } from "@/components/records/UnsyncedMark";
+import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";

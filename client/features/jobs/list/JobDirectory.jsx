@@ -8,7 +8,7 @@ import { SearchField } from "@/components/forms/SearchField";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { useDateTimeLabel, useDayLabel } from "@/components/records/dateLabels";
 import { JobRow } from "@/components/records/JobRow";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { partitionAppointments } from "@/domain/jobProgress";
 import { isJobOpen, JOB_STATUSES } from "@/domain/jobs";
 import { useClockValue } from "@/store/clock";

@@ -4,7 +4,7 @@ import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StackHeader } from "@/components/layout/StackHeader";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { usePlanLimit } from "@/store/plan";
 import { useRecords } from "@/store/records";
 

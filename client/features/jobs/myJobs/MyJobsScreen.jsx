@@ -11,7 +11,7 @@ import { useSheet } from "@/components/overlays/useSheet";
 import { useDateTimeLabel } from "@/components/records/dateLabels";
 import { JobRow } from "@/components/records/JobRow";
 import { ReminderPrompt } from "@/components/records/ReminderPrompt";
-import { SyncNotice } from "@/components/records/SyncNotice";
+import { SyncNotice } from "@/components/sync/SyncNotice";
 import { StatCard } from "@/components/StatCard";
 import { sortTimeEntries, sumHours } from "@/domain/hours";
 import { buildAgenda, sumRecentHours } from "@/domain/jobAgenda";

@@ -10,7 +10,7 @@ import { BUSINESS_RECORD_ID } from "@/sync/collections";
 import { PlannedHoursSheet } from "../hours/PlannedHoursSheet";
 import { useWorkerOptions } from "@/store/workers";
 import { PriceSuggestion } from "./PriceSuggestion";
-import { OwnerRateField } from "@/components/records/BusinessFields";
+import { OwnerRateField } from "@/components/fields/BusinessFields";
 
 /**
  * Asks for the planned hours and the owner's rate where they are missing, then shows the suggested price.

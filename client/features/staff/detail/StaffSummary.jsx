@@ -4,7 +4,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
-import { UnsyncedBadge } from "@/components/records/UnsyncedMark";
+import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { StatCard } from "@/components/StatCard";
 import { Text } from "@/components/Text";
 import { PROJECT_TYPES } from "@/domain/jobs";

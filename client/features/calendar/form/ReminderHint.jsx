@@ -8,8 +8,8 @@ import { openPaywall } from "@/store/plan";
 import { usePushAllocation } from "@/store/pushAllocation";
 import { useRecord } from "@/store/records";
 
-import { TextButton } from "../TextButton";
-import { HintLine } from "../HintLine";
+import { TextButton } from "@/components/TextButton";
+import { HintLine } from "@/components/HintLine";
 
 /**
  * Says whether and when an appointment at `start` gets its reminder.

@@ -1,5 +1,5 @@
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
+import { Button } from "../Button";
+import { EmptyState } from "../EmptyState";
 import { describeError } from "@/domain/errorMessages";
 import { useIsOffline } from "@/store/syncStore";
 

@@ -1,4 +1,4 @@
-import { Banner } from "@/components/Banner";
+import { Banner } from "../Banner";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
 
