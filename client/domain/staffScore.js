@@ -45,7 +45,7 @@ export function listScoreParts(member) {
 /**
  * Negative for an early arrival. Rounded up, because one second past the tolerance is late on the server.
  *
- * @param {import("./appointmentInterval").Appointment} appointment
+ * @param {import("./appointments/appointmentInterval").Appointment} appointment
  */
 export function getArrivalDelayMin(appointment, arrivedAt) {
   return differenceInMinutes(arrivedAt, appointment.start, { roundingMethod: "ceil" });

@@ -3,7 +3,7 @@ import {
   getDayAppointments,
   getUnreadAppointments,
   updateAppointmentIndex,
-} from "@/domain/appointmentIndex";
+} from "@/domain/appointments/appointmentIndex";
 
 import { useViewerId } from "./sessionStore";
 import { useSyncStore } from "./syncStore";

@@ -7,7 +7,7 @@ import omitBy from "lodash/omitBy";
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
-import { getAppointmentInterval } from "@/domain/appointmentInterval";
+import { getAppointmentInterval } from "@/domain/appointments/appointmentInterval";
 import { createMutex } from "@/utils/mutex";
 import { joinDetails, joinLines } from "@/utils/text";
 

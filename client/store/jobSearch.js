@@ -1,6 +1,6 @@
 import { useCallback } from "react";
 
-import { sortJobs } from "@/domain/jobs";
+import { sortJobs } from "@/domain/jobs/jobs";
 import { filterByQuery } from "@/domain/search";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 import { joinDetails } from "@/utils/text";

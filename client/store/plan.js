@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { countLimitedRecords, getPlan, getRemainingCapacity } from "@/domain/plans";
+import { countLimitedRecords, getPlan, getRemainingCapacity } from "@/domain/subscriptions/plans";
 
 import { useAppConfig } from "./appConfig";
 import { useClockValue } from "./clock";

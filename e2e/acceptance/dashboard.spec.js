@@ -1,4 +1,4 @@
-import { getShownContent } from "@/domain/documentDrafts";
+import { getShownContent } from "../../client/domain/documents/documentDrafts";
 
 import { getButton, getText, signInUser } from "../support/app";
 import { createCustomerJob, createDraft } from "../support/documents";

@@ -1,7 +1,7 @@
 import isEqual from "lodash/isEqual";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { calculateLineAmount } from "@/domain/totals";
+import { calculateLineAmount } from "@/domain/documents/totals";
 import { MAX_LINE_COUNT } from "@/domain/validation";
 
 import { FormSheet } from "../forms/FormSheet";

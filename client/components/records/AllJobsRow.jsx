@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { isJobOpen } from "@/domain/jobs";
+import { isJobOpen } from "@/domain/jobs/jobs";
 import { useRecords } from "@/store/records";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { formatTimeRange } from "@/domain/appointmentInterval";
-import { JOB_STATUSES } from "@/domain/jobs";
+import { formatTimeRange } from "@/domain/appointments/appointmentInterval";
+import { JOB_STATUSES } from "@/domain/jobs/jobs";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
@@ -13,7 +13,7 @@ import { useDateTimeLabel } from "./dateLabels";
 import { UnsyncedMark } from "../sync/UnsyncedMark";
 import { useTeamNames } from "@/store/useTeamNames";
 
-/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment, hasDate?: boolean }} props */
+/** @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment, hasDate?: boolean }} props */
 export function AppointmentRow({ appointment, hasDate = true }) {
   const { formatDate } = useFormatter();
   const job = useRecord("jobs", appointment.jobId);

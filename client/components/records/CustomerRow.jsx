@@ -6,7 +6,7 @@ import { Avatar } from "../Avatar";
 import { HighlightedText } from "../HighlightedText";
 import { ListRow } from "../lists/ListRow";
 import { UnsyncedMark } from "../sync/UnsyncedMark";
-import { getDistinctCompany } from "@/domain/customers";
+import { getDistinctCompany } from "@/domain/customers/customers";
 
 /**
  * With a `query`, shows and highlights the field that matched. Further props go to `ListRow`.

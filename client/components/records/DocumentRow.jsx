@@ -1,7 +1,12 @@
 import { router } from "expo-router";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { DOCUMENT_KINDS, getPendingNumberLabel, getDocumentStatusBadge, isUnpaid } from "@/domain/documentStatus";
+import {
+  DOCUMENT_KINDS,
+  getPendingNumberLabel,
+  getDocumentStatusBadge,
+  isUnpaid,
+} from "@/domain/documents/documentStatus";
 import { useToday } from "@/store/clock";
 import { joinDetails } from "@/utils/text";
 
@@ -14,7 +19,7 @@ import { UnsyncedMark } from "../sync/UnsyncedMark";
 /**
  * Shows the number and the dates unless `title` and `subtitle` replace them.
  *
- * @param {{ document: import("@/domain/documentStatus").Document }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document }} props
  */
 export function DocumentRow({ document, title, subtitle }) {
   const { formatMoney, formatDate } = useFormatter();

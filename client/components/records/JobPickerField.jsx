@@ -8,7 +8,7 @@ import { JobPickerSheet } from "./JobPickerSheet";
 /**
  * A picker for the form value `jobId`.
  *
- * @param {{ onSelect?: (job: import("@/domain/jobs").Job) => void }} props If given, `onSelect` must set `jobId`.
+ * @param {{ onSelect?: (job: import("@/domain/jobs/jobs").Job) => void }} props If given, `onSelect` must set `jobId`.
  */
 export function JobPickerField({ addAction, onSelect }) {
   const { value: jobId, error, setValue } = useFormField("jobId");

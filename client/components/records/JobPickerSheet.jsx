@@ -1,7 +1,7 @@
 import partition from "lodash/partition";
 import { useCallback } from "react";
 
-import { isJobOpen } from "@/domain/jobs";
+import { isJobOpen } from "@/domain/jobs/jobs";
 import { useJobSearch } from "@/store/jobSearch";
 import { useRecordsById } from "@/store/records";
 
@@ -11,7 +11,7 @@ import { JobRow } from "./JobRow";
 /**
  * Calls `onSelect` with the chosen job. `header` goes above the list; further props go to `SearchSheet`.
  *
- * @param {{ onSelect: (job: import("@/domain/jobs").Job) => void }} props
+ * @param {{ onSelect: (job: import("@/domain/jobs/jobs").Job) => void }} props
  */
 export function JobPickerSheet({ title = "Choose a job", onSelect, ...sheetProps }) {
   const searchJobs = useJobSearch();

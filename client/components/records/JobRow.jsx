@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 
-import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs";
+import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs/jobs";
 
 import { Badge } from "../Badge";
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
 import { UnsyncedMark } from "../sync/UnsyncedMark";
 
-/** @param {{ job: import("@/domain/jobs").Job, subtitle: string }} props */
+/** @param {{ job: import("@/domain/jobs/jobs").Job, subtitle: string }} props */
 export function JobRow({ job, subtitle, hasStatusBadge = true, onPress = () => router.push(`/jobs/${job.id}`) }) {
   const { icon, tone } = PROJECT_TYPES[job.projectType];
 

@@ -4,7 +4,7 @@ import orderBy from "lodash/orderBy";
 import sum from "lodash/sum";
 import sumBy from "lodash/sumBy";
 
-import { calculateLineAmount, calculateTotals } from "@/domain/totals";
+import { calculateLineAmount, calculateTotals } from "../documents/totals";
 import { divideHalfUp, PERCENT_SCALE, QUANTITY_SCALE, toScaledInteger } from "@/utils/decimal";
 
 /** @typedef {import("@/api/schema").components["schemas"]["DocumentResponse"]} Document */

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import sumBy from "lodash/sumBy";
 
-import { calculateTotals } from "@/domain/totals";
+import { calculateTotals } from "../documents/totals";
 import { buildDocument } from "@/test/factories";
 
 import { buildPrintedLines } from "./printedLines";

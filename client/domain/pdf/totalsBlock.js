@@ -1,4 +1,4 @@
-import { calculateTotals } from "@/domain/totals";
+import { calculateTotals } from "../documents/totals";
 
 import { buildTextBlocks, joinBlocks } from "./blocks";
 import { SIZES } from "./styles";

@@ -12,7 +12,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { showToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
-import { DOCUMENT_KINDS } from "@/domain/documentStatus";
+import { DOCUMENT_KINDS } from "@/domain/documents/documentStatus";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline, useSyncStore } from "@/store/syncStore";
 import { useServerResource } from "@/store/useServerResource";

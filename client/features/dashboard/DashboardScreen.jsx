@@ -6,7 +6,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { AllJobsRow } from "@/components/records/AllJobsRow";
 import { ReminderPrompt } from "@/components/records/ReminderPrompt";
 import { SyncNotice } from "@/components/sync/SyncNotice";
-import { isInvoiced } from "@/domain/documentStatus";
+import { isInvoiced } from "@/domain/documents/documentStatus";
 import { useRecords } from "@/store/records";
 
 import { MissingFigures, OtherCurrencyNote, StaleFiguresNotice, useIsFirstLoad } from "./figureStates";

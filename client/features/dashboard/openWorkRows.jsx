@@ -6,7 +6,7 @@ export function renderAppointmentRow(appointment) {
   return <AppointmentRow key={appointment.id} appointment={appointment} hasDate={false} />;
 }
 
-/** @param {import("@/domain/documentStatus").Document} document */
+/** @param {import("@/domain/documents/documentStatus").Document} document */
 export function renderDocumentRow(document) {
   return (
     <DocumentRow key={document.id} document={document} title={document.recipient.name} subtitle={document.number} />

@@ -1,8 +1,8 @@
 import sortBy from "lodash/sortBy";
 import { useMemo } from "react";
 
-import { sortByStart } from "@/domain/appointmentIndex";
-import { isOpenQuote, isOverdue, sumDocuments } from "@/domain/documentStatus";
+import { sortByStart } from "@/domain/appointments/appointmentIndex";
+import { isOpenQuote, isOverdue, sumDocuments } from "@/domain/documents/documentStatus";
 import { useDayAppointments } from "@/store/appointmentIndex";
 import { useToday } from "@/store/clock";
 import { useBusiness, useRecordsById, useRecordsWhere } from "@/store/records";

@@ -1,6 +1,6 @@
 import { confirmAction } from "@/components/overlays/dialog";
 
-/** @param {import("@/domain/documentStatus").Document} draft */
+/** @param {import("@/domain/documents/documentStatus").Document} draft */
 export function confirmMarkSent({ number }) {
   return confirmAction({
     title: "Mark as sent?",

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
-import { applyCurrentCopies } from "@/domain/documentCopies";
+import { applyCurrentCopies } from "@/domain/documents/documentCopies";
 import { useBusiness, useRecord } from "@/store/records";
 import { selectPendingMutations, useSyncStore } from "@/store/syncStore";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";
@@ -14,7 +14,7 @@ function selectSources(state) {
 /**
  * The document as it is shown, printed and sent: a draft follows its job, customer and business, offline too.
  *
- * @returns {import("@/domain/documentStatus").Document | undefined}
+ * @returns {import("@/domain/documents/documentStatus").Document | undefined}
  */
 export function useDocument(documentId) {
   const document = useRecord("documents", documentId);

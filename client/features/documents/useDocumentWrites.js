@@ -1,5 +1,5 @@
-import { buildCopies } from "@/domain/documentCopies";
-import { calculateCheckedTotals, getShownContent } from "@/domain/documentDrafts";
+import { buildCopies } from "@/domain/documents/documentCopies";
+import { calculateCheckedTotals, getShownContent } from "@/domain/documents/documentDrafts";
 import { getRecords } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";

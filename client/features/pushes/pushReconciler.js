@@ -19,7 +19,7 @@ export function createPushReconciler(push) {
     notificationsById.set(notification.id, notification);
   }
 
-  /** @param {import("@/domain/pushSchedule").PlannedPush[]} plannedPushes */
+  /** @param {import("@/domain/pushes/pushSchedule").PlannedPush[]} plannedPushes */
   async function reconcilePushes(plannedPushes) {
     const scheduledIds = new Set(await push.listScheduledIds());
     const plannedIds = new Set(plannedPushes.map(({ id }) => id));

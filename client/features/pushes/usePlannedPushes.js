@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { planPushes } from "@/domain/pushSchedule";
+import { planPushes } from "@/domain/pushes/pushSchedule";
 import { useNotificationSettings } from "@/store/notificationSettings";
 import { usePushAllocation } from "@/store/pushAllocation";
 import { useAreRecordsLoaded, useRecordsById } from "@/store/records";

@@ -5,7 +5,7 @@ import { Avatar } from "@/components/Avatar";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/lists/ListRow";
-import { describePlan } from "@/domain/plans";
+import { describePlan } from "@/domain/subscriptions/plans";
 import { useBusinessLogo } from "@/store/businessLogo";
 import { useNow } from "@/store/clock";
 import { openPaywall, usePlan } from "@/store/plan";

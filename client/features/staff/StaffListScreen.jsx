@@ -15,7 +15,7 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { ListRow } from "@/components/lists/ListRow";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
-import { PROJECT_TYPES } from "@/domain/jobs";
+import { PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { foldText } from "@/domain/search/normalization";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useBusiness, useRecords } from "@/store/records";

@@ -4,7 +4,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { SelectionMark } from "@/components/lists/SelectableRow";
 import { Text } from "@/components/Text";
-import { BILLING_PERIODS, getMonthlyPrice, getSavingPct } from "@/domain/paywall";
+import { BILLING_PERIODS, getMonthlyPrice, getSavingPct } from "@/domain/subscriptions/paywall";
 
 /** @param {{ offers: import("@/adapters/billing").PaidOffer[] }} props */
 export function OfferPicker({ offers, selectedOffer, onSelect }) {

@@ -4,7 +4,7 @@ import { BrandMark } from "@/components/BrandMark";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { describeLimit, PRO_FEATURES } from "@/domain/paywall";
+import { describeLimit, PRO_FEATURES } from "@/domain/subscriptions/paywall";
 import { useAppConfig } from "@/store/appConfig";
 import { useRecordCounts } from "@/store/plan";
 

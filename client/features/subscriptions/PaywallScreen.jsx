@@ -14,7 +14,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
-import { getPaywallAction } from "@/domain/paywall";
+import { getPaywallAction } from "@/domain/subscriptions/paywall";
 import { useAppConfig } from "@/store/appConfig";
 import { useNow } from "@/store/clock";
 import { usePlan } from "@/store/plan";

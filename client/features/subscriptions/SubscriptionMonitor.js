@@ -2,7 +2,7 @@ import { usePathname } from "expo-router";
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
-import { hasPaidPeriod } from "@/domain/plans";
+import { hasPaidPeriod } from "@/domain/subscriptions/plans";
 import { useNow } from "@/store/clock";
 import { useIsNavigatorReady } from "@/store/navigatorState";
 import { openPaywall, usePlan } from "@/store/plan";

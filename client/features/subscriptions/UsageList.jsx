@@ -4,7 +4,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { IconTile } from "@/components/IconTile";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Text } from "@/components/Text";
-import { isSubscribed } from "@/domain/plans";
+import { isSubscribed } from "@/domain/subscriptions/plans";
 import { useAppConfig } from "@/store/appConfig";
 import { useNow } from "@/store/clock";
 import { usePlan, useRecordCounts } from "@/store/plan";

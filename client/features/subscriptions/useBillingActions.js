@@ -5,7 +5,7 @@ import { ApiError } from "@/api/errors";
 import { startTrial } from "@/api/subscriptions";
 import { showToast } from "@/components/overlays/toast";
 import { describeError } from "@/domain/errorMessages";
-import { getPlan, hasPaidPeriod } from "@/domain/plans";
+import { getPlan, hasPaidPeriod } from "@/domain/subscriptions/plans";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
 

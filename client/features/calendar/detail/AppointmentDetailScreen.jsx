@@ -7,7 +7,7 @@ import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { RecordNotFound } from "@/components/records/RecordNotFound";
-import { canRecordArrival } from "@/domain/appointmentInterval";
+import { canRecordArrival } from "@/domain/appointments/appointmentInterval";
 import { useAppointmentActions } from "@/store/appointmentActions";
 import { useNow } from "@/store/clock";
 import { useRecord } from "@/store/records";
@@ -38,7 +38,7 @@ export function AppointmentDetailScreen() {
   );
 }
 
-/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment }} props */
+/** @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment }} props */
 function AppointmentDetail({ appointment }) {
   const job = useRecord("jobs", appointment.jobId);
   const customer = useRecord("customers", job?.customerId);

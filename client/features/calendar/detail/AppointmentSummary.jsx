@@ -7,16 +7,16 @@ import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
-import { formatDuration, formatTimeRange, getAppointmentInterval } from "@/domain/appointmentInterval";
+import { formatDuration, formatTimeRange, getAppointmentInterval } from "@/domain/appointments/appointmentInterval";
 import { useNow } from "@/store/clock";
 import { joinDetails } from "@/utils/text";
 import { getRelativeDayLabel } from "@/utils/dates";
-import { getDistinctCompany } from "@/domain/customers";
+import { getDistinctCompany } from "@/domain/customers/customers";
 
 // At a larger scale, "8:30 AM–12:30 PM" does not fit on one line.
 const MAX_TIME_FONT_SCALE = 1.1;
 
-/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment }} props */
+/** @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment }} props */
 export function AppointmentSummary({ appointment, job, customer }) {
   const { formatDate } = useFormatter();
   const now = useNow();

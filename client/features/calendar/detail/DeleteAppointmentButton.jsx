@@ -1,7 +1,7 @@
 import { IconButton } from "@/components/IconButton";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
-/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment }} props */
+/** @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment }} props */
 export function DeleteAppointmentButton({ appointment }) {
   const confirmDeletion = useRecordDeletion("appointments");
 

@@ -7,7 +7,7 @@ import { openDirections, startCall } from "@/components/deviceActions";
 import { DetailRow } from "@/components/lists/DetailRow";
 import { useIsOwner } from "@/store/sessionStore";
 
-/** @param {{ job: import("@/domain/jobs").Job }} props */
+/** @param {{ job: import("@/domain/jobs/jobs").Job }} props */
 export function JobDetails({ job, customer }) {
   const isOwner = useIsOwner();
   const { address, accessNote } = job.site;

@@ -6,13 +6,13 @@ import { Badge } from "@/components/Badge";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { formatDuration } from "@/domain/appointmentInterval";
+import { formatDuration } from "@/domain/appointments/appointmentInterval";
 import { getArrivalDelayMin, ON_TIME_TOLERANCE_MIN } from "@/domain/staffScore";
 import { useNow } from "@/store/clock";
 import { useRecord } from "@/store/records";
 import { useIsOwner, useViewerId } from "@/store/sessionStore";
 
-/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment }} props */
+/** @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment }} props */
 export function TeamArrivals({ appointment }) {
   return (
     <RowGroup title="Team">

@@ -27,7 +27,7 @@ const MIN_WIDTH_FOR_ICONS = 350;
 /**
  * `onSave` receives the API fields, and those that differ from `appointment`. A new `appointment` has no `id`.
  *
- * @param {{ appointment: Partial<import("@/domain/appointmentInterval").Appointment> }} props
+ * @param {{ appointment: Partial<import("@/domain/appointments/appointmentInterval").Appointment> }} props
  */
 export function AppointmentForm({ title, appointment, leadingContent, onSave }) {
   const form = useForm({

@@ -2,8 +2,8 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { SelectableRow } from "@/components/lists/SelectableRow";
-import { formatTimeRange } from "@/domain/appointmentInterval";
-import { PROJECT_TYPES } from "@/domain/jobs";
+import { formatTimeRange } from "@/domain/appointments/appointmentInterval";
+import { PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
@@ -12,7 +12,7 @@ import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 const MIN_WIDTH_FOR_BADGE = 360;
 const BEST_MATCH_LABEL = "Best match";
 
-/** @param {{ candidate: import("@/domain/teamRanking").Candidate }} props Further props go to `SelectableRow`. */
+/** @param {{ candidate: import("@/domain/appointments/teamRanking").Candidate }} props Further props go to `SelectableRow`. */
 export function FreeCandidateRow({ candidate: { member, hasSkill }, projectType, isBestMatch, ...rowProps }) {
   const { width } = useScaledWindowSize();
   const hasBadge = isBestMatch && width >= MIN_WIDTH_FOR_BADGE;
@@ -30,7 +30,7 @@ export function FreeCandidateRow({ candidate: { member, hasSkill }, projectType,
   );
 }
 
-/** @param {{ candidate: import("@/domain/teamRanking").Candidate }} props Further props go to `SelectableRow`. */
+/** @param {{ candidate: import("@/domain/appointments/teamRanking").Candidate }} props Further props go to `SelectableRow`. */
 export function BusyCandidateRow({ candidate: { member, conflicts }, ...rowProps }) {
   const { formatDate } = useFormatter();
   const [firstConflict, ...laterConflicts] = conflicts;

@@ -6,7 +6,7 @@ import { TextField } from "@/components/forms/TextField";
 import { useFormField } from "@/components/forms/useFormField";
 import { Columns } from "@/components/layout/Columns";
 import { Text } from "@/components/Text";
-import { formatDuration } from "@/domain/appointmentInterval";
+import { formatDuration } from "@/domain/appointments/appointmentInterval";
 
 import { CUSTOM_DURATION, DURATION_PRESETS_MIN } from "./appointmentSchema";
 

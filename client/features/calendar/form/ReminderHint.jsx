@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
 import { useFormatter } from "@/adapters/useFormatter";
-import { getCapEffect, getReminderTime } from "@/domain/reminders";
+import { getCapEffect, getReminderTime } from "@/domain/pushes/reminders";
 import { useNow } from "@/store/clock";
 import { useNotificationSettings } from "@/store/notificationSettings";
 import { openPaywall } from "@/store/plan";

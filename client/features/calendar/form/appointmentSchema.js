@@ -4,7 +4,7 @@ import max from "lodash/max";
 import uniq from "lodash/uniq";
 import { array, mixed, object, string } from "yup";
 
-import { MAX_DURATION_MIN } from "@/domain/appointmentInterval";
+import { MAX_DURATION_MIN } from "@/domain/appointments/appointmentInterval";
 import { buildRecordIdSchema } from "@/store/recordIdSchema";
 import { toCalendarDate } from "@/utils/dates";
 
@@ -40,7 +40,7 @@ function buildCustomDurationSchema(schema) {
   return string().when("durationPreset", { is: CUSTOM_DURATION, then: () => schema });
 }
 
-/** @param {Pick<import("@/domain/appointmentInterval").Appointment, "jobId" | "start" | "durationMin" | "staffIds">} appointment */
+/** @param {Pick<import("@/domain/appointments/appointmentInterval").Appointment, "jobId" | "start" | "durationMin" | "staffIds">} appointment */
 export function buildFormValues({ jobId, start, durationMin, staffIds }) {
   return {
     jobId,
@@ -78,7 +78,7 @@ export function getDefaultStart(date, now) {
   return setHours(parseISO(date), hour).toISOString();
 }
 
-/** @param {import("@/domain/jobs").Job | undefined} job */
+/** @param {import("@/domain/jobs/jobs").Job | undefined} job */
 export function listPlannedStaffIds(job, staffById) {
   return uniq(job?.plannedHours.map(({ staffId }) => staffId)).filter((staffId) => staffById[staffId]?.active);
 }
@@ -86,7 +86,7 @@ export function listPlannedStaffIds(job, staffById) {
 /**
  * The longest line of the job's planned hours, up to one working day.
  *
- * @param {import("@/domain/jobs").Job | undefined} job
+ * @param {import("@/domain/jobs/jobs").Job | undefined} job
  */
 export function getDefaultDurationMin(job) {
   const plannedHours = max(job?.plannedHours.map(({ hours }) => hours));

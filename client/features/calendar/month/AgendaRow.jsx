@@ -10,8 +10,8 @@ import { ListRow } from "@/components/lists/ListRow";
 import { useTeamNames } from "@/store/useTeamNames";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { MAX_FONT_SCALE, Text } from "@/components/Text";
-import { getAppointmentInterval } from "@/domain/appointmentInterval";
-import { JOB_STATUSES } from "@/domain/jobs";
+import { getAppointmentInterval } from "@/domain/appointments/appointmentInterval";
+import { JOB_STATUSES } from "@/domain/jobs/jobs";
 import { useRecord } from "@/store/records";
 import { useViewerId } from "@/store/sessionStore";
 import { toCalendarDate } from "@/utils/dates";
@@ -27,7 +27,7 @@ const MAX_CUSTOMER_NAME_LENGTH = 28;
 /**
  * An appointment in the list of the day `date`, which is YYYY-MM-DD.
  *
- * @param {{ appointment: import("@/domain/appointmentInterval").Appointment, date?: string }} props
+ * @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment, date?: string }} props
  */
 export const AgendaRow = memo(function AgendaRow({ appointment, date = toCalendarDate(appointment.start) }) {
   const { formatDate } = useFormatter();

@@ -15,7 +15,7 @@ import {
   getDayAppointments,
   sortByStart,
   updateAppointmentIndex,
-} from "@/domain/appointmentIndex";
+} from "@/domain/appointments/appointmentIndex";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
 import { useRecord } from "@/store/records";
 import { useIsOwner } from "@/store/sessionStore";

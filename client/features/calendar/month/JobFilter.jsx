@@ -12,7 +12,7 @@ const MIN_WIDTH_FOR_FULL_LABEL = 360;
 /**
  * Calls `onChange` with the chosen job, or with null for all jobs.
  *
- * @param {{ job?: import("@/domain/jobs").Job }} props
+ * @param {{ job?: import("@/domain/jobs/jobs").Job }} props
  */
 export function JobFilter({ job, onChange }) {
   const { width } = useScaledWindowSize();

@@ -9,7 +9,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
-import { countUnreadAppointments, getDayAppointments } from "@/domain/appointmentIndex";
+import { countUnreadAppointments, getDayAppointments } from "@/domain/appointments/appointmentIndex";
 import { useToday } from "@/store/clock";
 import { useViewerId } from "@/store/sessionStore";
 

@@ -10,7 +10,7 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { Sheet } from "@/components/overlays/Sheet";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { sortByStart } from "@/domain/appointmentIndex";
+import { sortByStart } from "@/domain/appointments/appointmentIndex";
 import { useAppointmentActions } from "@/store/appointmentActions";
 import { useUnreadAppointments } from "@/store/appointmentIndex";
 import { useToday } from "@/store/clock";
@@ -64,7 +64,7 @@ export function UnreadNotice() {
 /**
  * Days from today come first, then earlier days, latest first.
  *
- * @param {{ appointments: import("@/domain/appointmentInterval").Appointment[] }} props
+ * @param {{ appointments: import("@/domain/appointments/appointmentInterval").Appointment[] }} props
  */
 function UnreadList({ appointments }) {
   const { formatDate } = useFormatter();

@@ -1,6 +1,6 @@
 import { addMonths, eachDayOfInterval, endOfMonth, parseISO, startOfMonth } from "date-fns";
 
-import { getDayAppointments, sortByStart } from "@/domain/appointmentIndex";
+import { getDayAppointments, sortByStart } from "@/domain/appointments/appointmentIndex";
 import { toCalendarDate } from "@/utils/dates";
 
 /** Every YYYY-MM-DD of the month that lies `monthOffset` months after that of `date`. */
@@ -20,7 +20,7 @@ export function chooseMonthDate(monthDates, { index, today }) {
 /**
  * The first day from `selectedDate` on which one of `appointments` starts, else the last day before it.
  *
- * @param {import("@/domain/appointmentInterval").Appointment[]} appointments
+ * @param {import("@/domain/appointments/appointmentInterval").Appointment[]} appointments
  */
 export function chooseNearestDate(appointments, selectedDate) {
   const dates = sortByStart(appointments).map(({ start }) => toCalendarDate(start));

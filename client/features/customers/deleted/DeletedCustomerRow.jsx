@@ -4,7 +4,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/lists/ListRow";
-import { describeRecordCounts } from "@/domain/customerRecordCounts";
+import { describeRecordCounts } from "@/domain/customers/customerRecordCounts";
 import { useNow } from "@/store/clock";
 import { formatCount, joinDetails } from "@/utils/text";
 

@@ -9,7 +9,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Sheet } from "@/components/overlays/Sheet";
 import { showToast } from "@/components/overlays/toast";
-import { describeRecordCounts } from "@/domain/customerRecordCounts";
+import { describeRecordCounts } from "@/domain/customers/customerRecordCounts";
 import { describeError } from "@/domain/errorMessages";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";

@@ -8,7 +8,7 @@ import { CustomerPickerSheet } from "@/components/records/CustomerPickerSheet";
 import { describeDeletedChildren } from "@/domain/deletionSummary";
 import { getRecords } from "@/store/records";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
-import { getDistinctCompany } from "@/domain/customers";
+import { getDistinctCompany } from "@/domain/customers/customers";
 
 /** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props */
 export function CustomerMenu({ customer, hasInvoices }) {

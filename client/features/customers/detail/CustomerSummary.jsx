@@ -6,7 +6,7 @@ import { Badge } from "@/components/Badge";
 import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { StatCard } from "@/components/StatCard";
 import { Text } from "@/components/Text";
-import { sumDocuments } from "@/domain/documentStatus";
+import { sumDocuments } from "@/domain/documents/documentStatus";
 import { useToday } from "@/store/clock";
 import { useBusiness } from "@/store/records";
 import { useIsUnsynced } from "@/store/syncStore";
@@ -14,7 +14,7 @@ import { joinDetails } from "@/utils/text";
 
 import { ContactActions } from "./ContactActions";
 import { CustomerDetails } from "./CustomerDetails";
-import { getDistinctCompany } from "@/domain/customers";
+import { getDistinctCompany } from "@/domain/customers/customers";
 
 /** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props */
 export function CustomerSummary({ customer, jobs, documents, onSelectView }) {

@@ -7,7 +7,7 @@ import { DocumentRow } from "@/components/records/DocumentRow";
 import { JobRow } from "@/components/records/JobRow";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
-import { PROJECT_TYPES } from "@/domain/jobs";
+import { PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { joinDetails } from "@/utils/text";
 
 /** @param {{ entry: import("./customerHistory").HistoryEntry }} props */

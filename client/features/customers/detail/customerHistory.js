@@ -3,7 +3,7 @@ import orderBy from "lodash/orderBy";
 import partition from "lodash/partition";
 import { endOfDay, parseISO, startOfMonth } from "date-fns";
 
-import { getAppointmentInterval } from "@/domain/appointmentInterval";
+import { getAppointmentInterval } from "@/domain/appointments/appointmentInterval";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 

@@ -5,7 +5,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { showToast } from "@/components/overlays/toast";
-import { applyDeviceContact } from "@/domain/deviceContacts";
+import { applyDeviceContact } from "@/domain/customers/deviceContacts";
 import { useBusiness } from "@/store/records";
 
 import { readWithPermission } from "../shared/contactsAccess";

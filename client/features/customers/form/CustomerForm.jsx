@@ -4,7 +4,7 @@ import { Banner } from "@/components/Banner";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
-import { findDuplicates } from "@/domain/duplicates";
+import { findDuplicates } from "@/domain/customers/duplicates";
 
 import { useDuplicateIndex } from "../shared/useDuplicateIndex";
 import { buildCustomerFields, buildFormValues, customerSchema, pickChangedFields } from "./customerSchema";

@@ -7,7 +7,7 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { ListRow } from "@/components/lists/ListRow";
 import { useSheet } from "@/components/overlays/useSheet";
 import { Text } from "@/components/Text";
-import { FIELD_LABELS, getColumnTitle, hasValues, isNameColumnMissing } from "@/domain/customerImport/columns";
+import { FIELD_LABELS, getColumnTitle, hasValues, isNameColumnMissing } from "@/domain/customers/importing/columns";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount, joinLines } from "@/utils/text";
 

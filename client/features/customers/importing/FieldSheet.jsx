@@ -4,7 +4,7 @@ import { Chip } from "@/components/Chip";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Text } from "@/components/Text";
-import { FIELD_LABELS, FIELD_LABELS_BY_GROUP, getColumnTitle } from "@/domain/customerImport/columns";
+import { FIELD_LABELS, FIELD_LABELS_BY_GROUP, getColumnTitle } from "@/domain/customers/importing/columns";
 import { joinLines } from "@/utils/text";
 
 /** @param {{ column: import("@/api/schema").components["schemas"]["ImportColumn"] }} props */

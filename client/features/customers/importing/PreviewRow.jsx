@@ -7,7 +7,7 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { SelectionMark } from "@/components/lists/SelectableRow";
 import { Text } from "@/components/Text";
-import { describeRowIssue, getRowNoun } from "@/domain/customerImport/rows";
+import { describeRowIssue, getRowNoun } from "@/domain/customers/importing/rows";
 import { joinDetails, joinLines } from "@/utils/text";
 
 import { listContactDetails } from "../shared/contactDetails";

@@ -5,8 +5,8 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
-import { describeUsedFields, listUnusedContent } from "@/domain/customerImport/columns";
-import { getRowNoun } from "@/domain/customerImport/rows";
+import { describeUsedFields, listUnusedContent } from "@/domain/customers/importing/columns";
+import { getRowNoun } from "@/domain/customers/importing/rows";
 import { formatCount } from "@/utils/text";
 
 /**

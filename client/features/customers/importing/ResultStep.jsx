@@ -11,7 +11,7 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { SyncNotice } from "@/components/sync/SyncNotice";
-import { describeRowIssue } from "@/domain/customerImport/rows";
+import { describeRowIssue } from "@/domain/customers/importing/rows";
 import { formatCount, formatList } from "@/utils/text";
 
 import { useDuplicatePairs } from "../merging/useDuplicatePairs";

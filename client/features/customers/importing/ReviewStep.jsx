@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Button } from "@/components/Button";
 import { FilterChips } from "@/components/FilterChips";
 import { GroupedList } from "@/components/lists/GroupedList";
-import { groupRows, toggleSelection } from "@/domain/customerImport/rows";
+import { groupRows, toggleSelection } from "@/domain/customers/importing/rows";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRecordsById } from "@/store/records";
 import { useIsOffline } from "@/store/syncStore";

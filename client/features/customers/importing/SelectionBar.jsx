@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
-import { toggleSelection } from "@/domain/customerImport/rows";
+import { toggleSelection } from "@/domain/customers/importing/rows";
 import { formatCount } from "@/utils/text";
 
 /** Counts the listed `keys` that are in the set `selection`, and selects or deselects them all. */

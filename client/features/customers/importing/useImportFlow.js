@@ -7,10 +7,10 @@ import { importCustomers, previewContactsImport, previewFileImport } from "@/api
 import { isConnectionError, isPlanLimitError } from "@/api/errors";
 import { confirmAction } from "@/components/overlays/dialog";
 import { showErrorToast } from "@/components/overlays/toast";
-import { isNameColumnMissing } from "@/domain/customerImport/columns";
-import { FILE_ERROR_MESSAGES, getFileSizeErrorCode } from "@/domain/customerImport/fileErrors";
-import { selectNewRows } from "@/domain/customerImport/rows";
-import { listImportableContacts } from "@/domain/deviceContacts";
+import { isNameColumnMissing } from "@/domain/customers/importing/columns";
+import { FILE_ERROR_MESSAGES, getFileSizeErrorCode } from "@/domain/customers/importing/fileErrors";
+import { selectNewRows } from "@/domain/customers/importing/rows";
+import { listImportableContacts } from "@/domain/customers/deviceContacts";
 import { describeError } from "@/domain/errorMessages";
 import { openPaywall } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";

@@ -3,8 +3,8 @@ import groupBy from "lodash/groupBy";
 import mapValues from "lodash/mapValues";
 import orderBy from "lodash/orderBy";
 
-import { isUnpaid, sumDocuments } from "@/domain/documentStatus";
-import { isJobOpen } from "@/domain/jobs";
+import { isUnpaid, sumDocuments } from "@/domain/documents/documentStatus";
+import { isJobOpen } from "@/domain/jobs/jobs";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 

@@ -3,11 +3,11 @@ import { Banner } from "@/components/Banner";
 import { DetailRow } from "@/components/lists/DetailRow";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { describeRecordCounts } from "@/domain/customerRecordCounts";
+import { describeRecordCounts } from "@/domain/customers/customerRecordCounts";
 import { joinDetails } from "@/utils/text";
 
 import { FurtherDetails, hasMainDetails, MainDetails } from "../detail/CustomerDetails";
-import { getDistinctCompany } from "@/domain/customers";
+import { getDistinctCompany } from "@/domain/customers/customers";
 
 /** @param {{ preview: import("@/api/schema").components["schemas"]["MergePreview"] }} props */
 export function MergeResult({ preview: { customer, counts } }) {

@@ -2,7 +2,7 @@ import difference from "lodash/difference";
 import partition from "lodash/partition";
 import { useMemo } from "react";
 
-import { listDuplicatePairs } from "@/domain/duplicates";
+import { listDuplicatePairs } from "@/domain/customers/duplicates";
 import { useRecordsById } from "@/store/records";
 import { deviceValues, useDeviceValue } from "@/store/storedValues";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";

@@ -1,5 +1,5 @@
 import { joinLines } from "@/utils/text";
-import { getDistinctCompany } from "@/domain/customers";
+import { getDistinctCompany } from "@/domain/customers/customers";
 
 /**
  * The values that tell a customer from a namesake.

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { prepareDuplicateIndex } from "@/domain/duplicates";
+import { prepareDuplicateIndex } from "@/domain/customers/duplicates";
 import { useCustomerSearchIndex } from "@/store/customerSearchIndex";
 
 const BATCH_SIZE = 100;

@@ -10,11 +10,11 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { DocumentRow } from "@/components/records/DocumentRow";
-import { needsHourlyRate } from "@/domain/documentSources";
-import { calculateTotals } from "@/domain/totals";
+import { needsHourlyRate } from "@/domain/documents/documentSources";
+import { calculateTotals } from "@/domain/documents/totals";
 import { formatCount, joinDetails } from "@/utils/text";
 
-/** @typedef {import("@/domain/documentSources").DraftSource} DraftSource */
+/** @typedef {import("@/domain/documents/documentSources").DraftSource} DraftSource */
 
 const SOURCE_TYPES = {
   quote: { title: "Accepted quote", icon: "document-text-outline", tone: "tertiary" },
@@ -24,7 +24,7 @@ const SOURCE_TYPES = {
   empty: { title: "An empty invoice", icon: "document-outline", tone: "neutral" },
 };
 
-/** @param {{ sources: DraftSource[], invoices: import("@/domain/documentStatus").Document[] }} props */
+/** @param {{ sources: DraftSource[], invoices: import("@/domain/documents/documentStatus").Document[] }} props */
 export function InvoiceSourceChoice({ job, customer, sources, invoices, onSelect }) {
   const invoiceCountText = invoices.length === 1 ? "an invoice" : `${invoices.length} invoices`;
 

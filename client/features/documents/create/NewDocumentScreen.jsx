@@ -9,7 +9,7 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { showToast } from "@/components/overlays/toast";
 import { RecordNotFound } from "@/components/records/RecordNotFound";
-import { applyHourlyRate, listDraftSources, needsHourlyRate } from "@/domain/documentSources";
+import { applyHourlyRate, listDraftSources, needsHourlyRate } from "@/domain/documents/documentSources";
 import { describeError } from "@/domain/errorMessages";
 import { useToday } from "@/store/clock";
 import { useBusiness, useRecord, useRecordsById, useRecordsWhere } from "@/store/records";
@@ -71,7 +71,7 @@ function NewDocumentSteps({ job, customer, kind, rate, quoteId }) {
   return <DraftCreation source={source} />;
 }
 
-/** @param {{ source: import("@/domain/documentSources").DraftSource }} props */
+/** @param {{ source: import("@/domain/documents/documentSources").DraftSource }} props */
 function DraftCreation({ source }) {
   const { createDraft } = useDocumentWrites();
   const [error, setError] = useState(null);

@@ -34,7 +34,7 @@ export function useUnansweredFields() {
  * Asks for `fields`, stores the answers on the business and passes them to `onSaved`. While `defaultMarginPct` is 0,
  * the margin of `draft` is stored as that default.
  *
- * @param {{ draft: import("@/domain/documentStatus").Document }} props
+ * @param {{ draft: import("@/domain/documents/documentStatus").Document }} props
  */
 export function BusinessDetailsSheet({ fields, draft, onSaved, ...sheetProps }) {
   const { formatNumber, formatInputNumber } = useFormatter();

@@ -11,7 +11,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { runWithFeedback, showErrorToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { shiftDates } from "@/domain/documentDrafts";
+import { shiftDates } from "@/domain/documents/documentDrafts";
 import { LABELS_BY_KIND } from "@/domain/pdf/wording";
 import { noteSchema } from "@/domain/validation";
 import { toCalendarDate } from "@/utils/dates";
@@ -22,7 +22,7 @@ const noteFormSchema = object({ note: noteSchema });
 /**
  * The dates and the note. Without `onChange` they are read-only, and the empty ones are left out.
  *
- * @param {{ document: import("@/domain/documentStatus").Document, onChange?: (fields: object) => Promise<void> }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document, onChange?: (fields: object) => Promise<void> }} props
  */
 export function DetailRows({ document, onChange }) {
   const labels = LABELS_BY_KIND[document.kind];

@@ -7,7 +7,7 @@ import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { runWithFeedback, showErrorToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { JobPickerSheet } from "@/components/records/JobPickerSheet";
-import { buildDuplicate } from "@/domain/documentDrafts";
+import { buildDuplicate } from "@/domain/documents/documentDrafts";
 import { getDocumentTitle } from "@/domain/pdf/wording";
 import { useToday } from "@/store/clock";
 import { useRecord } from "@/store/records";
@@ -19,12 +19,12 @@ import { BusinessDetailsSheet } from "./BusinessDetailsSheet";
 import { useDraftChecks } from "./useDraftChecks";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 import { useExclusiveTask } from "@/components/useExclusiveTask";
-import { getPendingNumberLabel } from "@/domain/documentStatus";
+import { getPendingNumberLabel } from "@/domain/documents/documentStatus";
 
 /**
  * The title, and the menu of the actions that the document's kind and status allow.
  *
- * @param {{ document: import("@/domain/documentStatus").Document }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document }} props
  */
 export function DocumentHeader({ document }) {
   const { id, kind, status, number, jobId, customerId } = document;

@@ -8,14 +8,14 @@ import { Card } from "@/components/Card";
 import { ListRow } from "@/components/lists/ListRow";
 import { SyncNotice } from "@/components/sync/SyncNotice";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
-import { DOCUMENT_STATUSES } from "@/domain/documentStatus";
+import { DOCUMENT_STATUSES } from "@/domain/documents/documentStatus";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
 
 /**
  * The job and the customer that a document is for, and the notices about it.
  *
- * @param {{ document: import("@/domain/documentStatus").Document }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document }} props
  */
 export function DocumentSummary({ document }) {
   const { id, kind, status, jobId, customerId, jobTitle, recipient, dueAt } = document;

@@ -1,7 +1,7 @@
 import { useFormatter } from "@/adapters/useFormatter";
 import { KeyValueRow } from "@/components/KeyValueRow";
 
-/** @typedef {import("@/domain/documentStatus").Document} Document */
+/** @typedef {import("@/domain/documents/documentStatus").Document} Document */
 
 /** @param {{ document: Document }} props */
 export function SubtotalRows({ document: { subtotal, total, marginPct, currency } }) {

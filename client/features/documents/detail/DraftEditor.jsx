@@ -22,7 +22,7 @@ const MIN_HEIGHT_FOR_FULL_FOOTER = 700;
 /**
  * Has no save button: each change is queued as it is made.
  *
- * @param {{ document: import("@/domain/documentStatus").Document }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document }} props
  */
 export function DraftEditor({ document }) {
   const { updateDraft } = useDocumentWrites();

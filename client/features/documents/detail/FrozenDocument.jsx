@@ -16,7 +16,7 @@ import { StatusCard } from "./StatusCard";
 /**
  * The read-only view of a document that has left draft.
  *
- * @param {{ document: import("@/domain/documentStatus").Document }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document }} props
  */
 export function FrozenDocument({ document }) {
   const { kind, status, labourLines, materialLines, marginPct, currency } = document;

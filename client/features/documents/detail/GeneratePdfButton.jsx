@@ -4,7 +4,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/overlays/dialog";
 import { runWithFeedback } from "@/components/overlays/toast";
-import { shiftDates } from "@/domain/documentDrafts";
+import { shiftDates } from "@/domain/documents/documentDrafts";
 import { useToday } from "@/store/clock";
 
 import { BusinessDetailsSheet } from "./BusinessDetailsSheet";
@@ -13,7 +13,7 @@ import { useDraftChecks } from "./useDraftChecks";
 /**
  * Opens the preview of a draft, after `useDraftChecks` and the dialog about a past `issuedAt`.
  *
- * @param {{ document: import("@/domain/documentStatus").Document, onChange: (fields: object) => Promise<void> }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document, onChange: (fields: object) => Promise<void> }} props
  */
 export function GeneratePdfButton({ document, onChange }) {
   const { formatDate } = useFormatter();

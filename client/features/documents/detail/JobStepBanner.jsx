@@ -2,15 +2,15 @@ import { router } from "expo-router";
 
 import { Banner } from "@/components/Banner";
 import { runWithFeedback } from "@/components/overlays/toast";
-import { isInvoiced } from "@/domain/documentStatus";
-import { isJobOpen } from "@/domain/jobs";
+import { isInvoiced } from "@/domain/documents/documentStatus";
+import { isJobOpen } from "@/domain/jobs/jobs";
 import { useRecord, useRecordsWhere } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 
 /**
  * Offers the job's next step: an appointment after an accepted quote, and completion after a sent invoice.
  *
- * @param {{ document: import("@/domain/documentStatus").Document }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document }} props
  */
 export function JobStepBanner({ document }) {
   const { jobId, status } = document;

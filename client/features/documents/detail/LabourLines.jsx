@@ -7,7 +7,7 @@ import { Field } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
 import { Columns } from "@/components/layout/Columns";
 import { LineGroup } from "@/components/fields/LineGroup";
-import { getDefaultLabourDescription } from "@/domain/documentDrafts";
+import { getDefaultLabourDescription } from "@/domain/documents/documentDrafts";
 import { centsSchema, hoursSchema, lineSchema } from "@/domain/validation";
 import { useBusiness, useRecordsById } from "@/store/records";
 import { useBusinessUpdate } from "@/store/useBusinessUpdate";

@@ -21,7 +21,7 @@ const vatFormSchema = object({ vatPct: vatSchema.required("Enter a VAT rate, or 
 /**
  * The margin and the VAT rate of a draft.
  *
- * @param {{ document: import("@/domain/documentStatus").Document, onChange: (fields: object) => Promise<void> }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document, onChange: (fields: object) => Promise<void> }} props
  */
 export function PriceRows({ document: { marginPct, showMargin, vatPct }, onChange }) {
   const { formatNumber, formatInputNumber } = useFormatter();

@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { confirmAction } from "@/components/overlays/dialog";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { isOpenQuote, isUnpaid } from "@/domain/documentStatus";
+import { isOpenQuote, isUnpaid } from "@/domain/documents/documentStatus";
 
 import { useDocumentWrites } from "../useDocumentWrites";
 import { PaymentDateSheet } from "./PaymentDateSheet";
@@ -13,7 +13,7 @@ import { PaymentDateSheet } from "./PaymentDateSheet";
 /**
  * The PDF of a document that has left draft, beside the step that follows its status.
  *
- * @param {{ document: import("@/domain/documentStatus").Document }} props
+ * @param {{ document: import("@/domain/documents/documentStatus").Document }} props
  */
 export function StatusButtons({ document }) {
   const { changeStatus } = useDocumentWrites();

@@ -4,11 +4,11 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
-import { getDocumentStatusBadge } from "@/domain/documentStatus";
+import { getDocumentStatusBadge } from "@/domain/documents/documentStatus";
 import { LABELS_BY_KIND } from "@/domain/pdf/wording";
 import { useToday } from "@/store/clock";
 
-/** @typedef {import("@/domain/documentStatus").Document} Document */
+/** @typedef {import("@/domain/documents/documentStatus").Document} Document */
 
 /** @param {Document} document */
 function describeStatus({ kind, status, issuedAt, dueAt, paidAt }, formatDate) {

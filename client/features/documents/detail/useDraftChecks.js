@@ -2,7 +2,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { confirmAction } from "@/components/overlays/dialog";
 import { runWithFeedback, showErrorToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { countLines } from "@/domain/documentDrafts";
+import { countLines } from "@/domain/documents/documentDrafts";
 import { useBusiness } from "@/store/records";
 
 import { useDocumentWrites } from "../useDocumentWrites";
@@ -12,7 +12,7 @@ import { useUnansweredFields } from "./BusinessDetailsSheet";
  * The checks before `draft` is printed or sent: its lines, the business details and the VAT rate. `checkDraft` calls
  * `onChecked` once they pass. The caller renders a `BusinessDetailsSheet` with `detailsSheetProps`.
  *
- * @param {import("@/domain/documentStatus").Document} draft
+ * @param {import("@/domain/documents/documentStatus").Document} draft
  */
 export function useDraftChecks(draft, onChecked) {
   const { formatNumber } = useFormatter();

@@ -6,8 +6,8 @@ import { Card } from "@/components/Card";
 import { FilterChips } from "@/components/FilterChips";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
-import { SUM_FILTERS } from "@/domain/documentList";
-import { DOCUMENT_STATUSES } from "@/domain/documentStatus";
+import { SUM_FILTERS } from "@/domain/documents/documentList";
+import { DOCUMENT_STATUSES } from "@/domain/documents/documentStatus";
 import { useBusiness } from "@/store/records";
 import { formatCount, joinDetails } from "@/utils/text";
 
@@ -19,7 +19,7 @@ const STATUS_OPTIONS = [
 /**
  * The status chips, or in their place the sum whose documents are listed.
  *
- * @param {{ listedDocuments: import("@/domain/documentStatus").Document[] }} props
+ * @param {{ listedDocuments: import("@/domain/documents/documentStatus").Document[] }} props
  */
 export function DocumentFilter({ filter, month, listedDocuments, onChange }) {
   const { formatMoney, formatDate } = useFormatter();

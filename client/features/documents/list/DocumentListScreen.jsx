@@ -13,8 +13,8 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { useSheet } from "@/components/overlays/useSheet";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { SyncNotice } from "@/components/sync/SyncNotice";
-import { filterDocuments, groupByMonth, sortNewestFirst, SUM_FILTERS } from "@/domain/documentList";
-import { getPendingNumberLabel } from "@/domain/documentStatus";
+import { filterDocuments, groupByMonth, sortNewestFirst, SUM_FILTERS } from "@/domain/documents/documentList";
+import { getPendingNumberLabel } from "@/domain/documents/documentStatus";
 import { filterByQuery } from "@/domain/search";
 import { useToday } from "@/store/clock";
 import { useValueWhileFocused } from "@/store/navigatorState";
@@ -87,7 +87,7 @@ export function DocumentListScreen() {
   );
 }
 
-/** @param {import("@/domain/documentStatus").Document[]} documents */
+/** @param {import("@/domain/documents/documentStatus").Document[]} documents */
 function useDocumentSections(documents, { filter, month, query }) {
   const { formatDate } = useFormatter();
   const today = useToday();

@@ -3,12 +3,12 @@ import { useMemo } from "react";
 import { useFormatter } from "@/adapters/useFormatter";
 import { StatCard } from "@/components/StatCard";
 import { Text } from "@/components/Text";
-import { SUM_FILTERS } from "@/domain/documentList";
-import { sumDocuments } from "@/domain/documentStatus";
+import { SUM_FILTERS } from "@/domain/documents/documentList";
+import { sumDocuments } from "@/domain/documents/documentStatus";
 import { useToday } from "@/store/clock";
 import { useBusiness } from "@/store/records";
 
-/** @param {{ documents: import("@/domain/documentStatus").Document[] }} props */
+/** @param {{ documents: import("@/domain/documents/documentStatus").Document[] }} props */
 export function DocumentSums({ documents, onSelectFilter }) {
   const { formatWholeMoney } = useFormatter();
   const { currency } = useBusiness();

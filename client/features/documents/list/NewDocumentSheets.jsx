@@ -4,7 +4,7 @@ import { useCallback } from "react";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheet } from "@/components/overlays/useSheet";
 import { JobPickerSheet } from "@/components/records/JobPickerSheet";
-import { DOCUMENT_KINDS } from "@/domain/documentStatus";
+import { DOCUMENT_KINDS } from "@/domain/documents/documentStatus";
 import { usePlanLimit } from "@/store/plan";
 
 const KIND_DESCRIPTIONS = { quote: "Offer a price before the work", invoice: "Ask for payment after the work" };

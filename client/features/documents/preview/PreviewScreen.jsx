@@ -22,7 +22,7 @@ export function PreviewScreen() {
   return document ? <DocumentPreview document={document} /> : <DocumentNotFound />;
 }
 
-/** @param {{ document: import("@/domain/documentStatus").Document }} props */
+/** @param {{ document: import("@/domain/documents/documentStatus").Document }} props */
 function DocumentPreview({ document }) {
   const { PdfPreview } = useAdapters();
   const formatter = useFormatter();

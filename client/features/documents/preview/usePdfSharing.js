@@ -5,7 +5,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { closeScreen } from "@/components/layout/navigation";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { buildDocumentHtml, getPdfFileName } from "@/domain/pdf";
-import { getPlan } from "@/domain/plans";
+import { getPlan } from "@/domain/subscriptions/plans";
 import { useBusinessLogo } from "@/store/businessLogo";
 import { useRatingPrompt } from "@/store/ratingPrompt";
 import { useBusiness } from "@/store/records";
@@ -14,7 +14,7 @@ import { confirmMarkSent } from "../sendConfirmation";
 import { useDocumentWrites } from "../useDocumentWrites";
 import { useExclusiveTask } from "@/components/useExclusiveTask";
 
-/** @param {import("@/domain/documentStatus").Document} document */
+/** @param {import("@/domain/documents/documentStatus").Document} document */
 export function usePdfSharing(document) {
   const { printer, sharing } = useAdapters();
   const formatter = useFormatter();

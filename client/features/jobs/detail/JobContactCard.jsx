@@ -7,12 +7,12 @@ import { DetailRow } from "@/components/lists/DetailRow";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { useRecord } from "@/store/records";
-import { getDistinctCompany } from "@/domain/customers";
+import { getDistinctCompany } from "@/domain/customers/customers";
 
 /**
  * The customer and site of a job. The customer is a link only with `onOpenCustomer`.
  *
- * @param {{ job: import("@/domain/jobs").Job }} props
+ * @param {{ job: import("@/domain/jobs/jobs").Job }} props
  */
 export function JobContactCard({ job, onOpenCustomer }) {
   const customer = useRecord("customers", job.customerId);

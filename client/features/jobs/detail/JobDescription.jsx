@@ -1,7 +1,7 @@
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Text } from "@/components/Text";
 
-/** @param {{ job: import("@/domain/jobs").Job }} props */
+/** @param {{ job: import("@/domain/jobs/jobs").Job }} props */
 export function JobDescription({ job: { description } }) {
   return (
     Boolean(description) && (

@@ -7,11 +7,11 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { useSheet } from "@/components/overlays/useSheet";
 import { StatCard } from "@/components/StatCard";
 import { Text } from "@/components/Text";
-import { sumHours } from "@/domain/hours";
-import { calculateJobCosts } from "@/domain/jobCosts";
+import { sumHours } from "@/domain/jobs/hours";
+import { calculateJobCosts } from "@/domain/jobs/jobCosts";
 import { useBusiness } from "@/store/records";
 
-/** @param {{ job: import("@/domain/jobs").Job, timeEntries: import("@/domain/hours").TimeEntry[] }} props */
+/** @param {{ job: import("@/domain/jobs/jobs").Job, timeEntries: import("@/domain/jobs/hours").TimeEntry[] }} props */
 export function JobFigures({ job, timeEntries }) {
   const { formatMoney, formatNumber, formatHours, formatWholeMoney } = useFormatter();
   const { currency } = useBusiness();

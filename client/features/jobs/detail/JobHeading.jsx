@@ -5,7 +5,7 @@ import { OptionSheet } from "@/components/overlays/OptionSheet";
 import { useSheet } from "@/components/overlays/useSheet";
 import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
-import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs";
+import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs/jobs";
 
 const STATUS_OPTIONS = [
   { value: "planned", icon: "calendar-outline", subtitle: "Not started yet" },
@@ -17,7 +17,7 @@ const STATUS_OPTIONS = [
 /**
  * The title and badges. With `onChangeStatus`, the status badge opens a menu.
  *
- * @param {{ job: import("@/domain/jobs").Job }} props
+ * @param {{ job: import("@/domain/jobs/jobs").Job }} props
  */
 export function JobHeading({ job, onChangeStatus }) {
   return (

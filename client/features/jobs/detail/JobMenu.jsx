@@ -6,7 +6,7 @@ import { usePlanLimit } from "@/store/plan";
 import { getRecords } from "@/store/records";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
-/** @param {{ job: import("@/domain/jobs").Job }} props */
+/** @param {{ job: import("@/domain/jobs/jobs").Job }} props */
 export function JobMenu({ job, hasInvoices }) {
   const confirmDeletion = useRecordDeletion("jobs");
   const { openCreateForm } = usePlanLimit("jobs");

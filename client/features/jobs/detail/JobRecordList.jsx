@@ -8,7 +8,7 @@ import { useTeamNames } from "@/store/useTeamNames";
 import { useDayLabel } from "@/components/records/dateLabels";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
-import { formatTimeRange } from "@/domain/appointmentInterval";
+import { formatTimeRange } from "@/domain/appointments/appointmentInterval";
 import { joinDetails } from "@/utils/text";
 
 import { CollapsibleList } from "../CollapsibleList";

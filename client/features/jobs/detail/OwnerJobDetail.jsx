@@ -11,7 +11,7 @@ import { useScrolledTitle } from "@/components/layout/useScrolledTitle";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { MaterialLines } from "@/components/fields/MaterialLines";
-import { getNextActionName } from "@/domain/jobProgress";
+import { getNextActionName } from "@/domain/jobs/jobProgress";
 import { useBusiness } from "@/store/records";
 
 import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";
@@ -27,7 +27,7 @@ import { JobMenu } from "./JobMenu";
 import { JobRecordList } from "./JobRecordList";
 import { useJobRecords } from "./useJobRecords";
 
-/** @param {{ job: import("@/domain/jobs").Job }} props */
+/** @param {{ job: import("@/domain/jobs/jobs").Job }} props */
 export function OwnerJobDetail({ job }) {
   const { currency } = useBusiness();
   const records = useJobRecords(job.id);

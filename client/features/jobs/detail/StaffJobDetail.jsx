@@ -5,7 +5,7 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { useScrolledTitle } from "@/components/layout/useScrolledTitle";
 import { useSheet } from "@/components/overlays/useSheet";
 import { StatCard } from "@/components/StatCard";
-import { sumHours } from "@/domain/hours";
+import { sumHours } from "@/domain/jobs/hours";
 import { useViewerId } from "@/store/sessionStore";
 
 import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 
-import { findValidDocument } from "@/domain/jobProgress";
+import { findValidDocument } from "@/domain/jobs/jobProgress";
 
 /**
  * The owner's actions on `job`, by the names that `getNextActionName` returns. Each holds the props of a button.
  *
- * @param {import("@/domain/jobs").Job} job
+ * @param {import("@/domain/jobs/jobs").Job} job
  */
 export function buildJobActions(job, documents, { onChangeStatus, onLogHours, onSuggestPrice }) {
   const createDocument = (kind) => router.navigate(`/documents/new?jobId=${job.id}&kind=${kind}`);

@@ -1,8 +1,8 @@
 import orderBy from "lodash/orderBy";
 import { useMemo } from "react";
 
-import { sortTimeEntries } from "@/domain/hours";
-import { partitionAppointments } from "@/domain/jobProgress";
+import { sortTimeEntries } from "@/domain/jobs/hours";
+import { partitionAppointments } from "@/domain/jobs/jobProgress";
 import { useNow } from "@/store/clock";
 import { useRecordsWhere } from "@/store/records";
 

@@ -6,7 +6,7 @@ import { PickerField } from "@/components/forms/PickerField";
 import { useFormField } from "@/components/forms/useFormField";
 import { useSheet } from "@/components/overlays/useSheet";
 import { CustomerPickerSheet } from "@/components/records/CustomerPickerSheet";
-import { getDefaultSite, isCustomSite } from "@/domain/jobSites";
+import { getDefaultSite, isCustomSite } from "@/domain/jobs/jobSites";
 import { usePlanLimit } from "@/store/plan";
 import { getRecords, useRecord } from "@/store/records";
 

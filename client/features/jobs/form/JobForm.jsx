@@ -6,7 +6,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { MaterialLines } from "@/components/fields/MaterialLines";
-import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs";
+import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { addressSchema, lineSchema, noteSchema } from "@/domain/validation";
 import { buildRecordIdSchema } from "@/store/recordIdSchema";
 import { useBusiness } from "@/store/records";
@@ -41,7 +41,7 @@ function buildFormValues({ title, customerId, projectType, status, site, descrip
   };
 }
 
-/** @param {{ job: Partial<import("@/domain/jobs").Job> }} props */
+/** @param {{ job: Partial<import("@/domain/jobs/jobs").Job> }} props */
 export function JobForm({ title, job, isNew = false, leadingContent, onSave }) {
   const { currency } = useBusiness();
   const form = useForm({ initialValues: buildFormValues(job), schema: jobSchema, onSubmit: onSave });

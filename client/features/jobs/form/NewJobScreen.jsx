@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
 import { showToast } from "@/components/overlays/toast";
-import { getDefaultSite } from "@/domain/jobSites";
+import { getDefaultSite } from "@/domain/jobs/jobSites";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRecord } from "@/store/records";
 import { useRuntime } from "@/store/runtime";

@@ -3,7 +3,7 @@ import { useFormikContext } from "formik";
 import { FilterChips } from "@/components/FilterChips";
 import { Field } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
-import { isSameSite, listSiteOptions } from "@/domain/jobSites";
+import { isSameSite, listSiteOptions } from "@/domain/jobs/jobSites";
 import { useRecord } from "@/store/records";
 
 /** The site's address and access note, with a chip for each of the customer's sites that fills in both. */

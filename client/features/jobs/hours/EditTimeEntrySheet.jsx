@@ -14,7 +14,7 @@ import { useEntryJobTitle } from "./TimeEntryRow";
 import { useWorker } from "@/store/workers";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
-/** @param {{ entry: import("@/domain/hours").TimeEntry }} props `entry` is the record as it was when the sheet opened. */
+/** @param {{ entry: import("@/domain/jobs/hours").TimeEntry }} props `entry` is the record as it was when the sheet opened. */
 export function EditTimeEntrySheet({ entry, ...sheetProps }) {
   const { updateRecord } = useRuntime();
   const confirmDeletion = useRecordDeletion("timeEntries");

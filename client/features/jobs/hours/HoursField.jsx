@@ -7,7 +7,7 @@ import { TextInput } from "@/components/forms/TextInput";
 import { useFormField } from "@/components/forms/useFormField";
 import { Icon } from "@/components/Icon";
 import { FONTS, TEXT_SIZES } from "@/config/theme";
-import { decreaseHours, increaseHours } from "@/domain/hours";
+import { decreaseHours, increaseHours } from "@/domain/jobs/hours";
 import { parseDecimal } from "@/utils/parseDecimal";
 
 const PRESET_HOURS = [1, 2, 4, 6, 8];

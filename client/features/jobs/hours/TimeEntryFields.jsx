@@ -2,7 +2,7 @@ import { object, string } from "yup";
 
 import { DateField } from "@/components/forms/DateField";
 import { TextField } from "@/components/forms/TextField";
-import { loggedHoursSchema } from "@/domain/hours";
+import { loggedHoursSchema } from "@/domain/jobs/hours";
 import { noteSchema } from "@/domain/validation";
 
 import { HoursField } from "./HoursField";

@@ -29,7 +29,7 @@ export function JobTimeEntryRow({ entry, onPress }) {
   return <TimeEntryRow entry={entry} leading={<IconTile icon="time-outline" />} title={title} onPress={onPress} />;
 }
 
-/** @param {{ entry: import("@/domain/hours").TimeEntry }} props */
+/** @param {{ entry: import("@/domain/jobs/hours").TimeEntry }} props */
 function TimeEntryRow({ entry, ...rowProps }) {
   const { formatHours } = useFormatter();
   const dayLabel = useDayLabel(entry.date);

@@ -1,4 +1,4 @@
-import { summarizeWorkday } from "@/domain/hours";
+import { summarizeWorkday } from "@/domain/jobs/hours";
 import { useRecordsWhere } from "@/store/records";
 
 /** One worker's logged and suggested hours on one job and date. */

@@ -9,8 +9,8 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { useDateTimeLabel, useDayLabel } from "@/components/records/dateLabels";
 import { JobRow } from "@/components/records/JobRow";
 import { SyncNotice } from "@/components/sync/SyncNotice";
-import { partitionAppointments } from "@/domain/jobProgress";
-import { isJobOpen, JOB_STATUSES } from "@/domain/jobs";
+import { partitionAppointments } from "@/domain/jobs/jobProgress";
+import { isJobOpen, JOB_STATUSES } from "@/domain/jobs/jobs";
 import { useClockValue } from "@/store/clock";
 import { useJobSearch } from "@/store/jobSearch";
 import { useValueWhileFocused } from "@/store/navigatorState";
@@ -77,7 +77,7 @@ function groupJobsByStatus(jobs) {
   }));
 }
 
-/** @param {{ job: import("@/domain/jobs").Job }} props */
+/** @param {{ job: import("@/domain/jobs/jobs").Job }} props */
 const DirectoryRow = memo(function DirectoryRow({ job }) {
   const customer = useRecord("customers", job.customerId);
   const completionLabel = useDayLabel(job.completedAt);

@@ -10,7 +10,7 @@ import { Icon } from "@/components/Icon";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useDayLabel } from "@/components/records/dateLabels";
 import { Text } from "@/components/Text";
-import { formatTimeRange } from "@/domain/appointmentInterval";
+import { formatTimeRange } from "@/domain/appointments/appointmentInterval";
 import { useAppointmentActions } from "@/store/appointmentActions";
 import { useNow } from "@/store/clock";
 import { useRecord } from "@/store/records";
@@ -21,7 +21,7 @@ import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 // In points at normal font size. Below it, the icon would make the arrival button's label wrap.
 const MIN_WIDTH_FOR_ARRIVAL_ICON = 350;
 
-/** @param {{ appointment: import("@/domain/appointmentInterval").Appointment, isArrivalDue: boolean }} props */
+/** @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment, isArrivalDue: boolean }} props */
 export function NextAppointmentCard({ appointment, isArrivalDue }) {
   const { markRead, recordArrival } = useAppointmentActions();
   const { title, site, customerId } = useRecord("jobs", appointment.jobId);

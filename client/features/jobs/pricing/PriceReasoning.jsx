@@ -9,7 +9,7 @@ import { useBusiness } from "@/store/records";
 
 import { useMarketRates } from "../MarketRatesRefresh";
 
-/** @param {{ suggestion: ReturnType<typeof import("@/domain/pricing").suggestPrice> }} props */
+/** @param {{ suggestion: ReturnType<typeof import("@/domain/jobs/pricing").suggestPrice> }} props */
 export function PriceReasoning({ suggestion, hours, marketRate, hasStaff }) {
   const { averageRate, averageScore, scoreFactor, isMarketRateUsed } = suggestion;
   const { formatDate, formatHourlyRate, formatNumber } = useFormatter();

@@ -6,8 +6,8 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Button } from "@/components/Button";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { Text } from "@/components/Text";
-import { sumHours } from "@/domain/hours";
-import { findMarketRate, NEUTRAL_SCORE, suggestPrice } from "@/domain/pricing";
+import { sumHours } from "@/domain/jobs/hours";
+import { findMarketRate, NEUTRAL_SCORE, suggestPrice } from "@/domain/jobs/pricing";
 import { MAX_CENTS } from "@/domain/validation";
 import { useBusiness } from "@/store/records";
 
@@ -18,7 +18,7 @@ import { PriceReasoning } from "./PriceReasoning";
 /**
  * Shows the suggested price of `job` with its reasoning, and stores it as the job's `recommendedPrice`.
  *
- * @param {{ job: import("@/domain/jobs").Job }} props
+ * @param {{ job: import("@/domain/jobs/jobs").Job }} props
  */
 export function PriceSuggestion({ job, assignedStaff, onClose }) {
   const { formatMoney, formatHourlyRate, formatNumber } = useFormatter();

@@ -1,7 +1,7 @@
 import { FormSheet } from "@/components/forms/FormSheet";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Text } from "@/components/Text";
-import { listAssignedStaffIds } from "@/domain/jobs";
+import { listAssignedStaffIds } from "@/domain/jobs/jobs";
 import { ownerRateSchema } from "@/domain/validation";
 import { useBusiness, useRecordsWhere } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
@@ -15,7 +15,7 @@ import { OwnerRateField } from "@/components/fields/BusinessFields";
 /**
  * Asks for the planned hours and the owner's rate where they are missing, then shows the suggested price.
  *
- * @param {{ job: import("@/domain/jobs").Job }} props
+ * @param {{ job: import("@/domain/jobs/jobs").Job }} props
  */
 export function PriceSuggestionSheets({ job, isOpen, onClose }) {
   const { updateRecord } = useRuntime();

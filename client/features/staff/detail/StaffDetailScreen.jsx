@@ -12,7 +12,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheet } from "@/components/overlays/useSheet";
 import { AppointmentRow } from "@/components/records/AppointmentRow";
-import { listUpcomingAppointments } from "@/domain/appointmentIndex";
+import { listUpcomingAppointments } from "@/domain/appointments/appointmentIndex";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
 import { useNow } from "@/store/clock";
 import { useRecord, useRecordsById } from "@/store/records";

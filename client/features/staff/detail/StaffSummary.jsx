@@ -7,7 +7,7 @@ import { Banner } from "@/components/Banner";
 import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { StatCard } from "@/components/StatCard";
 import { Text } from "@/components/Text";
-import { PROJECT_TYPES } from "@/domain/jobs";
+import { PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { useBusiness } from "@/store/records";
 
 // In the title size, a longer name takes more than three lines on a small phone.

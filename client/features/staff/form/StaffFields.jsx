@@ -1,7 +1,7 @@
 import { ChipField } from "@/components/forms/ChipField";
 import { TextField } from "@/components/forms/TextField";
 import { Columns } from "@/components/layout/Columns";
-import { PROJECT_TYPES } from "@/domain/jobs";
+import { PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { useBusiness } from "@/store/records";
 
 const SKILL_OPTIONS = Object.entries(PROJECT_TYPES).map(([value, { label, icon }]) => ({ value, label, icon }));

@@ -1,4 +1,4 @@
-"""The effective plan and the free plan's limits. The app applies the same rules in `client/domain/plans.js`."""
+"""The effective plan and the free plan's limits. The app applies the same rules in `client/domain/subscriptions/plans.js`."""
 
 from datetime import datetime
 from typing import Literal

@@ -1,6 +1,6 @@
 import sumBy from "lodash/sumBy";
 
-import { calculateLineAmount, sumMaterialAmounts } from "./totals";
+import { calculateLineAmount, sumMaterialAmounts } from "../documents/totals";
 
 /**
  * Each time entry counts at the hourly cost that was stored with it.

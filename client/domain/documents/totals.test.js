@@ -1,4 +1,4 @@
-import vectors from "../../test-vectors/document-totals.json";
+import vectors from "../../../test-vectors/document-totals.json";
 
 import { calculateLineAmount, calculateTotals } from "./totals";
 

@@ -34,7 +34,7 @@ export const sortJobs = memoizeByIdentity((jobs) => sortByDay(jobs, getSortDate,
  * A staff member is assigned to a job whose planned hours or appointments name them.
  *
  * @param {Job} job
- * @param {import("./appointmentInterval").Appointment[]} appointments
+ * @param {import("../appointments/appointmentInterval").Appointment[]} appointments
  */
 export function listAssignedStaffIds(job, appointments) {
   const plannedStaffIds = job.plannedHours.flatMap(({ staffId }) => staffId ?? []);

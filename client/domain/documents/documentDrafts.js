@@ -6,7 +6,7 @@ import pick from "lodash/pick";
 import { toCalendarDate } from "@/utils/dates";
 
 import { calculateTotals } from "./totals";
-import { MAX_LINE_COUNT, MAX_LINE_LENGTH } from "./validation";
+import { MAX_LINE_COUNT, MAX_LINE_LENGTH } from "../validation";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 /** @typedef {Schemas["DocumentResponse"]} Document */

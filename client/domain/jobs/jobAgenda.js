@@ -8,7 +8,7 @@ import sortBy from "lodash/sortBy";
 import { toCalendarDate } from "@/utils/dates";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
-import { canRecordArrival, getAppointmentInterval } from "./appointmentInterval";
+import { canRecordArrival, getAppointmentInterval } from "../appointments/appointmentInterval";
 import { sumHours } from "./hours";
 import { partitionAppointments } from "./jobProgress";
 import { isJobOpen, sortJobs } from "./jobs";
@@ -24,7 +24,7 @@ const partitionJobs = memoizeByIdentity((jobsById) => partition(sortJobs(Object.
  *
  * @param {object} records
  * @param {Record<string, import("./jobs").Job>} records.jobsById
- * @param {import("./appointmentInterval").Appointment[]} records.appointments
+ * @param {import("../appointments/appointmentInterval").Appointment[]} records.appointments
  * @param {import("./hours").TimeEntry[]} records.timeEntries
  */
 export function buildAgenda({ jobsById, appointments, timeEntries }, { staffId, now }) {

@@ -8,7 +8,7 @@ import { toCalendarDate } from "@/utils/dates";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 import { joinDetails } from "@/utils/text";
 
-import { listRecords } from "./recordGroups";
+import { listRecords } from "../recordGroups";
 import { getReminderDate, getReminderTime } from "./reminders";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */

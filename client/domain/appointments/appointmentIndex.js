@@ -7,7 +7,7 @@ import uniq from "lodash/uniq";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
 import { getAppointmentInterval, overlapsSlot } from "./appointmentInterval";
-import { buildChangedGroups, diffRecords, listRecords } from "./recordGroups";
+import { buildChangedGroups, diffRecords, listRecords } from "../recordGroups";
 
 /** @typedef {import("./appointmentInterval").Appointment} Appointment */
 /**

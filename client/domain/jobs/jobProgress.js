@@ -1,13 +1,13 @@
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
-import { getAppointmentInterval } from "./appointmentInterval";
+import { getAppointmentInterval } from "../appointments/appointmentInterval";
 import { isJobOpen } from "./jobs";
 
 /**
  * Splits `appointments` into those that have not ended, soonest first, and the others, latest first.
  *
- * @param {import("./appointmentInterval").Appointment[]} appointments
+ * @param {import("../appointments/appointmentInterval").Appointment[]} appointments
  */
 export function partitionAppointments(appointments, now) {
   const [upcomingAppointments, pastAppointments] = partition(
@@ -17,7 +17,7 @@ export function partitionAppointments(appointments, now) {
   return { upcomingAppointments, pastAppointments: pastAppointments.toReversed() };
 }
 
-/** @param {import("./documentStatus").Document[]} documents */
+/** @param {import("../documents/documentStatus").Document[]} documents */
 export function findValidDocument(documents, kind) {
   return documents.find((document) => document.kind === kind && document.status !== "void");
 }

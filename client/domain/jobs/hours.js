@@ -7,7 +7,7 @@ import { toCalendarDate } from "@/utils/dates";
 import { HOURS_SCALE, toScaledInteger } from "@/utils/decimal";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
-import { hoursSchema } from "./validation";
+import { hoursSchema } from "../validation";
 
 /** @typedef {import("@/api/schema").components["schemas"]["TimeEntryResponse"]} TimeEntry */
 
@@ -54,7 +54,7 @@ export function decreaseHours(hours) {
  * Returns what one person has logged on a job on `date`, and as `suggestedHours` the rest of their appointments that
  * day. A null `staffId` is the owner, whose appointments are those without staff.
  *
- * @param {{ appointments: import("./appointmentInterval").Appointment[], timeEntries: TimeEntry[] }} jobRecords
+ * @param {{ appointments: import("../appointments/appointmentInterval").Appointment[], timeEntries: TimeEntry[] }} jobRecords
  * @param {{ staffId: string | null, date: string }} workday
  */
 export function summarizeWorkday({ appointments, timeEntries }, { staffId, date }) {

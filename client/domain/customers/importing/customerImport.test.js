@@ -1,4 +1,4 @@
-import openApi from "../../../server/openapi.json";
+import openApi from "../../../../server/openapi.json";
 import { FIELD_LABELS, isNameColumnMissing, listUnusedContent } from "./columns";
 import { getFileSizeErrorCode } from "./fileErrors";
 import { describeRowIssue, selectNewRows } from "./rows";

@@ -2,8 +2,8 @@ import differenceBy from "lodash/differenceBy";
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
 
-import { extractDigits, parsePhoneNumber } from "./phoneNumbers";
-import { foldText, splitWords } from "./search/normalization";
+import { extractDigits, parsePhoneNumber } from "../phoneNumbers";
+import { foldText, splitWords } from "../search/normalization";
 
 /** @typedef {import("@/adapters/contacts").DeviceContact} DeviceContact */
 

@@ -3,12 +3,12 @@ import sumBy from "lodash/sumBy";
 
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
-import { parsePhoneNumber } from "./phoneNumbers";
-import { listContactValues } from "./search/customerFields";
-import { collapseDigraphs, splitWords } from "./search/normalization";
+import { parsePhoneNumber } from "../phoneNumbers";
+import { listContactValues } from "../search/customerFields";
+import { collapseDigraphs, splitWords } from "../search/normalization";
 
 /** @typedef {import("@/api/schema").components["schemas"]["CustomerResponse"]} Customer */
-/** @typedef {import("./search/searchIndex").SearchIndex} SearchIndex */
+/** @typedef {import("../search/searchIndex").SearchIndex} SearchIndex */
 /** @typedef {"phone" | "email" | "name"} Reason */
 
 // Two people can have one name, so it is the weakest reason. Any two reasons outweigh a single one.
