@@ -1,11 +1,10 @@
 import { prepareDataForValidation, useFormik, yupToFormErrors } from "formik";
-import isEqual from "lodash/isEqual";
-import pickBy from "lodash/pickBy";
 import { useRef, useState } from "react";
 import { ValidationError } from "yup";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { describeError } from "@/domain/errorMessages";
+import { pickChangedValues } from "@/utils/objects";
 
 /**
  * Formik with the app's conventions. A failed save becomes `submitError` and keeps the values.
@@ -51,7 +50,7 @@ export function useForm({ initialValues: initialValuesOption, schema, onSubmit, 
     try {
       const values = schema.cast(fieldValues, { stripUnknown: true });
       const previousValues = schema.cast(initialValues, { stripUnknown: true, assert: false });
-      const changedValues = pickBy(values, (value, name) => !isEqual(value, previousValues[name]));
+      const changedValues = pickChangedValues(values, previousValues);
       isLockedRef.current = (await onSubmit(values, changedValues)) !== false;
       setIsSaved(isLockedRef.current);
     } catch (error) {

@@ -3,11 +3,11 @@
 import groupBy from "lodash/groupBy";
 import max from "lodash/max";
 import pick from "lodash/pick";
-import sumBy from "lodash/sumBy";
 
 import { toCalendarDate } from "@/utils/dates";
 
 import { buildEmptyDraft, countLines, getDefaultLabourDescription, PRICE_FIELDS } from "./documentDrafts";
+import { sumHours } from "../jobs/hours";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 
@@ -21,7 +21,7 @@ import { buildEmptyDraft, countLines, getDefaultLabourDescription, PRICE_FIELDS 
 function sumHoursByStaff(timeEntries) {
   return Object.values(groupBy(timeEntries, "staffId")).map((entries) => ({
     staffId: entries[0].staffId,
-    hours: sumBy(entries, "hours"),
+    hours: sumHours(entries),
   }));
 }
 

@@ -12,10 +12,11 @@ import { userValues, useUserValue } from "@/store/storedValues";
 import { useIsOffline, useSyncStore } from "@/store/syncStore";
 
 import { useReceiptQueue } from "./useReceiptQueue";
+import { isPlanLimitError } from "@/api/errors";
 
 const HANDLED_IDS_VALUE_NAME = "paywallMutationIds";
 
-const isOverPlanLimit = (mutation) => mutation.rejection?.status === 402;
+const isOverPlanLimit = (mutation) => isPlanLimitError(mutation.rejection);
 
 /** Reports the store's receipts to the server, and handles mutations that exceed the plan. Mounted once, for owners. */
 export function SubscriptionMonitor() {

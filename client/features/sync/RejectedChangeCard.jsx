@@ -18,13 +18,14 @@ import { DEPENDENCY_REJECTED_CODE, listDependents, SUPERSEDED_CODE } from "@/syn
 import { formatCount, joinDetails } from "@/utils/text";
 
 import { getMutationTitle, listTypedValues } from "./describeMutation";
+import { isPlanLimitError } from "@/api/errors";
 
 /** @param {{ mutation: import("@/sync/mutationQueue").Mutation }} props */
 export function RejectedChangeCard({ mutation }) {
   const { retryMutation, discardMutation } = useRuntime();
   const typedText = listTypedValues(mutation, useFormatter()).join("\n");
-  const { code, status } = mutation.rejection;
-  const needsUpgrade = usePlan() === "free" && status === 402;
+  const { code } = mutation.rejection;
+  const needsUpgrade = usePlan() === "free" && isPlanLimitError(mutation.rejection);
   const isCustomerDeleted = code === "record_deleted" && mutation.collection === "customers";
 
   async function discardChange() {

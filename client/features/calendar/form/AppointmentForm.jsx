@@ -1,6 +1,4 @@
 import { addMinutes } from "date-fns";
-import isEqual from "lodash/isEqual";
-import pickBy from "lodash/pickBy";
 
 import { DateField } from "@/components/forms/DateField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -20,6 +18,7 @@ import { DurationField } from "./DurationField";
 import { JobField } from "./JobField";
 import { TeamPanel } from "./TeamPanel";
 import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
+import { pickChangedValues } from "@/utils/objects";
 
 // Below this width, in points at normal font size, an icon would make the half-width date wrap.
 const MIN_WIDTH_FOR_ICONS = 350;
@@ -36,10 +35,7 @@ export function AppointmentForm({ title, appointment, leadingContent, onSave }) 
     onSubmit(values) {
       const fields = buildAppointmentFields(values);
       const previousFields = buildAppointmentFields(buildFormValues(appointment));
-      return onSave(
-        fields,
-        pickBy(fields, (value, name) => !isEqual(value, previousFields[name])),
-      );
+      return onSave(fields, pickChangedValues(fields, previousFields));
     },
   });
   const start = getStart(form.values);

@@ -11,8 +11,8 @@ import { RankingRow } from "./RankingRow";
 
 const getDisplayName = ({ staffId, name }) => (staffId ? name : "You");
 
-function describeWork({ hours, jobCount }, { formatNumber }) {
-  return `${formatNumber(hours)} h on ${formatCount(jobCount, "job")}`;
+function describeWork({ hours, jobCount }, { formatHours }) {
+  return `${formatHours(hours)} on ${formatCount(jobCount, "job")}`;
 }
 
 /** @param {StaffEntryProps} props */

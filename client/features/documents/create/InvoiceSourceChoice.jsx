@@ -1,5 +1,3 @@
-import sumBy from "lodash/sumBy";
-
 import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { Banner } from "@/components/Banner";
@@ -13,6 +11,7 @@ import { DocumentRow } from "@/components/records/DocumentRow";
 import { needsHourlyRate } from "@/domain/documents/documentSources";
 import { calculateTotals } from "@/domain/documents/totals";
 import { formatCount, joinDetails } from "@/utils/text";
+import { sumHours } from "@/domain/jobs/hours";
 
 /** @typedef {import("@/domain/documents/documentSources").DraftSource} DraftSource */
 
@@ -61,7 +60,7 @@ export function InvoiceSourceChoice({ job, customer, sources, invoices, onSelect
 function SourceRow({ source: { type, draft, quote }, onPress }) {
   const { formatMoney, formatHours } = useFormatter();
   const { title, icon, tone } = SOURCE_TYPES[type];
-  const hours = sumBy(draft.labourLines, "hours");
+  const hours = sumHours(draft.labourLines);
   const contentText = joinDetails(
     hours > 0 && formatHours(hours),
     draft.materialLines.length > 0 && formatCount(draft.materialLines.length, "material"),

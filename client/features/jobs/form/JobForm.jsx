@@ -14,8 +14,7 @@ import { useBusiness } from "@/store/records";
 import { PlannedHoursLines } from "../hours/PlannedHoursLines";
 import { CustomerField } from "./CustomerField";
 import { SiteFields } from "./SiteFields";
-
-const listOptions = (optionsByValue) => Object.entries(optionsByValue).map(([value, option]) => ({ ...option, value }));
+import { listOptions } from "@/utils/objects";
 
 const jobSchema = object({
   title: lineSchema.required("Give the job a title."),

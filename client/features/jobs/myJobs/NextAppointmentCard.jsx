@@ -34,7 +34,7 @@ export function NextAppointmentCard({ appointment, isArrivalDue }) {
 
   async function saveArrival() {
     await recordArrival(appointment);
-    await markRead(appointment);
+    await markRead([appointment]);
   }
 
   return (

@@ -36,9 +36,9 @@ export function LoginSection({ member }) {
       confirmLabel: "Make new password",
     });
     if (isConfirmed) {
-      setIsRegenerating(true);
-      await runWithFeedback(async () => credentialsSheet.openSheet(await regeneratePassword(apiClient, member.id)));
-      setIsRegenerating(false);
+      await runTask(() =>
+        runWithFeedback(async () => credentialsSheet.openSheet(await regeneratePassword(apiClient, member.id))),
+      );
     }
   }
 

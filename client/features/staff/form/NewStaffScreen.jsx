@@ -1,6 +1,4 @@
 import { randomUUID } from "expo-crypto";
-import isEqual from "lodash/isEqual";
-import pickBy from "lodash/pickBy";
 import { useState } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -20,6 +18,7 @@ import { CredentialsSheet } from "../CredentialsSheet";
 import { EmploymentFields, NameField } from "./StaffFields";
 import { newStaffSchema, suggestLoginName } from "./staffSchema";
 import { isPlanLimitError } from "@/api/errors";
+import { pickChangedValues } from "@/utils/objects";
 
 export function NewStaffScreen() {
   const hourlyRate = useFormatter().formatInputMoney(useBusiness().defaultHourlyRate);
@@ -76,7 +75,7 @@ function useStaffCreation(onCreated) {
 
   /** An earlier attempt was stored, and its response, with the password, was lost. `fields` may have changed since. */
   async function completeEarlierAttempt(member, fields) {
-    const changedFields = pickBy(fields, (value, name) => !isEqual(value, member[name]));
+    const changedFields = pickChangedValues(fields, member);
     await updateRecord("staff", staffId, changedFields);
     return regeneratePassword(apiClient, staffId);
   }

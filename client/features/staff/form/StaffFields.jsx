@@ -3,8 +3,9 @@ import { TextField } from "@/components/forms/TextField";
 import { Columns } from "@/components/layout/Columns";
 import { PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { useBusiness } from "@/store/records";
+import { listOptions } from "@/utils/objects";
 
-const SKILL_OPTIONS = Object.entries(PROJECT_TYPES).map(([value, { label, icon }]) => ({ value, label, icon }));
+const SKILL_OPTIONS = listOptions(PROJECT_TYPES);
 
 export function NameField(fieldProps) {
   return (

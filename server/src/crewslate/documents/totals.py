@@ -1,4 +1,4 @@
-"""Document totals. `client/domain/documents/totals.js` computes the same, and both run against one file of test vectors."""
+"""Document totals. `client/domain/documents/totals.js` computes the same, and both run one file of test vectors."""
 
 from collections.abc import Sequence
 from decimal import Decimal

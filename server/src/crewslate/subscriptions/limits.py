@@ -1,4 +1,4 @@
-"""The effective plan and the free plan's limits. The app applies the same rules in `client/domain/subscriptions/plans.js`."""
+"""The effective plan and the free plan's limits. `client/domain/subscriptions/plans.js` applies the same rules."""
 
 from datetime import datetime
 from typing import Literal
