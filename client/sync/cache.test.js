@@ -23,6 +23,11 @@ describe("shards", () => {
 
     const recordCounts = entries.map(([, json]) => Object.keys(JSON.parse(json)).length);
     expect(Math.max(...recordCounts)).toBeLessThan(100);
+  });
+
+  test("restore the whole collection after a restart", async () => {
+    const device = await startSyncedDevice({ customers: manyCustomers });
+
     expect(listCustomerIds(await startDevice(device))).toHaveLength(2000);
   });
 

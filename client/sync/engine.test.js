@@ -15,6 +15,14 @@ test("pushes the queue in order, then pulls", async () => {
 
   const path = `/customers/${customerId}`;
   expect(listRoutes(device)).toEqual(["POST /customers", `PATCH ${path}`, `DELETE ${path}`, "GET /changes"]);
+});
+
+test("removes acknowledged mutations from storage", async () => {
+  const device = await startDevice();
+  await device.engine.createRecord("customers", { name: "Jonas Weber" });
+
+  await device.engine.syncRecords();
+
   expect((await startDevice(device)).mutations).toEqual([]);
 });
 

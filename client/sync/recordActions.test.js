@@ -53,16 +53,34 @@ test("hides the children of a deleted record", async () => {
   expect(device.records.customerNotes).toEqual({});
 });
 
-test("shows optimistic fields without sending them", async () => {
-  const device = await startDevice();
-  const optimisticFields = { hourlyCost: 3000 };
+describe("optimistic fields", () => {
+  async function createTimeEntry() {
+    const device = await startDevice();
+    const optimisticFields = { hourlyCost: 3000 };
+    return { device, entryId: await device.engine.createRecord("timeEntries", { hours: 2 }, { optimisticFields }) };
+  }
 
-  const entryId = await device.engine.createRecord("timeEntries", { hours: 2 }, { optimisticFields });
-  expect(device.records.timeEntries[entryId].hourlyCost).toBe(3000);
+  test("are shown before the sync", async () => {
+    const { device, entryId } = await createTimeEntry();
 
-  await device.engine.syncRecords();
-  expect(device.server.listRequestBodies("POST /time-entries")[0]).not.toHaveProperty("hourlyCost");
-  expect(device.records.timeEntries[entryId]).not.toHaveProperty("hourlyCost");
+    expect(device.records.timeEntries[entryId].hourlyCost).toBe(3000);
+  });
+
+  test("are not sent", async () => {
+    const { device } = await createTimeEntry();
+
+    await device.engine.syncRecords();
+
+    expect(device.server.listRequestBodies("POST /time-entries")[0]).not.toHaveProperty("hourlyCost");
+  });
+
+  test("are dropped after the response", async () => {
+    const { device, entryId } = await createTimeEntry();
+
+    await device.engine.syncRecords();
+
+    expect(device.records.timeEntries[entryId]).not.toHaveProperty("hourlyCost");
+  });
 });
 
 test("dates an edit later than the version that it changes", async () => {

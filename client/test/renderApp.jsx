@@ -119,3 +119,10 @@ export async function selectDate(buttonName, date) {
   await settleApp(() => fireEvent(picker, "change", date));
   await pressButton("Done");
 }
+
+/** Holds the responses to `route`, and returns a function that sends them. */
+export function deferResponse(server, route) {
+  const resolvers = [];
+  server.setHandler(route, () => new Promise((resolve) => resolvers.push(resolve)));
+  return (response) => settleApp(() => resolvers.forEach((resolve) => resolve(response)));
+}

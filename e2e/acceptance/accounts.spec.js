@@ -2,6 +2,7 @@ import { logInAccount } from "../support/account";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
 import { startTrial } from "../support/plans";
+import { createStaffAccount } from "../support/records";
 
 const NEW_PASSWORD = "battery staple";
 
@@ -27,11 +28,9 @@ test("an owner resets a forgotten password with the mailed code", async ({ page,
 });
 
 test("a staff member joins with an invitation code", async ({ page, owner }) => {
-  const loginName = `anna.${crypto.randomUUID().slice(0, 8)}`;
-  const email = `${loginName}@example.com`;
+  const email = `anna.${crypto.randomUUID()}@example.com`;
   await startTrial(owner);
-  await owner.post("/staff", { name: "Anna Becker", loginName, email, hourlyCost: 2500, hourlyRate: 4000 });
-  const [member] = (await owner.get("/staff")).items;
+  const member = await createStaffAccount(owner, { email });
   await owner.post(`/staff/${member.id}/invitations`);
   await page.goto("/");
 

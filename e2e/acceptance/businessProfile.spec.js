@@ -1,13 +1,7 @@
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
-import {
-  completeBusinessProfile,
-  createCustomerJob,
-  createDraft,
-  getPreview,
-  chooseLogo,
-  LOGO_PATH,
-} from "../support/documents";
+import { completeBusinessProfile, createDraft, getPreview, chooseLogo, LOGO_PATH } from "../support/documents";
 import { expect, test } from "../support/fixtures";
+import { createCustomerJob } from "../support/records";
 
 test("an uploaded logo is printed on a PDF that is generated offline", async ({ page, context, owner }) => {
   await completeBusinessProfile(owner);

@@ -1,12 +1,12 @@
 import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
-import { createCustomerJob, createStaffAccount } from "../support/planning";
+import { createCustomerJob, createStaffAccount } from "../support/records";
 
 // A Tuesday that is never today.
 const CALENDAR_URL = "/calendar?date=2083-03-16";
 
 test("acceptance check 7: a new appointment is unread until it is opened", async ({ page, secondPage, owner }) => {
-  await createCustomerJob(owner, "Stairwell lighting");
+  await createCustomerJob(owner, { title: "Stairwell lighting" });
   await signInUser(secondPage, await createStaffAccount(owner), CALENDAR_URL);
   await signInUser(page, owner, CALENDAR_URL);
   await getButton(page, "New appointment").click();
@@ -25,8 +25,8 @@ test("acceptance check 7: a new appointment is unread until it is opened", async
 });
 
 test("acceptance check 9: the project filter shows only that job's appointments", async ({ page, owner }) => {
-  const lighting = await createCustomerJob(owner, "Stairwell lighting");
-  const oven = await createCustomerJob(owner, "Oven circuit fault");
+  const lighting = await createCustomerJob(owner, { title: "Stairwell lighting" });
+  const oven = await createCustomerJob(owner, { title: "Oven circuit fault" });
   await owner.post("/appointments", { jobId: lighting.id, start: "2083-03-16T07:00:00Z", durationMin: 60 });
   await owner.post("/appointments", { jobId: oven.id, start: "2083-03-16T12:00:00Z", durationMin: 60 });
   await owner.post("/appointments", { jobId: oven.id, start: "2083-03-22T12:00:00Z", durationMin: 60 });

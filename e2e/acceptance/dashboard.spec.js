@@ -1,8 +1,9 @@
 import { getShownContent } from "../../client/domain/documents/documentDrafts";
 
 import { getButton, getText, signInUser } from "../support/app";
-import { createCustomerJob, createDraft } from "../support/documents";
+import { createDraft } from "../support/documents";
 import { expect, test } from "../support/fixtures";
+import { createCustomerJob } from "../support/records";
 
 /** 10 h × €40 and €100 of materials, with a 20% margin: €600 of revenue, at a cost of 10 h × €30 and the materials. */
 async function createSentInvoice(owner) {

@@ -1,9 +1,10 @@
 import { readFile } from "node:fs/promises";
 
 import { fillFields, getButton, getText, signInUser } from "../support/app";
-import { completeBusinessProfile, createCustomerJob, createDraft, getPreview } from "../support/documents";
+import { completeBusinessProfile, createDraft, getPreview } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 import { grantProPlan } from "../support/plans";
+import { createCustomerJob } from "../support/records";
 
 async function openDraft(page, owner, fields) {
   await completeBusinessProfile(owner);

@@ -1,12 +1,12 @@
 import { API_URL } from "../support/endpoints";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
-import { createAssignedJob } from "../support/jobs";
+import { createAssignedJob } from "../support/records";
 import { dropNextResponse } from "../support/network";
 
 async function openMyJobs(page, owner) {
-  const { job, member, staffLogin } = await createAssignedJob(owner);
-  await signInUser(page, staffLogin);
+  const { job, member } = await createAssignedJob(owner);
+  await signInUser(page, member);
   await openTab(page, "My Jobs");
   await expect(getText(page, "Stairwell lighting")).toBeVisible();
   return { job, member };

@@ -1,6 +1,6 @@
 import { fillFields, getButton, getField, getText, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
-import { createStaffAccount } from "../support/planning";
+import { createStaffAccount } from "../support/records";
 import { grantProPlan, startTrial } from "../support/plans";
 
 const AMOUNTS = { "Hourly cost": "25", "Hourly rate": "40" };

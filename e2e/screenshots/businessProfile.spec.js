@@ -1,5 +1,5 @@
 import { fillFields, getButton, getText, signInUser } from "../support/app";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, captureSheet } from "../support/captureScreen";
 import { chooseLogo, completeBusinessProfile, LOGO_PATH } from "../support/documents";
 import { expect, test } from "../support/fixtures";
 
@@ -15,9 +15,7 @@ test("business profile", async ({ page, context, owner }) => {
   await getText(page, "Prices").evaluate((element) => element.scrollIntoView());
   await captureScreen(page, "business-profile-prices");
 
-  await getButton(page, /^Time zone/).click();
-  await captureScreen(page, "business-time-zone-sheet");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, /^Time zone/, "business-time-zone-sheet");
 
   await getButton(page, /^Next invoice/).click();
   await fillFields(page, { "Next number": "120" });

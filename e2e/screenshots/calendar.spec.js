@@ -1,8 +1,8 @@
 import { logInDemoOwner, logInDemoStaffMember } from "../support/account";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, captureSheet } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { createCustomerJob, createStaffAccount } from "../support/planning";
+import { createCustomerJob, createStaffAccount } from "../support/records";
 import { startTrial } from "../support/plans";
 
 const LONG_NAME = "Maximiliane Alexandra von Hohenzollern-Sigmaringen-Liebstein";
@@ -13,9 +13,7 @@ test("owner's calendar", async ({ page }) => {
   await expect(getButton(page, /^08:30/)).toBeVisible();
   await captureScreen(page, "calendar-month");
 
-  await getButton(page, /new appointments/).click();
-  await captureScreen(page, "calendar-unread-sheet");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, /new appointments/, "calendar-unread-sheet");
 
   await getButton(page, /^Project filter/).click();
   await captureScreen(page, "calendar-filter-sheet");
@@ -64,7 +62,7 @@ test("first appointment", async ({ page, owner }) => {
 test("appointment detail", async ({ page, secondPage, owner }) => {
   await startTrial(owner);
   const members = [await createStaffAccount(owner), await createStaffAccount(owner, { name: LONG_NAME })];
-  const job = await createCustomerJob(owner, LONG_TITLE, LONG_NAME);
+  const job = await createCustomerJob(owner, { title: LONG_TITLE }, { name: LONG_NAME });
   await owner.patch(`/customers/${job.customerId}`, { phone: "+49 171 3920045" });
   await owner.patch(`/jobs/${job.id}`, {
     site: { address: "Lindenstraße 14, 10969 Berlin", accessNote: "Key safe by the bins, code 4711" },

@@ -1,6 +1,6 @@
 import { logInDemoOwner } from "../support/account";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, captureSheet } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 
 async function openDemoCustomers(page) {
@@ -13,9 +13,7 @@ test("customer list and search", async ({ page, context }) => {
   await openDemoCustomers(page);
   await captureScreen(page, "customers-list");
 
-  await getButton(page, "Manage customers").click();
-  await captureScreen(page, "customers-list-menu");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, "Manage customers", "customers-list-menu");
 
   await context.setOffline(true);
   await fillFields(page, { "Search customers": "muller" });
@@ -31,13 +29,9 @@ test("customer detail", async ({ page }) => {
   await getButton(page, /^Birgit Müller/).click();
   await captureScreen(page, "customers-detail");
 
-  await getButton(page, "Call").click();
-  await captureScreen(page, "customers-call-sheet");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, "Call", "customers-call-sheet");
 
-  await getButton(page, "Add note").click();
-  await captureScreen(page, "customers-note-sheet");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, "Add note", "customers-note-sheet");
 
   await page.getByRole("tab", { name: "History" }).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, "customers-history");

@@ -1,8 +1,9 @@
 import { logInDemoOwner } from "../support/account";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
-import { captureScreen } from "../support/captureScreen";
-import { completeBusinessProfile, createCustomerJob, createDraft, getPreview } from "../support/documents";
+import { captureScreen, captureSheet } from "../support/captureScreen";
+import { completeBusinessProfile, createDraft, getPreview } from "../support/documents";
 import { expect, test } from "../support/fixtures";
+import { createCustomerJob, createStaffAccount } from "../support/records";
 
 const LONG_NAME = "Wohnungseigentümergemeinschaft Am Alten Wasserturm 112 bis 118";
 
@@ -20,9 +21,7 @@ test("document list", async ({ page }) => {
     .click();
   await captureScreen(page, "documents-invoice-overdue");
 
-  await getButton(page, "Mark as paid").click();
-  await captureScreen(page, "documents-payment-sheet");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, "Mark as paid", "documents-payment-sheet");
 
   await getButton(page, "Back").click();
   await getButton(page, "Clear filter").click();
@@ -60,12 +59,7 @@ test("first document", async ({ page, context, owner }) => {
 
 test("document editor", async ({ page, owner }) => {
   await completeBusinessProfile(owner);
-  await owner.post("/staff", {
-    name: "Anna Becker",
-    loginName: `anna.${owner.session.user.id.slice(0, 8)}`,
-    hourlyCost: 2500,
-    hourlyRate: 4000,
-  });
+  await createStaffAccount(owner);
   const job = await createCustomerJob(owner);
   const { id } = await createDraft(owner, job, { issuedAt: "2020-01-06", dueAt: "2020-01-20" });
   await signInUser(page, owner, `/documents/${id}`);
@@ -73,9 +67,7 @@ test("document editor", async ({ page, owner }) => {
   await captureScreen(page, "documents-editor");
 
   await getButton(page, "Add labour").click();
-  await getButton(page, "Save labour").click();
-  await captureScreen(page, "documents-labour-sheet");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, "Save labour", "documents-labour-sheet");
 
   await getButton(page, /^Note/).scrollIntoViewIfNeeded();
   await captureScreen(page, "documents-editor-details");

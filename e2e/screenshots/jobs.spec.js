@@ -2,7 +2,7 @@ import { logInDemoOwner, logInDemoStaffMember } from "../support/account";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
 import { captureScreen, captureSheet } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { createAssignedJob } from "../support/jobs";
+import { createAssignedJob } from "../support/records";
 
 const LONG_NAME = "Wohnungsbaugenossenschaft Friedrichshain-Kreuzberg Nord e.G.";
 const LONG_TITLE = "Rewiring of the basement, all stairwells and the roof garden";
@@ -111,7 +111,7 @@ test("my jobs", async ({ page }) => {
 });
 
 test("a staff member's day", async ({ page, owner }) => {
-  const { job, member, staffLogin } = await createAssignedJob(owner);
+  const { job, member } = await createAssignedJob(owner);
   const start = new Date().toISOString();
   const appointment = await owner.post("/appointments", {
     jobId: job.id,
@@ -119,7 +119,7 @@ test("a staff member's day", async ({ page, owner }) => {
     start,
     durationMin: 240,
   });
-  await signInUser(page, staffLogin);
+  await signInUser(page, member);
   await openTab(page, "My Jobs");
   await expect(getButton(page, "I've arrived")).toBeVisible();
   await captureScreen(page, "jobs-my-jobs-arrival-due");

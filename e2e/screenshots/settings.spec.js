@@ -1,6 +1,6 @@
 import { logInDemoOwner, registerAccount } from "../support/account";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, captureSheet } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 
 test("More and the theme", async ({ page }) => {
@@ -18,10 +18,7 @@ test("More and the theme", async ({ page }) => {
 test("account sheet and sign-out, with a long name", async ({ page, context }) => {
   await signInUser(page, await registerAccount("Wohnungsbaugenossenschaft Friedrichshain-Kreuzberg Nord e. G."));
   await expect(getButton(page, "Add customer")).toBeVisible();
-  await getButton(page, "Account").click();
-  await captureScreen(page, "settings-account-sheet");
-
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, "Account", "settings-account-sheet");
   await context.setOffline(true);
   await getButton(page, "Add customer").click();
   await fillFields(page, { Name: "Birgit Müller" });

@@ -1,6 +1,6 @@
 import { logInDemoOwner } from "../support/account";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
-import { captureScreen } from "../support/captureScreen";
+import { captureScreen, captureSheet } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
 
 test("staff list and detail", async ({ page }) => {
@@ -11,13 +11,9 @@ test("staff list and detail", async ({ page }) => {
   await getText(page, "Anna Becker").click();
   await captureScreen(page, "staff-detail");
 
-  await getButton(page, "How the score works").click();
-  await captureScreen(page, "staff-score-sheet");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, "How the score works", "staff-score-sheet");
 
-  await getButton(page, /^Invite/).click();
-  await captureScreen(page, "staff-invitation-sheet");
-  await getButton(page, "Close sheet").click();
+  await captureSheet(page, /^Invite/, "staff-invitation-sheet");
 
   await getButton(page, "Edit staff member").click();
   await captureScreen(page, "staff-edit-form");

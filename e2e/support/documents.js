@@ -17,20 +17,6 @@ export function completeBusinessProfile(owner) {
   });
 }
 
-export async function createCustomerJob(owner, jobFields, customerFields) {
-  const customer = await owner.post("/customers", {
-    name: "Birgit Müller",
-    address: "Lindenstraße 14",
-    ...customerFields,
-  });
-  return owner.post("/jobs", {
-    customerId: customer.id,
-    title: "Door entry repair",
-    projectType: "repair",
-    ...jobFields,
-  });
-}
-
 /** By default an invoice whose `total` is 60000. */
 export function createDraft(owner, job, fields) {
   return owner.post("/documents", {

@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import { buildCustomer, buildDocument } from "@/test/factories";
 import { createFakeAdapters } from "@/test/fakeAdapters";
 import { buildErrorResponse, UNAUTHENTICATED_RESPONSE } from "@/test/fakeServer";
-import { buildSession, fillField, OWNER, pressButton, renderApp, settleApp } from "@/test/renderApp";
+import { buildSession, deferResponse, fillField, OWNER, pressButton, renderApp, settleApp } from "@/test/renderApp";
 
 const customer = buildCustomer();
 const updateRoute = `PATCH /customers/${customer.id}`;
@@ -26,13 +26,6 @@ async function saveUnsentEdit(server, status = 503) {
 
 async function listUserKeys({ storage }) {
   return (await storage.getAllKeys()).filter((key) => key.includes(OWNER.id) || key.endsWith(":user"));
-}
-
-/** Holds the responses to `route`, and returns a function that sends them. */
-function deferResponse(server, route) {
-  const resolvers = [];
-  server.setHandler(route, () => new Promise((resolve) => resolvers.push(resolve)));
-  return (response) => settleApp(() => resolvers.forEach((resolve) => resolve(response)));
 }
 
 test("the app opens signed in with no connection", async () => {

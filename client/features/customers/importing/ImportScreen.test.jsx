@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 
 import { buildBusiness, buildCustomer, buildFreeBusiness } from "@/test/factories";
 import { buildErrorResponse } from "@/test/fakeServer";
-import { fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
+import { deferResponse, fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
 
 const PREVIEW_ROUTE = "POST /customers/import/preview";
 const CONTACTS_PREVIEW_ROUTE = "POST /customers/import/contacts/preview";
@@ -79,12 +79,11 @@ describe("choosing a file", () => {
 
   test("a preview that arrives after Cancel is ignored", async () => {
     const { server } = await renderImport();
-    let sendResponse;
-    server.setHandler(PREVIEW_ROUTE, () => new Promise((resolve) => (sendResponse = resolve)));
+    const sendResponse = deferResponse(server, PREVIEW_ROUTE);
     await pressButton("Choose a file");
     await pressButton("Cancel");
 
-    await settleApp(() => sendResponse({ data: PREVIEW }));
+    await sendResponse({ data: PREVIEW });
 
     expect(screen.getByRole("button", { name: "Choose a file" })).toBeOnTheScreen();
   });

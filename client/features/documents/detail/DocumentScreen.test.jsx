@@ -199,10 +199,16 @@ describe("status actions", () => {
     expect(server.listRecords("documents")).toEqual([]);
   });
 
-  test("a quote is accepted and becomes an invoice", async () => {
-    const { server } = await renderDocument({ kind: "quote", status: "sent" });
+  test("a sent quote is accepted after a confirmation", async () => {
+    const { listStatusChanges } = await renderDocument({ kind: "quote", status: "sent" });
     await pressButton("Mark accepted");
     await pressButton("Mark as accepted");
+
+    expect(listStatusChanges()).toMatchObject([{ status: "accepted" }]);
+  });
+
+  test("an accepted quote becomes an invoice", async () => {
+    const { server } = await renderDocument({ kind: "quote", status: "accepted" });
 
     await pressButton("Create invoice");
 
