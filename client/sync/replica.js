@@ -159,7 +159,6 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
 
   return {
     getCursor: cache.getCursor,
-    getMutations: queue.getMutations,
     getNextMutation,
     loadStoredState: serializeCalls(loadStoredState),
     enqueueMutations: serializeCalls(enqueueMutations),

@@ -20,7 +20,7 @@ async function expectDarkScreen(page, title) {
   expect(await heading.evaluate(findBackgroundColor)).toBe(DARK_BACKGROUND);
 }
 
-test("acceptance check 12: every screen uses the dark theme once it is chosen", async ({ page }) => {
+test("acceptance check 12: the tabs, a form and the sign-in screen use the chosen dark theme", async ({ page }) => {
   await signInUser(page, await logInDemoOwner());
   await openTab(page, "More");
 

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
 
@@ -109,4 +109,16 @@ test("says so when another device deletes the customer", async () => {
   await syncApp();
 
   expect(screen.getByText("Customer not found")).toBeOnTheScreen();
+});
+
+test.each([
+  ["cancelled", 1],
+  ["active", 0],
+])("an appointment of a job with status %s has %d Cancelled badges", async (status, expectedCount) => {
+  const appointment = buildAppointment({ jobId: job.id, start: "2027-03-16T07:30:00Z" });
+
+  await renderDetail({ jobs: [{ ...job, status }], appointments: [appointment] });
+
+  const row = screen.getByRole("button", { name: /08:30/ });
+  expect(within(row).queryAllByText("Cancelled")).toHaveLength(expectedCount);
 });
