@@ -2,8 +2,8 @@ import { registerAccount } from "../support/account";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { buildTextFile, chooseImportFile, getFixturePath } from "../support/customerImport";
 import { expect, test } from "../support/fixtures";
-import { startTrial } from "../support/plans";
 import { dropNextResponse } from "../support/network";
+import { startTrial } from "../support/plans";
 
 const listCustomers = async (owner) => (await owner.get("/customers")).items;
 

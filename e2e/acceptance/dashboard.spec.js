@@ -1,5 +1,4 @@
 import { getShownContent } from "../../client/domain/documents/documentDrafts";
-
 import { getButton, getText, signInUser } from "../support/app";
 import { createDraft } from "../support/documents";
 import { expect, test } from "../support/fixtures";

@@ -1,8 +1,8 @@
-import { API_URL } from "../support/endpoints";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
+import { API_URL } from "../support/endpoints";
 import { expect, test } from "../support/fixtures";
-import { createAssignedJob } from "../support/records";
 import { dropNextResponse } from "../support/network";
+import { createAssignedJob } from "../support/records";
 
 async function openMyJobs(page, owner) {
   const { job, member } = await createAssignedJob(owner);

@@ -1,7 +1,7 @@
 import { fillFields, getButton, getField, getText, signInUser } from "../support/app";
 import { expect, test } from "../support/fixtures";
-import { createStaffAccount } from "../support/records";
 import { grantProPlan, startTrial } from "../support/plans";
+import { createStaffAccount } from "../support/records";
 
 const AMOUNTS = { "Hourly cost": "25", "Hourly rate": "40" };
 

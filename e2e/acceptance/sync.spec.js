@@ -1,5 +1,5 @@
-import { API_URL } from "../support/endpoints";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
+import { API_URL } from "../support/endpoints";
 import { expect, test } from "../support/fixtures";
 import { dropNextResponse } from "../support/network";
 

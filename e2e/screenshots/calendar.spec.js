@@ -2,8 +2,8 @@ import { logInDemoOwner, logInDemoStaffMember } from "../support/account";
 import { fillFields, getButton, getText, signInUser } from "../support/app";
 import { captureScreen, captureSheet } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { createCustomerJob, createStaffAccount } from "../support/records";
 import { startTrial } from "../support/plans";
+import { createCustomerJob, createStaffAccount } from "../support/records";
 
 const LONG_NAME = "Maximiliane Alexandra von Hohenzollern-Sigmaringen-Liebstein";
 const LONG_TITLE = "Replace the main distribution board and all stairwell lights";

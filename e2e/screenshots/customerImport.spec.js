@@ -1,7 +1,7 @@
-import { API_URL } from "../support/endpoints";
 import { getButton, getText, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
 import { buildTextFile, chooseImportFile } from "../support/customerImport";
+import { API_URL } from "../support/endpoints";
 import { expect, test } from "../support/fixtures";
 import { startTrial } from "../support/plans";
 

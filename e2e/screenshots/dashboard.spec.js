@@ -1,9 +1,9 @@
 import { buildDashboard, buildJobRankingEntry, buildStaffRankingEntry, buildTrend } from "@/test/dashboardFactories";
 
 import { logInDemoOwner } from "../support/account";
-import { API_URL } from "../support/endpoints";
 import { getButton, getText, signInUser } from "../support/app";
 import { captureScreen, captureSheet } from "../support/captureScreen";
+import { API_URL } from "../support/endpoints";
 import { expect, test } from "../support/fixtures";
 
 const DASHBOARD_URL = `${API_URL}/dashboard`;

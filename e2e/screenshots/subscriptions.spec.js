@@ -1,6 +1,6 @@
-import { API_URL } from "../support/endpoints";
 import { getButton, getText, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
+import { API_URL } from "../support/endpoints";
 import { expect, test } from "../support/fixtures";
 import { expireTrial, fillCustomerLimit, grantProPlan, startTrial } from "../support/plans";
 

@@ -1,6 +1,6 @@
-import { API_URL } from "../support/endpoints";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
 import { captureScreen } from "../support/captureScreen";
+import { API_URL } from "../support/endpoints";
 import { expect, test } from "../support/fixtures";
 
 test("pending and rejected changes", async ({ page, context, owner }) => {

@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import path from "node:path";
+
 import { getButton } from "./app";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../screenshots");

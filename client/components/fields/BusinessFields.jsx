@@ -1,7 +1,8 @@
 /** The fields that the business profile shares with the forms that ask for a missing value. */
 
-import { TextField } from "../forms/TextField";
 import { useBusiness } from "@/store/records";
+
+import { TextField } from "../forms/TextField";
 
 export function BusinessAddressField() {
   return (

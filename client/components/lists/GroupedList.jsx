@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { SCREEN_PADDING } from "@/config/theme";
 
 import { useContentBottomPadding } from "../layout/Screen";
+import { useScrollBorder } from "../layout/useScrollBorder";
 import { useSyncRefreshControl } from "../layout/useSyncRefreshControl";
 import { LayoutGate } from "./LayoutGate";
 import { RowDivider } from "./RowGroup";
 import { SectionHeader } from "./SectionHeader";
-import { useScrollBorder } from "../layout/useScrollBorder";
 
 /**
  * A virtualised list that draws each section as a card, with pull to refresh.

@@ -1,8 +1,8 @@
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../Icon";
-import { Text } from "../Text";
 import { useScaledWindowSize } from "../layout/useScaledWindowSize";
+import { Text } from "../Text";
 
 // Below this width, in points at normal font size, a badge or an amount beside the title would squeeze it.
 const MIN_WIDTH_FOR_INLINE_SUMMARY = 350;

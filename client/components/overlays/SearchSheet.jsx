@@ -3,10 +3,10 @@ import { View } from "react-native";
 
 import { EmptyState } from "../EmptyState";
 import { SearchField } from "../forms/SearchField";
-import { GroupedList } from "../lists/GroupedList";
-import { Sheet } from "./Sheet";
-import { RowGroup } from "../lists/RowGroup";
 import { AddRow } from "../lists/AddRow";
+import { GroupedList } from "../lists/GroupedList";
+import { RowGroup } from "../lists/RowGroup";
+import { Sheet } from "./Sheet";
 
 /**
  * A searchable list in a sheet, for choosing among many records.

@@ -4,14 +4,14 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { formatTimeRange } from "@/domain/appointments/appointmentInterval";
 import { JOB_STATUSES } from "@/domain/jobs/jobs";
 import { useRecord } from "@/store/records";
+import { useTeamNames } from "@/store/useTeamNames";
 import { joinDetails } from "@/utils/text";
 
 import { Badge } from "../Badge";
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
-import { useDateTimeLabel } from "./dateLabels";
 import { UnsyncedMark } from "../sync/UnsyncedMark";
-import { useTeamNames } from "@/store/useTeamNames";
+import { useDateTimeLabel } from "./dateLabels";
 
 /** @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment, hasDate?: boolean }} props */
 export function AppointmentRow({ appointment, hasDate = true }) {

@@ -1,3 +1,4 @@
+import { getDistinctCompany } from "@/domain/customers/customers";
 import { describeMatch } from "@/domain/search";
 import { useBusiness } from "@/store/records";
 import { joinLines } from "@/utils/text";
@@ -6,7 +7,6 @@ import { Avatar } from "../Avatar";
 import { HighlightedText } from "../HighlightedText";
 import { ListRow } from "../lists/ListRow";
 import { UnsyncedMark } from "../sync/UnsyncedMark";
-import { getDistinctCompany } from "@/domain/customers/customers";
 
 /**
  * With a `query`, shows and highlights the field that matched. Further props go to `ListRow`.

@@ -13,8 +13,8 @@ import { joinDetails } from "@/utils/text";
 import { Badge } from "../Badge";
 import { IconTile } from "../IconTile";
 import { ListRow } from "../lists/ListRow";
-import { Text } from "../Text";
 import { UnsyncedMark } from "../sync/UnsyncedMark";
+import { Text } from "../Text";
 
 /**
  * Shows the number and the dates unless `title` and `subtitle` replace them.

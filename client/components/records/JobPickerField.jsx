@@ -1,5 +1,6 @@
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
+
 import { PickerField } from "../forms/PickerField";
 import { useFormField } from "../forms/useFormField";
 import { useSheet } from "../overlays/useSheet";

@@ -1,7 +1,8 @@
-import { Button } from "../Button";
-import { EmptyState } from "../EmptyState";
 import { describeError } from "@/domain/errorMessages";
 import { useIsOffline } from "@/store/syncStore";
+
+import { Button } from "../Button";
+import { EmptyState } from "../EmptyState";
 
 /** Stands in for content that only the server has. `error` is required unless the device is offline. */
 export function LoadFailure({ title, offlineMessage, error, errorMessages, onRetry }) {

@@ -1,6 +1,7 @@
-import { Banner } from "../Banner";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
+
+import { Banner } from "../Banner";
 
 /** `activity` is what needs the connection: "Importing". Renders nothing while online. */
 export function OfflineBanner({ activity }) {

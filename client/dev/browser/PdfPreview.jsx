@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+
 import { PREVIEW_PAGE } from "@/domain/pdf/styles";
 
 export function PdfPreview({ html }) {

@@ -6,8 +6,8 @@ import uniq from "lodash/uniq";
 
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
-import { getAppointmentInterval, overlapsSlot } from "./appointmentInterval";
 import { buildChangedGroups, diffRecords, listRecords } from "../recordGroups";
+import { getAppointmentInterval, overlapsSlot } from "./appointmentInterval";
 
 /** @typedef {import("./appointmentInterval").Appointment} Appointment */
 /**

@@ -1,7 +1,7 @@
 import { buildCustomer } from "@/test/factories";
 
-import { findDuplicates, listDuplicatePairs, prepareDuplicateIndex } from "./duplicates";
 import { buildSearchIndex, updateSearchIndex } from "../search";
+import { findDuplicates, listDuplicatePairs, prepareDuplicateIndex } from "./duplicates";
 
 function buildIndex(customerFields) {
   return buildSearchIndex(customerFields.map(buildCustomer), { countryCode: "DE" });

@@ -5,8 +5,8 @@ import pick from "lodash/pick";
 
 import { toCalendarDate } from "@/utils/dates";
 
-import { calculateTotals } from "./totals";
 import { MAX_LINE_COUNT, MAX_LINE_LENGTH } from "../validation";
+import { calculateTotals } from "./totals";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 /** @typedef {Schemas["DocumentResponse"]} Document */

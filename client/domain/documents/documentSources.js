@@ -6,8 +6,8 @@ import pick from "lodash/pick";
 
 import { toCalendarDate } from "@/utils/dates";
 
-import { buildEmptyDraft, countLines, getDefaultLabourDescription, PRICE_FIELDS } from "./documentDrafts";
 import { sumHours } from "../jobs/hours";
+import { buildEmptyDraft, countLines, getDefaultLabourDescription, PRICE_FIELDS } from "./documentDrafts";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 

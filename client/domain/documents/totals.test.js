@@ -1,5 +1,4 @@
 import vectors from "../../../test-vectors/document-totals.json";
-
 import { calculateLineAmount, calculateTotals } from "./totals";
 
 test.each(vectors)("$name", ({ input, expected }) => {

@@ -4,8 +4,9 @@ import orderBy from "lodash/orderBy";
 import sum from "lodash/sum";
 import sumBy from "lodash/sumBy";
 
-import { calculateLineAmount, calculateTotals } from "../documents/totals";
 import { divideHalfUp, PERCENT_SCALE, QUANTITY_SCALE, toScaledInteger } from "@/utils/decimal";
+
+import { calculateLineAmount, calculateTotals } from "../documents/totals";
 
 /** @typedef {import("@/api/schema").components["schemas"]["DocumentResponse"]} Document */
 

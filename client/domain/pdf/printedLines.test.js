@@ -1,9 +1,9 @@
 import * as fc from "fast-check";
 import sumBy from "lodash/sumBy";
 
-import { calculateTotals } from "../documents/totals";
 import { buildDocument } from "@/test/factories";
 
+import { calculateTotals } from "../documents/totals";
 import { buildPrintedLines } from "./printedLines";
 
 const PROPERTY_OPTIONS = { seed: 20270315, numRuns: 1000 };

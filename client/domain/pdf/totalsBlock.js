@@ -1,5 +1,4 @@
 import { calculateTotals } from "../documents/totals";
-
 import { buildTextBlocks, joinBlocks } from "./blocks";
 import { SIZES } from "./styles";
 import { isDocumentClosed, LABELS_BY_KIND } from "./wording";

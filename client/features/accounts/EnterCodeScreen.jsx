@@ -9,13 +9,13 @@ import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { showErrorToast, showToast } from "@/components/overlays/toast";
 import { Text } from "@/components/Text";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 import { describeError } from "@/domain/errorMessages";
 import { newPasswordSchema } from "@/domain/validation";
 import { useRuntime } from "@/store/runtime";
 
 import { LoginField, loginSchema, NewPasswordField } from "./credentialFields";
 import { RESET_ERROR_MESSAGES } from "./resetErrorMessages";
-import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 const confirmationSchema = object({
   email: loginSchema,

@@ -2,22 +2,22 @@ import { View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { Banner } from "@/components/Banner";
+import { BusinessAddressField, OwnerRateField, PaymentDetailsField } from "@/components/fields/BusinessFields";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { Columns } from "@/components/layout/Columns";
 import { closeScreen } from "@/components/layout/navigation";
 import { showToast } from "@/components/overlays/toast";
-import { BusinessAddressField, OwnerRateField, PaymentDetailsField } from "@/components/fields/BusinessFields";
 import { Text } from "@/components/Text";
 import { useBusiness } from "@/store/records";
+import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 import { buildFormValues, businessSchema } from "./businessSchema";
 import { LogoCard } from "./LogoCard";
 import { NumberingRows } from "./NumberingRows";
 import { OptionField } from "./OptionField";
 import { COUNTRY_OPTIONS, CURRENCY_OPTIONS, TIME_ZONE_OPTIONS } from "./profileOptions";
-import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 export function BusinessProfileScreen() {
   const updateBusiness = useBusinessUpdate();

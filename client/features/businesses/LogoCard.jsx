@@ -8,6 +8,7 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
+import { LogoTile } from "@/components/LogoTile";
 import { confirmAction } from "@/components/overlays/dialog";
 import { showToast } from "@/components/overlays/toast";
 import { useColors } from "@/components/theme/useColors";
@@ -16,7 +17,6 @@ import { useBusinessLogo } from "@/store/businessLogo";
 import { useBusiness } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
-import { LogoTile } from "@/components/LogoTile";
 
 const ERROR_MESSAGES = {
   logo_not_an_image: "That file isn't a picture we can read. Choose a PNG or JPEG.",

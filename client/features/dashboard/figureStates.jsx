@@ -3,11 +3,11 @@
 import { formatDistance } from "date-fns";
 
 import { Banner } from "@/components/Banner";
+import { HintLine } from "@/components/HintLine";
 import { LoadFailure } from "@/components/sync/LoadFailure";
 import { useNow } from "@/store/clock";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount } from "@/utils/text";
-import { HintLine } from "@/components/HintLine";
 
 /** True while nothing is cached and a response can still arrive. */
 export function useIsFirstLoad({ data, error }) {

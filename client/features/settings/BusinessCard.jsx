@@ -5,12 +5,12 @@ import { Avatar } from "@/components/Avatar";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/lists/ListRow";
+import { LogoTile } from "@/components/LogoTile";
 import { describePlan } from "@/domain/subscriptions/plans";
 import { useBusinessLogo } from "@/store/businessLogo";
 import { useNow } from "@/store/clock";
 import { openPaywall, usePlan } from "@/store/plan";
 import { useBusiness } from "@/store/records";
-import { LogoTile } from "@/components/LogoTile";
 
 const LOGO_SIZE = 52;
 

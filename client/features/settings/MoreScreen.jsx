@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { ChangePasswordRow, NotificationsRow, SignOutRow, SyncRow, ThemeRow } from "@/components/account/settingRows";
 import { ThemeSheet } from "@/components/account/ThemeSheet";
+import { openStorePage } from "@/components/deviceActions";
 import { IconTile } from "@/components/IconTile";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
@@ -17,7 +18,6 @@ import { useRecordsWhere } from "@/store/records";
 import { useUser } from "@/store/sessionStore";
 
 import { BusinessCard } from "./BusinessCard";
-import { openStorePage } from "@/components/deviceActions";
 
 export function MoreScreen() {
   const { appVersion } = useAdapters();

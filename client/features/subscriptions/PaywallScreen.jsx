@@ -9,6 +9,7 @@ import { closeScreen } from "@/components/layout/navigation";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { StackHeader } from "@/components/layout/StackHeader";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
@@ -27,7 +28,6 @@ import { PaywallHero } from "./PaywallHero";
 import { UsageList } from "./UsageList";
 import { useBillingActions } from "./useBillingActions";
 import { useOffers } from "./useOffers";
-import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 const MIN_HEIGHT_FOR_FULL_HERO = 780;
 // A deep link can set `next`, and the router opens any other URL outside the app.

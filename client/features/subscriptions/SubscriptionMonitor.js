@@ -2,6 +2,7 @@ import { usePathname } from "expo-router";
 import { useEffect } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
+import { isPlanLimitError } from "@/api/errors";
 import { hasPaidPeriod } from "@/domain/subscriptions/plans";
 import { useNow } from "@/store/clock";
 import { useIsNavigatorReady } from "@/store/navigatorState";
@@ -12,7 +13,6 @@ import { userValues, useUserValue } from "@/store/storedValues";
 import { useIsOffline, useSyncStore } from "@/store/syncStore";
 
 import { useReceiptQueue } from "./useReceiptQueue";
-import { isPlanLimitError } from "@/api/errors";
 
 const HANDLED_IDS_VALUE_NAME = "paywallMutationIds";
 

@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { useFormatter } from "@/adapters/useFormatter";
 import { IconTile } from "@/components/IconTile";
 import { RowGroup } from "@/components/lists/RowGroup";
+import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
 import { isSubscribed } from "@/domain/subscriptions/plans";
 import { useAppConfig } from "@/store/appConfig";
 import { useNow } from "@/store/clock";
 import { usePlan, useRecordCounts } from "@/store/plan";
 import { useBusiness } from "@/store/records";
-import { ProgressBar } from "@/components/ProgressBar";
 
 const USAGE_ROWS = [
   { collection: "customers", label: "Customers", icon: "people-outline" },

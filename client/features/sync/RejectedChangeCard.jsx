@@ -2,11 +2,12 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import { useFormatter } from "@/adapters/useFormatter";
+import { isPlanLimitError } from "@/api/errors";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { copyText } from "@/components/deviceActions";
-import { Columns } from "@/components/layout/Columns";
 import { IconButton } from "@/components/IconButton";
+import { Columns } from "@/components/layout/Columns";
 import { confirmAction } from "@/components/overlays/dialog";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { Text } from "@/components/Text";
@@ -18,7 +19,6 @@ import { DEPENDENCY_REJECTED_CODE, listDependents, SUPERSEDED_CODE } from "@/syn
 import { formatCount, joinDetails } from "@/utils/text";
 
 import { getMutationTitle, listTypedValues } from "./describeMutation";
-import { isPlanLimitError } from "@/api/errors";
 
 /** @param {{ mutation: import("@/sync/mutationQueue").Mutation }} props */
 export function RejectedChangeCard({ mutation }) {

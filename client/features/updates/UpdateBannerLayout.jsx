@@ -4,9 +4,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { Banner } from "@/components/Banner";
+import { openStorePage } from "@/components/deviceActions";
 import { isVersionOlder } from "@/domain/versions";
 import { useAppConfig } from "@/store/appConfig";
-import { openStorePage } from "@/components/deviceActions";
 
 /**
  * Shows a banner above `children` while the app is older than the server's minimum version. The banner extends their

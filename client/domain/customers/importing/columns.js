@@ -1,4 +1,5 @@
 import uniq from "lodash/uniq";
+
 import { formatTruncatedList } from "@/utils/text";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */

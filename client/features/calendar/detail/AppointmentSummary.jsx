@@ -8,10 +8,10 @@ import { Card } from "@/components/Card";
 import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
 import { formatDuration, formatTimeRange, getAppointmentInterval } from "@/domain/appointments/appointmentInterval";
-import { useNow } from "@/store/clock";
-import { joinDetails } from "@/utils/text";
-import { getRelativeDayLabel } from "@/utils/dates";
 import { getDistinctCompany } from "@/domain/customers/customers";
+import { useNow } from "@/store/clock";
+import { getRelativeDayLabel } from "@/utils/dates";
+import { joinDetails } from "@/utils/text";
 
 // At a larger scale, "8:30 AM–12:30 PM" does not fit on one line.
 const MAX_TIME_FONT_SCALE = 1.1;

@@ -4,7 +4,8 @@ import { DateField } from "@/components/forms/DateField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useForm } from "@/components/forms/useForm";
 import { Columns } from "@/components/layout/Columns";
-import { ReminderHint } from "./ReminderHint";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
+import { pickChangedValues } from "@/utils/objects";
 
 import {
   appointmentSchema,
@@ -16,9 +17,8 @@ import {
 } from "./appointmentSchema";
 import { DurationField } from "./DurationField";
 import { JobField } from "./JobField";
+import { ReminderHint } from "./ReminderHint";
 import { TeamPanel } from "./TeamPanel";
-import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
-import { pickChangedValues } from "@/utils/objects";
 
 // Below this width, in points at normal font size, an icon would make the half-width date wrap.
 const MIN_WIDTH_FOR_ICONS = 350;

@@ -1,12 +1,12 @@
 import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 import { SelectableRow } from "@/components/lists/SelectableRow";
 import { formatTimeRange } from "@/domain/appointments/appointmentInterval";
 import { PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { useRecord } from "@/store/records";
 import { joinDetails } from "@/utils/text";
-import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // Below this width, in points at normal font size, the badge would squeeze the name.
 const MIN_WIDTH_FOR_BADGE = 360;

@@ -3,11 +3,11 @@ import { useFormikContext } from "formik";
 import xor from "lodash/xor";
 import { useEffect, useEffectEvent } from "react";
 
+import { JobPickerField } from "@/components/records/JobPickerField";
 import { usePlanLimit } from "@/store/plan";
 import { getRecords, useRecord } from "@/store/records";
 
 import { listPlannedStaffIds } from "./appointmentSchema";
-import { JobPickerField } from "@/components/records/JobPickerField";
 
 /** Chooses a job, or opens the job form, which comes back with the `jobId` parameter. */
 export function JobField() {

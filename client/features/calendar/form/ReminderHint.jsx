@@ -1,15 +1,14 @@
 import { router } from "expo-router";
 
 import { useFormatter } from "@/adapters/useFormatter";
+import { HintLine } from "@/components/HintLine";
+import { TextButton } from "@/components/TextButton";
 import { getCapEffect, getReminderTime } from "@/domain/pushes/reminders";
 import { useNow } from "@/store/clock";
 import { useNotificationSettings } from "@/store/notificationSettings";
 import { openPaywall } from "@/store/plan";
 import { usePushAllocation } from "@/store/pushAllocation";
 import { useRecord } from "@/store/records";
-
-import { TextButton } from "@/components/TextButton";
-import { HintLine } from "@/components/HintLine";
 
 /**
  * Says whether and when an appointment at `start` gets its reminder.

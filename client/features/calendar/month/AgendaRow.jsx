@@ -7,13 +7,13 @@ import { useWindowDimensions, View } from "react-native";
 import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/lists/ListRow";
-import { useTeamNames } from "@/store/useTeamNames";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { MAX_FONT_SCALE, Text } from "@/components/Text";
 import { getAppointmentInterval } from "@/domain/appointments/appointmentInterval";
 import { JOB_STATUSES } from "@/domain/jobs/jobs";
 import { useRecord } from "@/store/records";
 import { useViewerId } from "@/store/sessionStore";
+import { useTeamNames } from "@/store/useTeamNames";
 import { toCalendarDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 

@@ -1,10 +1,10 @@
 import { Chip } from "@/components/Chip";
 import { IconTile } from "@/components/IconTile";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { SelectableRow } from "@/components/lists/SelectableRow";
 import { useSheet } from "@/components/overlays/useSheet";
 import { JobPickerSheet } from "@/components/records/JobPickerSheet";
-import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // Below this width, in points at normal font size, the header has room for one short word.
 const MIN_WIDTH_FOR_FULL_LABEL = 360;

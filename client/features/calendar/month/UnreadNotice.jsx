@@ -10,6 +10,7 @@ import { GroupedList } from "@/components/lists/GroupedList";
 import { Sheet } from "@/components/overlays/Sheet";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 import { sortByStart } from "@/domain/appointments/appointmentIndex";
 import { useAppointmentActions } from "@/store/appointmentActions";
 import { useUnreadAppointments } from "@/store/appointmentIndex";
@@ -19,7 +20,6 @@ import { toCalendarDate } from "@/utils/dates";
 import { formatCount } from "@/utils/text";
 
 import { AgendaRow } from "./AgendaRow";
-import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 /** Counts the unread appointments of all days, and lists them in a sheet. */
 export function UnreadNotice() {

@@ -8,14 +8,14 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { useSheet } from "@/components/overlays/useSheet";
+import { LoadFailure } from "@/components/sync/LoadFailure";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { Text } from "@/components/Text";
 import { useRecordsById } from "@/store/records";
 import { useIsOffline, useSyncStore } from "@/store/syncStore";
 import { useServerResource } from "@/store/useServerResource";
-
-import { LoadFailure } from "@/components/sync/LoadFailure";
-import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
+
 import { DeletedCustomerRow } from "./DeletedCustomerRow";
 import { RestoreSheet } from "./RestoreSheet";
 

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { restoreCustomer } from "@/api/customers";
+import { isPlanLimitError } from "@/api/errors";
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { IconTile } from "@/components/IconTile";
@@ -9,15 +10,13 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Sheet } from "@/components/overlays/Sheet";
 import { showToast } from "@/components/overlays/toast";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { describeRecordCounts } from "@/domain/customers/customerRecordCounts";
 import { describeError } from "@/domain/errorMessages";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
-
-import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
-import { isPlanLimitError } from "@/api/errors";
 
 const ERROR_MESSAGES = {
   customer_merged: "This customer has since been merged into another one.",

@@ -5,10 +5,10 @@ import { IconButton } from "@/components/IconButton";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheet } from "@/components/overlays/useSheet";
 import { CustomerPickerSheet } from "@/components/records/CustomerPickerSheet";
-import { describeDeletedChildren } from "@/domain/deletionSummary";
-import { getRecords } from "@/store/records";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 import { getDistinctCompany } from "@/domain/customers/customers";
+import { describeDeletedChildren } from "@/domain/deletionSummary";
+import { getRecords } from "@/store/records";
 
 /** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props */
 export function CustomerMenu({ customer, hasInvoices }) {

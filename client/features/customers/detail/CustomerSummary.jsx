@@ -3,9 +3,10 @@ import { View } from "react-native";
 import { useFormatter } from "@/adapters/useFormatter";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
-import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { StatCard } from "@/components/StatCard";
+import { UnsyncedBadge } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
+import { getDistinctCompany } from "@/domain/customers/customers";
 import { sumDocuments } from "@/domain/documents/documentStatus";
 import { useToday } from "@/store/clock";
 import { useBusiness } from "@/store/records";
@@ -14,7 +15,6 @@ import { joinDetails } from "@/utils/text";
 
 import { ContactActions } from "./ContactActions";
 import { CustomerDetails } from "./CustomerDetails";
-import { getDistinctCompany } from "@/domain/customers/customers";
 
 /** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerResponse"] }} props */
 export function CustomerSummary({ customer, jobs, documents, onSelectView }) {

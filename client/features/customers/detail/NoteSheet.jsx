@@ -3,10 +3,10 @@ import { object } from "yup";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { showToast } from "@/components/overlays/toast";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 import { TextButton } from "@/components/TextButton";
 import { noteSchema } from "@/domain/validation";
 import { useRuntime } from "@/store/runtime";
-import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
 const customerNoteSchema = object({ text: noteSchema.required("Write the note first.") });
 

@@ -8,8 +8,9 @@ import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/forms/SearchField";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { SelectableRow } from "@/components/lists/SelectableRow";
-import { toggleSelection } from "@/domain/customers/importing/rows";
+import { getDistinctCompany } from "@/domain/customers/customers";
 import { getContactSearchText } from "@/domain/customers/deviceContacts";
+import { toggleSelection } from "@/domain/customers/importing/rows";
 import { filterByQuery } from "@/domain/search";
 import { useBusiness } from "@/store/records";
 import { useIsOffline } from "@/store/syncStore";
@@ -17,7 +18,6 @@ import { formatCount, joinDetails } from "@/utils/text";
 
 import { SelectionBar } from "./SelectionBar";
 import { StepScreen } from "./StepScreen";
-import { getDistinctCompany } from "@/domain/customers/customers";
 
 /** @param {{ flow: import("./useImportFlow").ImportFlow }} props */
 export function ContactsStep({ flow }) {

@@ -1,9 +1,8 @@
 import { ErrorBanner } from "@/components/Banner";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
-import { useIsOffline } from "@/store/syncStore";
-
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
+import { useIsOffline } from "@/store/syncStore";
 
 /**
  * The frame of an import step. The reason why its `actions` fail or are disabled appears above them.

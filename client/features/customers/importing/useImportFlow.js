@@ -7,16 +7,16 @@ import { importCustomers, previewContactsImport, previewFileImport } from "@/api
 import { isConnectionError, isPlanLimitError } from "@/api/errors";
 import { confirmAction } from "@/components/overlays/dialog";
 import { showErrorToast } from "@/components/overlays/toast";
+import { listImportableContacts } from "@/domain/customers/deviceContacts";
 import { isNameColumnMissing } from "@/domain/customers/importing/columns";
 import { FILE_ERROR_MESSAGES, getFileSizeErrorCode } from "@/domain/customers/importing/fileErrors";
 import { selectNewRows } from "@/domain/customers/importing/rows";
-import { listImportableContacts } from "@/domain/customers/deviceContacts";
 import { describeError } from "@/domain/errorMessages";
 import { openPaywall } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 
 import { readWithPermission } from "../shared/contactsAccess";
-import { useSyncedRequest } from "@/store/useSyncedRequest";
 
 const INTERRUPTED_MESSAGE = "The connection dropped. Try again: nobody will be added twice.";
 const DISCARD_DIALOG_OPTIONS = {

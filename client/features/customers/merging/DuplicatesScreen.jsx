@@ -6,11 +6,11 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { showToast } from "@/components/overlays/toast";
+import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { TextButton } from "@/components/TextButton";
 import { useIsOffline } from "@/store/syncStore";
 import { formatCount, formatList } from "@/utils/text";
 
-import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { DuplicatePair } from "./DuplicatePair";
 import { useDuplicatePairs } from "./useDuplicatePairs";
 

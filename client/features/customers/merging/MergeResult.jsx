@@ -4,10 +4,10 @@ import { DetailRow } from "@/components/lists/DetailRow";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { describeRecordCounts } from "@/domain/customers/customerRecordCounts";
+import { getDistinctCompany } from "@/domain/customers/customers";
 import { joinDetails } from "@/utils/text";
 
 import { FurtherDetails, hasMainDetails, MainDetails } from "../detail/CustomerDetails";
-import { getDistinctCompany } from "@/domain/customers/customers";
 
 /** @param {{ preview: import("@/api/schema").components["schemas"]["MergePreview"] }} props */
 export function MergeResult({ preview: { customer, counts } }) {

@@ -15,14 +15,14 @@ import { SelectableRow } from "@/components/lists/SelectableRow";
 import { confirmAction } from "@/components/overlays/dialog";
 import { showToast } from "@/components/overlays/toast";
 import { RecordNotFound } from "@/components/records/RecordNotFound";
+import { LoadFailure } from "@/components/sync/LoadFailure";
 import { describeError } from "@/domain/errorMessages";
 import { useRecord, useRecordsWhere } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
+import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { formatCount, joinDetails } from "@/utils/text";
 
-import { LoadFailure } from "@/components/sync/LoadFailure";
-import { useSyncedRequest } from "@/store/useSyncedRequest";
 import { MergeResult } from "./MergeResult";
 import { useMergePreview } from "./useMergePreview";
 

@@ -1,5 +1,5 @@
-import { joinLines } from "@/utils/text";
 import { getDistinctCompany } from "@/domain/customers/customers";
+import { joinLines } from "@/utils/text";
 
 /**
  * The values that tell a customer from a namesake.

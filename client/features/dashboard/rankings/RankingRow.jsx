@@ -1,7 +1,7 @@
 import { Pressable, View } from "react-native";
 
-import { Text } from "@/components/Text";
 import { ProgressBar } from "@/components/ProgressBar";
+import { Text } from "@/components/Text";
 
 /** `share` is the length of the bar, from 0 to 1. The reports add a `subtitle` and the `calculation`. */
 export function RankingRow({ title, subtitle, value, share, isLoss, calculation, onPress }) {

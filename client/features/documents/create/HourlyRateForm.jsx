@@ -1,8 +1,8 @@
+import { OwnerRateField } from "@/components/fields/BusinessFields";
 import { FormIntro } from "@/components/forms/FormIntro";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useForm } from "@/components/forms/useForm";
 import { ownerRateSchema } from "@/domain/validation";
-import { OwnerRateField } from "@/components/fields/BusinessFields";
 import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 /** Stores the business's `defaultHourlyRate` and passes it to `onSaved`. */

@@ -10,8 +10,8 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { needsHourlyRate } from "@/domain/documents/documentSources";
 import { calculateTotals } from "@/domain/documents/totals";
-import { formatCount, joinDetails } from "@/utils/text";
 import { sumHours } from "@/domain/jobs/hours";
+import { formatCount, joinDetails } from "@/utils/text";
 
 /** @typedef {import("@/domain/documents/documentSources").DraftSource} DraftSource */
 

@@ -5,10 +5,10 @@ import { object } from "yup";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { Chip } from "@/components/Chip";
+import { BusinessAddressField, PaymentDetailsField } from "@/components/fields/BusinessFields";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { useFormField } from "@/components/forms/useFormField";
-import { BusinessAddressField, PaymentDetailsField } from "@/components/fields/BusinessFields";
 import { Text } from "@/components/Text";
 import { addressSchema, vatSchema } from "@/domain/validation";
 import { useBusiness } from "@/store/records";

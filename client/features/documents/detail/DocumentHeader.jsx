@@ -7,7 +7,10 @@ import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { runWithFeedback, showErrorToast } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { JobPickerSheet } from "@/components/records/JobPickerSheet";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 import { buildDuplicate } from "@/domain/documents/documentDrafts";
+import { getPendingNumberLabel } from "@/domain/documents/documentStatus";
 import { getDocumentTitle } from "@/domain/pdf/wording";
 import { useToday } from "@/store/clock";
 import { useRecord } from "@/store/records";
@@ -17,9 +20,6 @@ import { getDocument } from "../useDocument";
 import { useDocumentWrites } from "../useDocumentWrites";
 import { BusinessDetailsSheet } from "./BusinessDetailsSheet";
 import { useDraftChecks } from "./useDraftChecks";
-import { useRecordDeletion } from "@/components/records/useRecordDeletion";
-import { useExclusiveTask } from "@/components/useExclusiveTask";
-import { getPendingNumberLabel } from "@/domain/documents/documentStatus";
 
 /**
  * The title, and the menu of the actions that the document's kind and status allow.

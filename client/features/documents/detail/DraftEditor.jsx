@@ -1,9 +1,10 @@
 import { View } from "react-native";
 
 import { Card } from "@/components/Card";
+import { MaterialLines } from "@/components/fields/MaterialLines";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { MaterialLines } from "@/components/fields/MaterialLines";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 import { MAX_LINE_COUNT } from "@/domain/validation";
 
 import { useDocumentWrites } from "../useDocumentWrites";
@@ -14,7 +15,6 @@ import { SubtotalRows, TotalRows } from "./DocumentTotals";
 import { GeneratePdfButton } from "./GeneratePdfButton";
 import { LabourLines } from "./LabourLines";
 import { PriceRows } from "./PriceRows";
-import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // Below this height, in points at normal font size, the full calculation in the footer would crowd out the lines.
 const MIN_HEIGHT_FOR_FULL_FOOTER = 700;

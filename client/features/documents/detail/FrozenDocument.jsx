@@ -1,8 +1,8 @@
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
+import { MaterialLines } from "@/components/fields/MaterialLines";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
-import { MaterialLines } from "@/components/fields/MaterialLines";
 
 import { DetailRows } from "./DetailRows";
 import { DocumentHeader } from "./DocumentHeader";

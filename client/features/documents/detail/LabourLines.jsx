@@ -2,11 +2,11 @@ import { useFormikContext } from "formik";
 import { object, string } from "yup";
 
 import { useFormatter } from "@/adapters/useFormatter";
+import { LineGroup } from "@/components/fields/LineGroup";
 import { FilterChips } from "@/components/FilterChips";
 import { Field } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
 import { Columns } from "@/components/layout/Columns";
-import { LineGroup } from "@/components/fields/LineGroup";
 import { getDefaultLabourDescription } from "@/domain/documents/documentDrafts";
 import { centsSchema, hoursSchema, lineSchema } from "@/domain/validation";
 import { useBusiness, useRecordsById } from "@/store/records";

@@ -4,6 +4,7 @@ import { useAdapters } from "@/adapters/AdaptersContext";
 import { useFormatter } from "@/adapters/useFormatter";
 import { closeScreen } from "@/components/layout/navigation";
 import { runWithFeedback } from "@/components/overlays/toast";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 import { buildDocumentHtml, getPdfFileName } from "@/domain/pdf";
 import { getPlan } from "@/domain/subscriptions/plans";
 import { useBusinessLogo } from "@/store/businessLogo";
@@ -12,7 +13,6 @@ import { useBusiness } from "@/store/records";
 
 import { confirmMarkSent } from "../sendConfirmation";
 import { useDocumentWrites } from "../useDocumentWrites";
-import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 /** @param {import("@/domain/documents/documentStatus").Document} document */
 export function usePdfSharing(document) {

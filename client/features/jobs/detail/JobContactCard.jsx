@@ -6,8 +6,8 @@ import { IconButton } from "@/components/IconButton";
 import { DetailRow } from "@/components/lists/DetailRow";
 import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { useRecord } from "@/store/records";
 import { getDistinctCompany } from "@/domain/customers/customers";
+import { useRecord } from "@/store/records";
 
 /**
  * The customer and site of a job. The customer is a link only with `onOpenCustomer`.

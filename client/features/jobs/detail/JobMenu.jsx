@@ -1,10 +1,10 @@
 import { IconButton } from "@/components/IconButton";
 import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheet } from "@/components/overlays/useSheet";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 import { describeDeletedChildren } from "@/domain/deletionSummary";
 import { usePlanLimit } from "@/store/plan";
 import { getRecords } from "@/store/records";
-import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
 /** @param {{ job: import("@/domain/jobs/jobs").Job }} props */
 export function JobMenu({ job, hasInvoices }) {

@@ -4,11 +4,11 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/lists/ListRow";
 import { useSheet } from "@/components/overlays/useSheet";
-import { useTeamNames } from "@/store/useTeamNames";
 import { useDayLabel } from "@/components/records/dateLabels";
 import { DocumentRow } from "@/components/records/DocumentRow";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { formatTimeRange } from "@/domain/appointments/appointmentInterval";
+import { useTeamNames } from "@/store/useTeamNames";
 import { joinDetails } from "@/utils/text";
 
 import { CollapsibleList } from "../CollapsibleList";

@@ -4,13 +4,13 @@ import { View } from "react-native";
 
 import { ActionTile } from "@/components/ActionTile";
 import { Button } from "@/components/Button";
+import { MaterialLines } from "@/components/fields/MaterialLines";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
 import { StackHeader } from "@/components/layout/StackHeader";
 import { useScrolledTitle } from "@/components/layout/useScrolledTitle";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
-import { MaterialLines } from "@/components/fields/MaterialLines";
 import { getNextActionName } from "@/domain/jobs/jobProgress";
 import { useBusiness } from "@/store/records";
 

@@ -1,20 +1,20 @@
 import omit from "lodash/omit";
 import { array, object, string } from "yup";
 
+import { MaterialLines } from "@/components/fields/MaterialLines";
 import { ChipField } from "@/components/forms/ChipField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
-import { MaterialLines } from "@/components/fields/MaterialLines";
 import { JOB_STATUSES, PROJECT_TYPES } from "@/domain/jobs/jobs";
 import { addressSchema, lineSchema, noteSchema } from "@/domain/validation";
 import { buildRecordIdSchema } from "@/store/recordIdSchema";
 import { useBusiness } from "@/store/records";
+import { listOptions } from "@/utils/objects";
 
 import { PlannedHoursLines } from "../hours/PlannedHoursLines";
 import { CustomerField } from "./CustomerField";
 import { SiteFields } from "./SiteFields";
-import { listOptions } from "@/utils/objects";
 
 const jobSchema = object({
   title: lineSchema.required("Give the job a title."),

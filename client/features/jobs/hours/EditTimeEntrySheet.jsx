@@ -2,17 +2,17 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { showToast } from "@/components/overlays/toast";
 import { DeletedRecordBanner } from "@/components/records/editedRecord";
+import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { useRecord } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useIsOwner } from "@/store/sessionStore";
+import { useWorker } from "@/store/workers";
 import { joinDetails } from "@/utils/text";
 
 import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
 import { useEntryJobTitle } from "./TimeEntryRow";
-import { useWorker } from "@/store/workers";
-import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 
 /** @param {{ entry: import("@/domain/jobs/hours").TimeEntry }} props `entry` is the record as it was when the sheet opened. */
 export function EditTimeEntrySheet({ entry, ...sheetProps }) {

@@ -3,22 +3,22 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { string } from "yup";
 
 import { useFormatter } from "@/adapters/useFormatter";
+import { OwnerRateField } from "@/components/fields/BusinessFields";
 import { ChipField } from "@/components/forms/ChipField";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { showToast } from "@/components/overlays/toast";
+import { JobPickerField } from "@/components/records/JobPickerField";
 import { centsSchema } from "@/domain/validation";
 import { useToday } from "@/store/clock";
 import { buildRecordIdSchema } from "@/store/recordIdSchema";
 import { getRecords, useBusiness } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useIsOwner, useUser } from "@/store/sessionStore";
+import { useBusinessUpdate } from "@/store/useBusinessUpdate";
+import { useWorkerOptions } from "@/store/workers";
 
 import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
 import { useWorkday } from "./useWorkday";
-import { useWorkerOptions } from "@/store/workers";
-import { JobPickerField } from "@/components/records/JobPickerField";
-import { OwnerRateField } from "@/components/fields/BusinessFields";
-import { useBusinessUpdate } from "@/store/useBusinessUpdate";
 
 const newTimeEntrySchema = timeEntrySchema.shape({
   jobId: buildRecordIdSchema("jobs", "Choose a job."),

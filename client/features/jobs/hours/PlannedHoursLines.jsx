@@ -8,9 +8,9 @@ import { useSheet } from "@/components/overlays/useSheet";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { MAX_LINE_COUNT } from "@/domain/validation";
+import { useWorker, useWorkerOptions } from "@/store/workers";
 
 import { PlannedHoursSheet } from "./PlannedHoursSheet";
-import { useWorker, useWorkerOptions } from "@/store/workers";
 
 /** @typedef {import("@/api/schema").components["schemas"]["PlannedHoursLine"]} PlannedHoursLine */
 

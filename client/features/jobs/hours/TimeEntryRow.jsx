@@ -6,9 +6,8 @@ import { useDayLabel } from "@/components/records/dateLabels";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
 import { Text } from "@/components/Text";
 import { useRecord } from "@/store/records";
-import { joinDetails } from "@/utils/text";
-
 import { useWorker } from "@/store/workers";
+import { joinDetails } from "@/utils/text";
 
 /** A staff member keeps their time entries after the job has left their device. */
 export function useEntryJobTitle(entry) {

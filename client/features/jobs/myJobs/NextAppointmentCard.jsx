@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { openDirections, startCall } from "@/components/deviceActions";
 import { Icon } from "@/components/Icon";
+import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useDayLabel } from "@/components/records/dateLabels";
 import { Text } from "@/components/Text";
@@ -16,7 +17,6 @@ import { useNow } from "@/store/clock";
 import { useRecord } from "@/store/records";
 import { useViewerId } from "@/store/sessionStore";
 import { joinDetails, joinLines } from "@/utils/text";
-import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 
 // In points at normal font size. Below it, the icon would make the arrival button's label wrap.
 const MIN_WIDTH_FOR_ARRIVAL_ICON = 350;

@@ -1,3 +1,4 @@
+import { OwnerRateField } from "@/components/fields/BusinessFields";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { Sheet } from "@/components/overlays/Sheet";
 import { Text } from "@/components/Text";
@@ -5,12 +6,11 @@ import { listAssignedStaffIds } from "@/domain/jobs/jobs";
 import { ownerRateSchema } from "@/domain/validation";
 import { useBusiness, useRecordsWhere } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
+import { useWorkerOptions } from "@/store/workers";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";
 
 import { PlannedHoursSheet } from "../hours/PlannedHoursSheet";
-import { useWorkerOptions } from "@/store/workers";
 import { PriceSuggestion } from "./PriceSuggestion";
-import { OwnerRateField } from "@/components/fields/BusinessFields";
 
 /**
  * Asks for the planned hours and the owner's rate where they are missing, then shows the suggested price.

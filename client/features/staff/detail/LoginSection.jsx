@@ -10,6 +10,7 @@ import { confirmAction } from "@/components/overlays/dialog";
 import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { useColors } from "@/components/theme/useColors";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 import { openPaywall, usePlan } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
 import { useIsOffline } from "@/store/syncStore";
@@ -17,7 +18,6 @@ import { getFirstName } from "@/utils/text";
 
 import { CredentialsSheet } from "../CredentialsSheet";
 import { InvitationSheet } from "./InvitationSheet";
-import { useExclusiveTask } from "@/components/useExclusiveTask";
 
 /** @param {{ member: import("@/api/schema").components["schemas"]["StaffResponse"] }} props */
 export function LoginSection({ member }) {

@@ -6,10 +6,10 @@ import { KeyValueRow } from "@/components/KeyValueRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Sheet } from "@/components/overlays/Sheet";
 import { useSheet } from "@/components/overlays/useSheet";
+import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
 import { listScoreParts } from "@/domain/staffScore";
 import { formatCount } from "@/utils/text";
-import { ProgressBar } from "@/components/ProgressBar";
 
 const formatPoints = ({ points, maxPoints }) => `${points} of ${maxPoints} points`;
 

@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
+import { isPlanLimitError } from "@/api/errors";
 import { createStaffMember, regeneratePassword } from "@/api/staff";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
@@ -13,12 +14,11 @@ import { openPaywall } from "@/store/plan";
 import { useBusiness } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
+import { pickChangedValues } from "@/utils/objects";
 
 import { CredentialsSheet } from "../CredentialsSheet";
 import { EmploymentFields, NameField } from "./StaffFields";
 import { newStaffSchema, suggestLoginName } from "./staffSchema";
-import { isPlanLimitError } from "@/api/errors";
-import { pickChangedValues } from "@/utils/objects";
 
 export function NewStaffScreen() {
   const hourlyRate = useFormatter().formatInputMoney(useBusiness().defaultHourlyRate);
