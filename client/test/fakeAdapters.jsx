@@ -13,7 +13,13 @@ import { createMemoryStorage } from "./memoryStorage";
 export function createFakeAdapters() {
   return {
     appVersion: "1.0.0",
-    locale: { languageTag: "en-GB", countryCode: "DE", timeZone: "Europe/Berlin", firstWeekday: 1 },
+    locale: {
+      languageTag: "en-GB",
+      countryCode: "DE",
+      timeZone: "Europe/Berlin",
+      firstWeekday: 1,
+      uses24hourClock: null,
+    },
     storage: spyOnMethods(createMemoryStorage()),
     connectivity: spyOnMethods(createFakeConnectivity()),
     tokenStorage: spyOnMethods(createFakeTokenStorage()),
