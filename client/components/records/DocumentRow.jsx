@@ -23,7 +23,7 @@ import { Text } from "../Text";
  */
 export function DocumentRow({ document, title, subtitle }) {
   const { formatMoney, formatDate } = useFormatter();
-  const { label, icon, tone } = DOCUMENT_KINDS[document.kind];
+  const { icon, tone } = DOCUMENT_KINDS[document.kind];
   const dueText = isUnpaid(document) && document.dueAt && `due ${formatDate(document.dueAt, "day")}`;
   const summary = (
     <>

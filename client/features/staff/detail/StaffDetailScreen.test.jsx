@@ -1,4 +1,4 @@
-import { screen, within } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildAppointment, buildFreeBusiness, buildJob, buildStaffMember } from "@/test/factories";
 import { buildErrorResponse } from "@/test/fakeServer";
