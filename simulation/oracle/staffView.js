@@ -23,7 +23,11 @@ export function buildStaffView(records, staffId) {
     staff: pickFields(records.staff, [...RECORD_FIELDS, "name"]),
     customers: pickFields(customers, [...RECORD_FIELDS, "name", "company", "phone"]),
     jobs: omitFields(jobs, ["materialLines", "recommendedPrice"]),
-    appointments,
+    appointments: mapValues(appointments, (appointment) => ({
+      ...appointment,
+      unreadBy: appointment.unreadBy.filter((viewerId) => viewerId === staffId),
+      arrivals: pick(appointment.arrivals, staffId),
+    })),
     timeEntries: omitFields(pickBy(records.timeEntries, { staffId }), ["hourlyCost"]),
     customerNotes: {},
     documents: {},
