@@ -1,6 +1,7 @@
 import isEqual from "lodash/isEqual";
 import isMatch from "lodash/isMatch";
 import mapValues from "lodash/mapValues";
+import maxBy from "lodash/maxBy";
 
 import { listRecords } from "@/domain/recordGroups";
 
@@ -92,8 +93,16 @@ function predictChanges(records, { type, collection, recordId, payload, optimist
     };
     return currentRecord ? [] : [{ collection, recordId, record }];
   }
-  const record = { ...currentRecord, ...(type === "update" && payload), ...optimisticFields };
-  return currentRecord ? [{ collection, recordId, record }] : [];
+  if (!currentRecord) {
+    return [];
+  }
+  const editedRecord = type === "update" ? applyUpdate(currentRecord, payload) : currentRecord;
+  return [{ collection, recordId, record: { ...editedRecord, ...optimisticFields } }];
+}
+
+// `updatedAt` never decreases: the next edit must be later than every value shown, also one from another device.
+function applyUpdate(record, payload) {
+  return { ...record, ...payload, updatedAt: maxBy([record.updatedAt, payload.updatedAt], Date.parse) };
 }
 
 /**

@@ -29,3 +29,13 @@ test("a pending create does not overwrite the server's version", () => {
 
   expect(applyMutations(records, [mutation]).documents.a.number).toBe("2027-001");
 });
+
+test("a pending update keeps a later updatedAt from another device", () => {
+  const customer = { id: "customer-1", updatedAt: "2027-03-15T09:30:00Z" };
+  const payload = { phone: "030 1234", updatedAt: "2027-03-15T09:00:00.000Z" };
+  const mutation = { type: "update", collection: "customers", recordId: customer.id, payload };
+
+  const { customers } = applyMutations({ customers: { [customer.id]: customer } }, [mutation]);
+
+  expect(customers[customer.id].updatedAt).toBe("2027-03-15T09:30:00Z");
+});
