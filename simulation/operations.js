@@ -127,9 +127,8 @@ async function retryMutation({ device, random }) {
   device.writeLog(`  retrying ${mutation.id}, rejected with ${mutation.rejection.code}`);
   await device.engine.retryMutation(mutation.id);
   if (mutation.rejection.code === SUPERSEDED_CODE) {
-    const replacement = device.state.mutations.find(({ sequence }) => sequence === mutation.sequence);
     device.resolvedMutations.set(mutation.id, mutation);
-    trackSave(device, replacement);
+    trackSave(device);
   }
 }
 

@@ -122,6 +122,15 @@ describe("a value that lost to a newer edit", () => {
     expect(device.mutations[0].id).not.toBe(supersededId);
     expect(device.mutations[0].payload).toEqual({ phone: "mine", updatedAt: "2099-06-01T00:00:00.001Z" });
   });
+
+  test("replaces a pending edit of the same field when it is retried", async () => {
+    const device = await startSupersededDevice();
+    await device.engine.updateRecord("customers", customer.id, { phone: "030 1234" });
+
+    await device.engine.retryMutation(device.mutations[0].id);
+
+    expect(device.records.customers[customer.id].phone).toBe("mine");
+  });
 });
 
 describe("buildSupersededMutation", () => {

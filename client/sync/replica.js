@@ -126,21 +126,21 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
     return queue.getMutations().find(({ id, rejection }) => id === mutationId && rejection);
   }
 
-  function buildRetry({ rejection, ...mutation }) {
-    if (rejection.code !== SUPERSEDED_CODE) {
-      return mutation;
+  async function retryMutation(mutationId) {
+    const rejectedMutation = findRejectedMutation(mutationId);
+    if (!rejectedMutation) {
+      return;
     }
-    // The server has stored the old id, and the old time would lose again.
-    const updatedAt = serverClock.createTimestamp(records[mutation.collection][mutation.recordId]?.updatedAt);
-    return { ...mutation, id: createId(), payload: { ...mutation.payload, updatedAt } };
+    const { rejection, ...mutation } = rejectedMutation;
+    await (rejection.code === SUPERSEDED_CODE ? repeatEdit(mutation) : queue.replaceMutation(mutation));
+    publishState();
   }
 
-  async function retryMutation(mutationId) {
-    const mutation = findRejectedMutation(mutationId);
-    if (mutation) {
-      await queue.replaceMutation(buildRetry(mutation));
-      publishState();
-    }
+  /** A new edit with the same values: the server has stored the old id, and the old time and position would lose. */
+  async function repeatEdit(mutation) {
+    const updatedAt = serverClock.createTimestamp(records[mutation.collection][mutation.recordId]?.updatedAt);
+    await queue.appendMutation({ ...mutation, id: createId(), payload: { ...mutation.payload, updatedAt } });
+    await queue.removeMutation(mutation);
   }
 
   async function discardMutation(mutationId) {
