@@ -1,7 +1,7 @@
 import { useIsFocused, useSegments } from "expo-router";
-import { useState } from "react";
 
 import { useUser } from "./sessionStore";
+import { useFrozenValue } from "./useFrozenValue";
 
 /** True once a signed-in screen shows. An earlier navigation would be replaced by the redirect to the home tab. */
 export function useIsNavigatorReady() {
@@ -11,11 +11,5 @@ export function useIsNavigatorReady() {
 
 /** `value`, or while the screen is covered, its last one. A covered list thus does no work for each edit above it. */
 export function useValueWhileFocused(value) {
-  // The callbacks allow `value` to be a function.
-  const [displayedValue, setDisplayedValue] = useState(() => value);
-  const isFocused = useIsFocused();
-  if (isFocused && displayedValue !== value) {
-    setDisplayedValue(() => value);
-  }
-  return displayedValue;
+  return useFrozenValue(value, !useIsFocused());
 }

@@ -82,3 +82,16 @@ test("a restore brings back the job and the note on a second device too", async 
 
   await expect(getHistoryTexts(secondPage)).toHaveCount(2);
 });
+
+test("a list that became shorter while it was covered shows its new rows", async ({ page, owner }) => {
+  await owner.post("/customers", { name: "Amira Albers" });
+  await owner.post("/customers", { name: "Ben Okafor" });
+  await signInUser(page, owner, "/customers");
+  await getButton(page, "Ben Okafor").click();
+  await expect(getButton(page, "Edit customer")).toBeVisible();
+  await owner.delete(new URL(page.url()).pathname);
+
+  await getButton(page, "Go back").click();
+
+  await expect(getText(page, /^(Amira Albers|Ben Okafor)$/)).toHaveText(["Amira Albers"]);
+});

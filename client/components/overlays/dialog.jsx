@@ -17,11 +17,11 @@ const useDialogStore = create(() => ({ request: null }));
  * @param {{ title: string, message?: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean }} options
  */
 export function confirmAction(options) {
-  resolveRequest(false);
+  settleRequest(false);
   return new Promise((resolve) => useDialogStore.setState({ request: { ...options, resolve } }));
 }
 
-function resolveRequest(isConfirmed) {
+function settleRequest(isConfirmed) {
   useDialogStore.getState().request?.resolve(isConfirmed);
   useDialogStore.setState({ request: null });
 }
@@ -29,14 +29,14 @@ function resolveRequest(isConfirmed) {
 export function DialogHost() {
   const request = useDialogStore((state) => state.request);
   useIsTopOverlay(request !== null);
-  useEffect(() => () => resolveRequest(false), []);
+  useEffect(() => () => settleRequest(false), []);
   if (!request) {
     return null;
   }
   const { title, message, confirmLabel, cancelLabel = "Cancel", isDestructive } = request;
 
   return (
-    <AlertDialog isOpen onClose={() => resolveRequest(false)}>
+    <AlertDialog isOpen onClose={() => settleRequest(false)}>
       <AlertDialogBackdrop />
       <AlertDialogContent role="alertdialog" aria-label={title}>
         <ScrollView alwaysBounceVertical={false}>
@@ -53,9 +53,9 @@ export function DialogHost() {
           <Button
             label={confirmLabel}
             variant={isDestructive ? "danger" : "primary"}
-            onPress={() => resolveRequest(true)}
+            onPress={() => settleRequest(true)}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={() => resolveRequest(false)} />
+          <Button label={cancelLabel} variant="secondary" onPress={() => settleRequest(false)} />
         </View>
       </AlertDialogContent>
     </AlertDialog>

@@ -50,7 +50,7 @@ export function ReminderHint({ start, hasStaff = false, appointmentId }) {
     );
   }
 
-  const message = hasStaff ? `The team gets a reminder at ${time}. You won't.` : `Want a reminder at ${time}?`;
+  const message = hasStaff ? `The team gets a reminder at ${time}. Your own are off.` : `Want a reminder at ${time}?`;
   return (
     <HintLine icon="notifications-outline" message={message + capNote}>
       <TextButton

@@ -1,6 +1,5 @@
 import { useFormikContext } from "formik";
 import xor from "lodash/xor";
-import { useState } from "react";
 
 import { Avatar } from "@/components/Avatar";
 import { Banner } from "@/components/Banner";
@@ -13,6 +12,7 @@ import { listOverlappingAppointments } from "@/domain/appointments/appointmentIn
 import { rankTeam } from "@/domain/appointments/teamRanking";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
 import { useRecords, useRecordsById } from "@/store/records";
+import { useFrozenValue } from "@/store/useFrozenValue";
 import { formatList, getFirstName } from "@/utils/text";
 
 import { BusyCandidateRow, FreeCandidateRow } from "./CandidateRows";
@@ -99,10 +99,5 @@ function DoubleBookingBanner({ members }) {
 /** Once it is being saved, a new appointment would be reported as a conflict with itself. */
 function useIndexBeforeSave() {
   const { isSubmitting, isSaved } = useFormikContext();
-  const currentIndex = useAppointmentIndex();
-  const [index, setIndex] = useState(currentIndex);
-  if (index !== currentIndex && !isSubmitting && !isSaved) {
-    setIndex(currentIndex);
-  }
-  return index;
+  return useFrozenValue(useAppointmentIndex(), isSubmitting || isSaved);
 }
