@@ -1,5 +1,7 @@
 /** What happens to a device between two operations. `network.js` has the faults of single requests. */
 
+import differenceBy from "lodash/differenceBy";
+
 import { checkRestartKeepsEdits } from "./oracle/deviceChecks";
 
 const HOUR_MS = 3_600_000;
@@ -31,6 +33,8 @@ function crashDuringSync(context) {
 export async function restartApp({ device, model }) {
   const previousRecords = device.state.records;
   await device.startApp();
+  // A crash can come after a mutation is stored and before its save resolves.
+  device.savedMutations.push(...differenceBy(device.state.mutations, device.savedMutations, "id"));
   checkRestartKeepsEdits(device, previousRecords, model);
 }
 
