@@ -15,7 +15,7 @@ async function openDemoJob(page) {
   const owner = await logInDemoOwner();
   await signInUser(page, owner, "/jobs");
   await fillFields(page, { "Search jobs": "stairwell lighting birgit" });
-  await getButton(page, "Stairwell lighting Birgit Müller").click();
+  await getButton(page, /^Stairwell lighting .*Birgit Müller$/).click();
   await expect(getButton(page, "Edit job")).toBeVisible();
 }
 
