@@ -107,7 +107,7 @@ describe("device calendar", () => {
   async function renderWithEvent() {
     const app = await renderApp("/calendar", records);
     await pressButton(/Stairwell lighting/);
-    await pressButton(/Add to phone calendar/);
+    await pressButton(/Add to device calendar/);
     return { ...app, deviceCalendar: app.adapters.deviceCalendar };
   }
 
@@ -134,7 +134,7 @@ describe("device calendar", () => {
   test("keeps one event when it is added twice", async () => {
     const { deviceCalendar } = await renderWithEvent();
 
-    await pressButton(/In your phone calendar/);
+    await pressButton(/In your device calendar/);
 
     expect(deviceCalendar.listEvents()).toHaveLength(1);
   });
@@ -219,7 +219,7 @@ describe("device calendar", () => {
     server.putRecord("appointments", movedAppointment);
     await syncApp();
 
-    expect(screen.getByText("Update phone calendar")).toBeOnTheScreen();
+    expect(screen.getByText("Update device calendar")).toBeOnTheScreen();
   });
 
   test.each([
@@ -229,7 +229,7 @@ describe("device calendar", () => {
     const { adapters } = await renderApp(url, records);
     adapters.deviceCalendar[setterName](false);
 
-    await pressButton(/Add to phone calendar/);
+    await pressButton(/Add to device calendar/);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });

@@ -10,19 +10,19 @@ const ROWS_BY_STATUS = {
   missing: {
     icon: "calendar-outline",
     tone: "accent",
-    title: "Add to phone calendar",
+    title: "Add to device calendar",
     subtitle: "See it next to your other plans",
   },
   outdated: {
     icon: "refresh",
     tone: "accent",
-    title: "Update phone calendar",
+    title: "Update device calendar",
     subtitle: "This appointment has changed",
   },
   current: {
     icon: "checkmark",
     tone: "success",
-    title: "In your phone calendar",
+    title: "In your device calendar",
     subtitle: "Kept up to date when you open the app",
   },
 };
