@@ -40,7 +40,7 @@ export async function createRecord(context, collection = pickCollection(context)
 /** Sets `fieldNames` to new random values, if the device shows the record. */
 async function editFields(context, collection, recordId, fieldNames) {
   const { device } = context;
-  const shownRecord = device.state.records[collection][recordId];
+  const shownRecord = device.state.records[collection].get(recordId);
   const changedFields = pick(generateFields(context, collection).editableFields, fieldNames);
   if (shownRecord && !Object.values(changedFields).includes(undefined)) {
     await device.engine.updateRecord(collection, recordId, changedFields);

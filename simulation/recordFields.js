@@ -1,12 +1,13 @@
 /** Random form input for each collection. */
 
+import sortBy from "lodash/sortBy";
+
 const DATE = "2027-03-01";
 
 /** Returns a record that `device` shows, or undefined. Low ids are preferred, so that devices often conflict. */
 export function pickRecord({ device, random }, collection) {
-  const recordsById = device.state.records[collection];
-  const recordIds = Object.keys(recordsById).sort();
-  return recordsById[random.pickBoolean(50) ? recordIds[0] : random.pickItem(recordIds)];
+  const records = sortBy(device.state.records[collection].listRecords(), "id");
+  return random.pickBoolean(50) ? records[0] : random.pickItem(records);
 }
 
 /** `fixedFields` can be set only by a create. A foreign key is undefined if the device shows no parent record. */

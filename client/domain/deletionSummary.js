@@ -21,7 +21,8 @@ export function describeDeletedChildren(records, collection, recordId) {
   const counts = countBy(childRemovals, "collection");
   const jobTitles = childRemovals
     .filter((removal) => removal.collection === "jobs")
-    .map((removal) => records.jobs[removal.recordId].title);
+    .map((removal) => records.jobs.get(removal.recordId).title)
+    .sort();
   const otherPhrases = Object.keys(NOUNS)
     .filter((name) => counts[name])
     .map((name) => formatCount(counts[name], ...NOUNS[name]));

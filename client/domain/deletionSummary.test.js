@@ -1,14 +1,6 @@
-import keyBy from "lodash/keyBy";
-import mapValues from "lodash/mapValues";
-
-import { createEmptyRecords } from "@/sync/collections";
-import { buildDocument, buildJob } from "@/test/factories";
+import { buildDocument, buildJob, buildRecords } from "@/test/factories";
 
 import { describeDeletedChildren } from "./deletionSummary";
-
-function buildRecords(recordsByCollection) {
-  return { ...createEmptyRecords(), ...mapValues(recordsByCollection, (records) => keyBy(records, "id")) };
-}
 
 test("names three jobs and counts the rest", () => {
   const jobs = [..."ABCDE"].map((title) => buildJob({ title, customerId: "customer-id" }));

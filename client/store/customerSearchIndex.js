@@ -1,28 +1,29 @@
 import { useEffect } from "react";
 
+import { diffRecords } from "@/domain/RecordMap";
 import { buildSearchIndex, prepareSearchIndex, updateSearchIndex } from "@/domain/search";
 
-import { useBusiness, useRecords } from "./records";
+import { useBusiness, useRecordsById } from "./records";
 
 // Small enough to fit between two frames on a slow phone.
 const PREPARATION_BATCH_SIZE = 100;
 
 let latestIndex = null;
-let indexedCustomers = null;
+let indexedCustomersById = null;
 
-function getSearchIndex(customers, countryCode) {
+function getSearchIndex(customersById, countryCode) {
   if (latestIndex?.countryCode !== countryCode) {
-    latestIndex = buildSearchIndex(customers, { countryCode });
-  } else if (customers !== indexedCustomers) {
-    latestIndex = updateSearchIndex(latestIndex, customers);
+    latestIndex = buildSearchIndex(customersById.listRecords(), { countryCode });
+  } else if (customersById !== indexedCustomersById) {
+    latestIndex = updateSearchIndex(latestIndex, diffRecords(indexedCustomersById, customersById));
   }
-  indexedCustomers = customers;
+  indexedCustomersById = customersById;
   return latestIndex;
 }
 
 /** The one index that all screens share. Its `customers` are sorted by name. */
 export function useCustomerSearchIndex() {
-  const searchIndex = getSearchIndex(useRecords("customers"), useBusiness().countryCode);
+  const searchIndex = getSearchIndex(useRecordsById("customers"), useBusiness().countryCode);
 
   useEffect(() => {
     let timer = null;

@@ -49,7 +49,7 @@ export function useDeviceEventStatus(appointmentId) {
   const eventId = useDeviceValue(EVENT_IDS_VALUE_NAME)?.[userId]?.[appointmentId];
   const writtenDetails = useUserValue(DETAILS_VALUE_NAME)?.[appointmentId];
   return useSyncStore(({ records }) => {
-    if (!eventId || !records.appointments[appointmentId]) {
+    if (!eventId || !records.appointments.get(appointmentId)) {
       return "missing";
     }
     return isEqual(writtenDetails, buildEventDetails(records, appointmentId)) ? "current" : "outdated";
@@ -78,7 +78,7 @@ async function reconcileEvents(deviceCalendar) {
   const userId = getUserId();
   for (const appointmentId of Object.keys(getEventIds(userId))) {
     const state = useSyncStore.getState();
-    if (state.records.appointments[appointmentId]) {
+    if (state.records.appointments.get(appointmentId)) {
       if (!isEqual(getWrittenDetails()[appointmentId], buildEventDetails(state.records, appointmentId))) {
         await writeEvent(deviceCalendar, userId, appointmentId);
       }
@@ -114,9 +114,9 @@ function storeEventIds(userId, eventIds) {
 
 /** Leaves out the access note: it can hold a gate code, and device calendars are often shared. */
 function buildEventDetails({ appointments, jobs, customers }, appointmentId) {
-  const appointment = appointments[appointmentId];
-  const job = jobs[appointment.jobId];
-  const customer = customers[job?.customerId];
+  const appointment = appointments.get(appointmentId);
+  const job = jobs.get(appointment.jobId);
+  const customer = customers.get(job?.customerId);
   const { start, end } = getAppointmentInterval(appointment);
   return {
     title: joinDetails(job?.status === "cancelled" && "Cancelled", job?.title ?? "Appointment", customer?.name),

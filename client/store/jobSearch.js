@@ -8,7 +8,7 @@ import { joinDetails } from "@/utils/text";
 import { useRecords, useRecordsById } from "./records";
 
 const getTextReader = memoizeByIdentity((customersById) => (job) => {
-  const customer = customersById[job.customerId];
+  const customer = customersById.get(job.customerId);
   return joinDetails(job.title, customer?.name, customer?.company, job.site.address);
 });
 

@@ -6,5 +6,5 @@ import { getRecords } from "./records";
 export function buildRecordIdSchema(collection, message) {
   return string()
     .nullable()
-    .test("exists", message, (recordId) => recordId in getRecords()[collection]);
+    .test("exists", message, (recordId) => getRecords()[collection].has(recordId));
 }

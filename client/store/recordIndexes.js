@@ -1,6 +1,7 @@
 import groupBy from "lodash/groupBy";
 
-import { buildChangedGroups, diffRecords, listRecords } from "@/domain/recordGroups";
+import { buildChangedGroups } from "@/domain/recordGroups";
+import { diffRecords } from "@/domain/RecordMap";
 
 const NO_RECORDS = [];
 
@@ -10,7 +11,7 @@ const latestIndexes = {};
 function getRecordsByValue(records, collection, field) {
   const recordsById = records[collection];
   const indexKey = `${collection}.${field}`;
-  latestIndexes[indexKey] ??= { recordsById, recordsByValue: groupBy(listRecords(recordsById), field) };
+  latestIndexes[indexKey] ??= { recordsById, recordsByValue: groupBy(recordsById.listRecords(), field) };
   const index = latestIndexes[indexKey];
   if (index.recordsById !== recordsById) {
     const diff = diffRecords(index.recordsById, recordsById);

@@ -2,7 +2,6 @@
 
 import { useShallow } from "zustand/react/shallow";
 
-import { listRecords } from "@/domain/recordGroups";
 import { BUSINESS_RECORD_ID } from "@/sync/collections";
 
 import { listRecordsWhere } from "./recordIndexes";
@@ -15,7 +14,7 @@ export function getRecords() {
 
 /** Undefined for a deleted record, and for one that has not arrived yet. */
 export function useRecord(collection, recordId) {
-  return useSyncStore((state) => state.records[collection][recordId]);
+  return useSyncStore((state) => state.records[collection].get(recordId));
 }
 
 export function useRecordsById(collection) {
@@ -24,7 +23,7 @@ export function useRecordsById(collection) {
 
 /** All records, unordered. The array keeps its identity until the collection changes. */
 export function useRecords(collection) {
-  return listRecords(useRecordsById(collection));
+  return useRecordsById(collection).listRecords();
 }
 
 /** The records whose `field` equals `value`, or one of an array of values, from an index that all callers share. */
@@ -45,7 +44,7 @@ export function useBusiness() {
 export function useAreRecordsLoaded(collections) {
   return useSyncStore(
     (state) =>
-      BUSINESS_RECORD_ID in state.records.businesses &&
+      state.records.businesses.has(BUSINESS_RECORD_ID) &&
       collections.every((collection) => state.loadedCollections.includes(collection)),
   );
 }

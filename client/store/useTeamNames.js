@@ -5,5 +5,7 @@ import { useRecordsById } from "./records";
 /** "Anna, Marek" */
 export function useTeamNames(staffIds) {
   const staffById = useRecordsById("staff");
-  return staffIds.flatMap((staffId) => (staffById[staffId] ? getFirstName(staffById[staffId].name) : [])).join(", ");
+  return staffIds
+    .flatMap((staffId) => (staffById.get(staffId) ? getFirstName(staffById.get(staffId).name) : []))
+    .join(", ");
 }

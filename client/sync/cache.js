@@ -1,31 +1,44 @@
 import isEqual from "lodash/isEqual";
+import times from "lodash/times";
 
-import { getHashBucket } from "@/utils/hash";
+import { EMPTY_SHARD, RecordMap, SHARD_COUNT } from "@/domain/RecordMap";
 
 import { createEmptyRecords } from "./collections";
-import { createRecordsDraft } from "./recordChanges";
+import { applyRecordChanges } from "./recordChanges";
 import { buildStorageKey, listStorageKeys, readJsonEntries, removeStorageKeys } from "./storageKeys";
 
-// Android cannot read a value above 2 MB, and iOS slows down with thousands of keys.
-const SHARD_COUNT = 64;
+const getChangeKey = ({ collection, recordId }) => `${collection}/${recordId}`;
 
 /** The server-confirmed records and the cursor, in memory and in `storage`. Its writes must not run concurrently. */
 export function createCache({ storage, userId }) {
   const cursorKey = buildStorageKey(userId, "cursor");
   const shardsKey = buildStorageKey(userId, "shards");
-  const shards = new Map();
+  const getShardKey = (collection, index) => `${shardsKey}:${collection}:${index}`;
+  // What `storage` holds, by key. Null marks an unreadable value.
+  const storedShards = new Map();
+  // The latest change of each record since `getRecords` was last called.
+  const bufferedChanges = new Map();
   // One removal for each record that the running full pull has not returned yet.
   const deferredRemovals = new Map();
-  let dirtyShardKeys = new Set();
-  let draft = createRecordsDraft(createEmptyRecords());
+  let records = createEmptyRecords();
   let cursor = null;
   let storedCursor = null;
 
-  /** The result is immutable. All changes between two calls share one copy of their collection. */
+  /** Applies the buffered changes together, so that the pages of a long pull share one copy of each shard. */
   function getRecords() {
-    const { records } = draft;
-    draft = createRecordsDraft(records);
+    // An unchanged record keeps its identity, so its row does not render again.
+    const changes = [...bufferedChanges.values()].filter(
+      ({ collection, recordId, record }) => !isEqual(records[collection].get(recordId) ?? null, record),
+    );
+    records = applyRecordChanges(records, changes);
+    bufferedChanges.clear();
     return records;
+  }
+
+  function listShards() {
+    return Object.entries(getRecords()).flatMap(([collection, { shards }]) =>
+      shards.map((shard, index) => ({ collection, shard, key: getShardKey(collection, index) })),
+    );
   }
 
   async function loadCursor() {
@@ -35,50 +48,40 @@ export function createCache({ storage, userId }) {
 
   async function loadCollection(collection) {
     const keys = await listStorageKeys(storage, `${shardsKey}:${collection}`);
-    const storedShards = new Map(await readJsonEntries(storage, keys).catch(() => []));
+    const readableShards = new Map(await readJsonEntries(storage, keys).catch(() => []));
     for (const key of keys) {
-      shards.set(key, storedShards.get(key) ?? {});
-      if (!storedShards.get(key)) {
+      storedShards.set(key, readableShards.get(key) ?? null);
+      if (!readableShards.get(key)) {
         // Without a cursor, the next pull is a full pull, which refills the unreadable shard.
         cursor = null;
-        dirtyShardKeys.add(key);
       }
     }
-    draft = createRecordsDraft({ ...draft.records, [collection]: Object.assign({}, ...storedShards.values()) });
+    const shards = times(SHARD_COUNT, (index) => readableShards.get(getShardKey(collection, index)) ?? EMPTY_SHARD);
+    records = { ...records, [collection]: new RecordMap(shards) };
   }
 
   /** @param {import("./recordChanges").RecordChange[]} changes */
   function applyChanges(changes, nextCursor = cursor) {
     for (const change of changes) {
-      deferredRemovals.delete(`${change.collection}/${change.recordId}`);
-      // An unchanged record keeps its identity, so its row does not render again.
-      if (!isEqual(draft.records[change.collection][change.recordId] ?? null, change.record)) {
-        draft.applyChange(change);
-        updateShard(change);
-      }
+      const key = getChangeKey(change);
+      deferredRemovals.delete(key);
+      bufferedChanges.set(key, change);
     }
     cursor = nextCursor;
   }
 
-  function updateShard({ collection, recordId, record }) {
-    const key = `${shardsKey}:${collection}:${getHashBucket(recordId.slice(-4), SHARD_COUNT)}`;
-    const shard = shards.get(key) ?? {};
-    if (record) {
-      shard[recordId] = record;
-    } else {
-      delete shard[recordId];
-    }
-    shards.set(key, shard);
-    dirtyShardKeys.add(key);
-  }
-
   /** The current records stay until `finishPull`, so a connection lost between two pages takes none away. */
   function startFullPull() {
-    for (const [collection, recordsById] of Object.entries(draft.records)) {
-      for (const recordId of Object.keys(recordsById)) {
-        deferredRemovals.set(`${collection}/${recordId}`, { collection, recordId, record: null });
+    for (const { collection, shard } of listShards()) {
+      for (const recordId of Object.keys(shard)) {
+        const removal = { collection, recordId, record: null };
+        deferredRemovals.set(getChangeKey(removal), removal);
       }
     }
+  }
+
+  function isShardStored({ key, shard }) {
+    return shard === (storedShards.has(key) ? storedShards.get(key) : EMPTY_SHARD);
   }
 
   /**
@@ -90,9 +93,10 @@ export function createCache({ storage, userId }) {
     if (storedCursor && !resumableCursor) {
       await eraseCursor();
     }
-    if (dirtyShardKeys.size > 0) {
-      await storage.multiSet([...dirtyShardKeys].map((key) => [key, JSON.stringify(shards.get(key))]));
-      dirtyShardKeys.clear();
+    const dirtyShards = listShards().filter((entry) => !isShardStored(entry));
+    if (dirtyShards.length > 0) {
+      await storage.multiSet(dirtyShards.map(({ key, shard }) => [key, JSON.stringify(shard)]));
+      dirtyShards.forEach(({ key, shard }) => storedShards.set(key, shard));
     }
     if (resumableCursor !== storedCursor) {
       await storage.setItem(cursorKey, resumableCursor);
@@ -107,7 +111,7 @@ export function createCache({ storage, userId }) {
 
   async function eraseStorage() {
     await eraseCursor();
-    dirtyShardKeys = new Set(shards.keys());
+    storedShards.clear();
     await removeStorageKeys(storage, shardsKey);
   }
 

@@ -7,7 +7,11 @@ import { crashAfterWrites, startDevice, startSyncedDevice } from "@/test/syncHar
 const customers = ["a", "b", "c"].map((id) => buildCustomer({ id }));
 const UNAVAILABLE_RESPONSE = buildErrorResponse(503, "database_unavailable");
 
-const listCustomerIds = (device) => Object.keys(device.records.customers).sort();
+const listCustomerIds = (device) =>
+  device.records.customers
+    .listRecords()
+    .map(({ id }) => id)
+    .sort();
 
 async function listCustomerShardKeys({ storage }) {
   return (await storage.getAllKeys()).filter((key) => key.startsWith("crewslate:v1:user-1:shards:customers:"));

@@ -1,3 +1,5 @@
+import { RecordMap } from "@/domain/RecordMap";
+
 /** The business is the one record of its collection. This id gives it the path `/businesses/me`. */
 export const BUSINESS_RECORD_ID = "me";
 
@@ -51,9 +53,9 @@ export const COLLECTIONS = {
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS);
 
-/** @typedef {Record<keyof typeof COLLECTIONS, Record<string, object>>} Records Immutable, by collection and id. */
+/** @typedef {Record<keyof typeof COLLECTIONS, RecordMap>} Records Immutable, by collection. */
 
 /** @returns {Records} */
 export function createEmptyRecords() {
-  return Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, {}]));
+  return Object.fromEntries(COLLECTION_NAMES.map((collection) => [collection, new RecordMap()]));
 }

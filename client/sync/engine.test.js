@@ -40,7 +40,7 @@ test("a slow pull does not bring back a record that was deleted meanwhile", asyn
 
   deliverResponse();
   await Promise.all([slowSync, nextSync]);
-  expect(device.records.customers).toEqual({});
+  expect(device.records.customers.listRecords()).toEqual([]);
 });
 
 test("keeps a pending edit on top of a pulled record", async () => {
@@ -54,7 +54,7 @@ test("keeps a pending edit on top of a pulled record", async () => {
   deliverResponse();
   await sync;
 
-  expect(device.records.customers[customer.id]).toMatchObject({ notes: "Has a dog", phone: "030 1234" });
+  expect(device.records.customers.get(customer.id)).toMatchObject({ notes: "Has a dog", phone: "030 1234" });
 });
 
 test("a pull without changes keeps the identity of pending records", async () => {
@@ -80,8 +80,8 @@ test("hides the children of a deleted record until a pull has removed them", asy
 
   await expect(device.engine.syncRecords()).rejects.toMatchObject({ status: 503 });
 
-  expect(device.records.customerNotes).toEqual({});
-  expect((await startDevice(device)).records.customerNotes).toEqual({});
+  expect(device.records.customerNotes.listRecords()).toEqual([]);
+  expect((await startDevice(device)).records.customerNotes.listRecords()).toEqual([]);
 });
 
 test("keeps the appointments of a job that another device moved away from the deleted customer", async () => {
@@ -93,7 +93,7 @@ test("keeps the appointments of a job that another device moved away from the de
   await device.engine.deleteRecord("customers", customer.id);
   await device.engine.syncRecords();
 
-  expect(Object.keys(device.records.appointments)).toEqual(["appointment-1"]);
+  expect(device.records.appointments.listRecords()).toMatchObject([{ id: "appointment-1" }]);
 });
 
 test("corrects a wrong device clock with the time of the last pull", async () => {
@@ -119,5 +119,5 @@ test("ignores a response that arrives after stopRequests", async () => {
   deliverResponse();
   await Promise.allSettled([sync, stopping]);
 
-  expect((await startDevice(device)).records.customers).toEqual({});
+  expect((await startDevice(device)).records.customers.listRecords()).toEqual([]);
 });

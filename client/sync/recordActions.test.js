@@ -8,7 +8,7 @@ test("shows a created record with its defaults before any request", async () => 
 
   const customerId = await device.engine.createRecord("customers", { name: "Jonas Weber" });
 
-  expect(device.records.customers[customerId]).toMatchObject({ name: "Jonas Weber", phone: null, tags: [] });
+  expect(device.records.customers.get(customerId)).toMatchObject({ name: "Jonas Weber", phone: null, tags: [] });
   expect(device.server.requests).toEqual([]);
 });
 
@@ -17,7 +17,7 @@ test("shows a saved edit after a restart", async () => {
 
   await device.engine.updateRecord("customers", customer.id, { phone: "030 1234" });
 
-  expect((await startDevice(device)).records.customers[customer.id].phone).toBe("030 1234");
+  expect((await startDevice(device)).records.customers.get(customer.id).phone).toBe("030 1234");
 });
 
 test("fails a save that cannot be stored, and does not show it", async () => {
@@ -25,7 +25,7 @@ test("fails a save that cannot be stored, and does not show it", async () => {
   fillStorage(device);
 
   await expect(device.engine.createRecord("customers", { name: "Jonas Weber" })).rejects.toThrow("storage is full");
-  expect(device.records.customers).toEqual({});
+  expect(device.records.customers.listRecords()).toEqual([]);
 });
 
 test("queues nothing for an update without changed fields", async () => {
@@ -41,7 +41,7 @@ test("treats an undefined value as unchanged, as the server does", async () => {
 
   await device.engine.updateRecord("customers", customer.id, { name: undefined, phone: "030 1234" });
 
-  expect(device.records.customers[customer.id].name).toBe("Birgit Müller");
+  expect(device.records.customers.get(customer.id).name).toBe("Birgit Müller");
 });
 
 test("hides the children of a deleted record", async () => {
@@ -50,7 +50,7 @@ test("hides the children of a deleted record", async () => {
 
   await device.engine.deleteRecord("customers", customer.id);
 
-  expect(device.records.customerNotes).toEqual({});
+  expect(device.records.customerNotes.listRecords()).toEqual([]);
 });
 
 describe("optimistic fields", () => {
@@ -63,7 +63,7 @@ describe("optimistic fields", () => {
   test("are shown before the sync", async () => {
     const { device, entryId } = await createTimeEntry();
 
-    expect(device.records.timeEntries[entryId].hourlyCost).toBe(3000);
+    expect(device.records.timeEntries.get(entryId).hourlyCost).toBe(3000);
   });
 
   test("are not sent", async () => {
@@ -79,7 +79,7 @@ describe("optimistic fields", () => {
 
     await device.engine.syncRecords();
 
-    expect(device.records.timeEntries[entryId]).not.toHaveProperty("hourlyCost");
+    expect(device.records.timeEntries.get(entryId)).not.toHaveProperty("hourlyCost");
   });
 });
 

@@ -1,9 +1,10 @@
+import groupBy from "lodash/groupBy";
 import isEqual from "lodash/isEqual";
 import isMatch from "lodash/isMatch";
 import mapValues from "lodash/mapValues";
 import maxBy from "lodash/maxBy";
 
-import { listRecords } from "@/domain/recordGroups";
+import { diffRecords } from "@/domain/RecordMap";
 
 import { BUSINESS_RECORD_ID, COLLECTION_NAMES, COLLECTIONS } from "./collections";
 
@@ -11,26 +12,17 @@ import { BUSINESS_RECORD_ID, COLLECTION_NAMES, COLLECTIONS } from "./collections
 /** @typedef {{ collection: string, recordId: string, record: object | null }} RecordChange A null record is a removal. */
 
 /**
- * Collects changes to `baseRecords`. It copies a collection once, at its first change, so the others keep their identity.
+ * A collection without changes keeps its identity.
  *
- * @param {Records} baseRecords
+ * @param {Records} records
+ * @param {RecordChange[]} changes
+ * @returns {Records}
  */
-export function createRecordsDraft(baseRecords) {
-  const records = { ...baseRecords };
-
-  /** @param {RecordChange} change */
-  function applyChange({ collection, recordId, record }) {
-    if (records[collection] === baseRecords[collection]) {
-      records[collection] = { ...baseRecords[collection] };
-    }
-    if (record) {
-      records[collection][recordId] = record;
-    } else {
-      delete records[collection][recordId];
-    }
-  }
-
-  return { records, applyChange };
+export function applyRecordChanges(records, changes) {
+  const changedCollections = mapValues(groupBy(changes, "collection"), (collectionChanges, collection) =>
+    records[collection].applyChanges(collectionChanges),
+  );
+  return { ...records, ...changedCollections };
 }
 
 /**
@@ -57,7 +49,8 @@ export function listPageChanges(page) {
 export function listRemovals(records, collection, recordIds) {
   const parentIds = new Set(recordIds);
   const childRemovals = (COLLECTIONS[collection].children ?? []).flatMap((child) => {
-    const childIds = Object.values(records[child.collection])
+    const childIds = records[child.collection]
+      .listRecords()
       .filter((record) => parentIds.has(record[child.foreignKey]) && isMatch(record, child.match))
       .map((record) => record.id);
     return childIds.length > 0 ? listRemovals(records, child.collection, childIds) : [];
@@ -72,18 +65,14 @@ export function listRemovals(records, collection, recordIds) {
  * @param {import("./mutationQueue").Mutation[]} mutations
  */
 export function applyMutations(records, mutations) {
-  const draft = createRecordsDraft(records);
-  for (const mutation of mutations) {
-    predictChanges(draft.records, mutation).forEach(draft.applyChange);
-  }
-  return draft.records;
+  return mutations.reduce((result, mutation) => applyRecordChanges(result, predictChanges(result, mutation)), records);
 }
 
 function predictChanges(records, { type, collection, recordId, payload, optimisticFields }) {
   if (type === "delete") {
     return listRemovals(records, collection, [recordId]);
   }
-  const currentRecord = records[collection][recordId];
+  const currentRecord = records[collection].get(recordId);
   if (type === "create") {
     const record = {
       ...COLLECTIONS[collection].defaults,
@@ -114,20 +103,16 @@ function applyUpdate(record, payload) {
  * @param {import("./mutationQueue").Mutation[]} mutations
  */
 export function reuseEqualRecords(previousRecords, nextRecords, mutations) {
-  const draft = createRecordsDraft(nextRecords);
-  for (const { collection, recordId } of mutations) {
-    const record = previousRecords[collection][recordId];
-    if (record && isEqual(record, nextRecords[collection][recordId])) {
-      draft.applyChange({ collection, recordId, record });
-    }
-  }
-  const records = mapValues(draft.records, (recordsById, collection) =>
-    haveEqualRecords(recordsById, previousRecords[collection]) ? previousRecords[collection] : recordsById,
+  const reusedRecords = mutations
+    .map(({ collection, recordId }) => ({ collection, recordId, record: previousRecords[collection].get(recordId) }))
+    .filter(({ collection, recordId, record }) => record && isEqual(record, nextRecords[collection].get(recordId)));
+  const records = mapValues(applyRecordChanges(nextRecords, reusedRecords), (recordsById, collection) =>
+    haveEqualRecords(previousRecords[collection], recordsById) ? previousRecords[collection] : recordsById,
   );
   return COLLECTION_NAMES.every((name) => records[name] === previousRecords[name]) ? previousRecords : records;
 }
 
-// A copied collection keeps its order, and comparing arrays needs no lookup by id.
-function haveEqualRecords(leftById, rightById) {
-  return leftById === rightById || isEqual(listRecords(leftById), listRecords(rightById));
+function haveEqualRecords(previousById, nextById) {
+  const { addedRecords, removedRecords } = diffRecords(previousById, nextById);
+  return addedRecords.length === 0 && removedRecords.size === 0;
 }

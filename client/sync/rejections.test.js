@@ -22,7 +22,7 @@ describe("a rejected create", () => {
     const device = await startDevice(await startDeviceOverLimit());
 
     expect(listRejectionCodes(device)).toEqual(["plan_limit_reached", "dependency_rejected", "dependency_rejected"]);
-    expect(device.records.jobs).toEqual({});
+    expect(device.records.jobs.listRecords()).toEqual([]);
   });
 
   test("does not block unrelated mutations", async () => {
@@ -110,7 +110,7 @@ describe("a value that lost to a newer edit", () => {
 
     expect(listRejectionCodes(device)).toEqual(["superseded"]);
     expect(device.mutations[0].payload).toEqual({ phone: "mine" });
-    expect(device.records.customers[customer.id].phone).toBe("theirs");
+    expect(device.records.customers.get(customer.id).phone).toBe("theirs");
   });
 
   test("is retried with a new idempotency key and a later time", async () => {
@@ -129,7 +129,7 @@ describe("a value that lost to a newer edit", () => {
 
     await device.engine.retryMutation(device.mutations[0].id);
 
-    expect(device.records.customers[customer.id].phone).toBe("mine");
+    expect(device.records.customers.get(customer.id).phone).toBe("mine");
   });
 });
 

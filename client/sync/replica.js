@@ -63,7 +63,7 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
   }
 
   function appendMutation({ buildPayload, ...fields }) {
-    const record = records[fields.collection][fields.recordId];
+    const record = records[fields.collection].get(fields.recordId);
     const payload = buildPayload?.(record);
     const { name, title, number } = record ?? payload ?? {};
     return queue.appendMutation({ ...fields, id: createId(), payload, recordLabel: name ?? title ?? number });
@@ -91,7 +91,7 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
       queue.setOutcome(mutation, buildSupersededMutation(mutation, record, queue.getPendingMutations()));
     }
     await writeStorage();
-    // Publishing copies a collection, so the predicted records stay on screen until the queue is empty.
+    // Predicting applies the whole queue, so the predicted records stay on screen until the queue is empty.
     publishState(getNextMutation() ? records : predictRecords());
   }
 
@@ -138,7 +138,7 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
 
   /** A new edit with the same values: the server has stored the old id, and the old time and position would lose. */
   async function repeatEdit(mutation) {
-    const updatedAt = serverClock.createTimestamp(records[mutation.collection][mutation.recordId]?.updatedAt);
+    const updatedAt = serverClock.createTimestamp(records[mutation.collection].get(mutation.recordId)?.updatedAt);
     await queue.appendMutation({ ...mutation, id: createId(), payload: { ...mutation.payload, updatedAt } });
     await queue.removeMutation(mutation);
   }

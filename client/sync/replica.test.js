@@ -23,7 +23,7 @@ describe("after a crash", () => {
 
     const restartedDevice = await crashAfterWrites(device, writeCount, device.engine.syncRecords);
 
-    expect(restartedDevice.records.customers[customer.id].phone).toBe("030 1234");
+    expect(restartedDevice.records.customers.get(customer.id).phone).toBe("030 1234");
   });
 
   test("between caching and dequeuing, the mutation is sent again with the same key", async () => {
@@ -79,7 +79,7 @@ describe("with full storage", () => {
     await device.engine.syncRecords();
 
     expect(device).toMatchObject({ mutations: [], isStorageFull: true });
-    expect((await startDevice(device)).records.customers[customer.id].phone).toBe("030 1234");
+    expect((await startDevice(device)).records.customers.get(customer.id).phone).toBe("030 1234");
   });
 
   test("a rejection does not block the queue", async () => {
@@ -102,11 +102,10 @@ describe("with full storage", () => {
 
     await device.engine.syncRecords();
 
+    const { mutations, records } = await startDevice(device);
     expect(device.isStorageFull).toBe(false);
-    expect(await startDevice(device)).toMatchObject({
-      mutations: [],
-      records: { customers: { "customer-1": { phone: "030 1234" } } },
-    });
+    expect(mutations).toEqual([]);
+    expect(records.customers.get(customer.id).phone).toBe("030 1234");
   });
 });
 
@@ -116,7 +115,7 @@ describe("on a shared phone", () => {
 
     const device = await startDevice({ storage, userId: "user-2" });
 
-    expect([device.records.customers, device.mutations]).toEqual([{}, []]);
+    expect([device.records.customers.listRecords(), device.mutations]).toEqual([[], []]);
   });
 
   test("erasing the cache keeps the queue", async () => {
@@ -145,7 +144,7 @@ describe("with a second mutation in the queue", () => {
     return device;
   }
 
-  test("the first response does not copy the collection", async () => {
+  test("the first response does not publish a new collection", async () => {
     const device = await startDeviceWithTwoMutations();
     const { customers } = device.records;
     const secondRequest = delayResponse(device.server, "POST /customers");
@@ -162,6 +161,6 @@ describe("with a second mutation in the queue", () => {
 
     await device.engine.syncRecords().catch(() => {});
 
-    expect(device.records.customers[customer.id].notes).toBe("From another device");
+    expect(device.records.customers.get(customer.id).notes).toBe("From another device");
   });
 });

@@ -1,6 +1,10 @@
 /** Records as the API returns them to an owner. */
 
+import mapValues from "lodash/mapValues";
 import { randomUUID } from "node:crypto";
+
+import { RecordMap } from "@/domain/RecordMap";
+import { createEmptyRecords } from "@/sync/collections";
 
 const CREATED_AT = "2027-03-01T09:00:00Z";
 
@@ -141,4 +145,9 @@ export function buildDocument(overrides) {
     recipient: { name: "Birgit Müller", company: null, address: null, vatId: null },
   };
   return buildRecord(fields, overrides);
+}
+
+/** A device's local copy, from an array of records for each collection that is not empty. */
+export function buildRecords(recordsByCollection) {
+  return { ...createEmptyRecords(), ...mapValues(recordsByCollection, RecordMap.from) };
 }

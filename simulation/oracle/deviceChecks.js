@@ -1,12 +1,15 @@
 /** Each expectation is keyed by the device's name, so that a failure names the device. */
 
+import mapValues from "lodash/mapValues";
+
 import { isUniqueText } from "../random";
 import { buildStaffView } from "./staffView";
 
 export function checkConvergence({ name, user, state }, serverRecords) {
   const expectedRecords = user.staffId ? buildStaffView(serverRecords, user.staffId) : serverRecords;
+  const shownRecords = mapValues(state.records, ({ shards }) => Object.assign({}, ...shards));
 
-  expect({ [name]: state.records }).toEqual({ [name]: expectedRecords });
+  expect({ [name]: shownRecords }).toEqual({ [name]: expectedRecords });
 }
 
 /** After a sync without faults, no mutation is pending, the session is valid and everything is stored. */
@@ -28,7 +31,9 @@ export async function checkQueueEmpty({ name, state, storage }) {
 export function checkNothingResurrected({ name, state, savedMutations }, model) {
   const resurrectedIds = savedMutations
     .filter(({ id, type }) => type === "delete" && model.winningValuesByMutationId.has(id))
-    .filter(({ collection, recordId }) => state.records[collection][recordId] && !model.rows.get(recordId).wasRestored)
+    .filter(
+      ({ collection, recordId }) => state.records[collection].get(recordId) && !model.rows.get(recordId).wasRestored,
+    )
     .map(({ recordId }) => recordId);
 
   expect({ [name]: { resurrectedIds } }).toEqual({ [name]: { resurrectedIds: [] } });
@@ -43,8 +48,8 @@ export function checkRestartKeepsEdits({ name, state, savedMutations, resolvedMu
     }
   }
   const revertedEdits = [...lastEditsByField.values()].filter(({ id, collection, recordId, field, value }) => {
-    const wasShown = isUniqueText(value) && previousRecords[collection][recordId]?.[field] === value;
-    const record = state.records[collection][recordId];
+    const wasShown = isUniqueText(value) && previousRecords[collection].get(recordId)?.[field] === value;
+    const record = state.records[collection].get(recordId);
     const isOverwritten = model.winningValuesByMutationId.has(id) && model.rows.get(recordId).fields[field] !== value;
     return wasShown && record && record[field] !== value && !isOverwritten && !resolvedMutations.has(id);
   });

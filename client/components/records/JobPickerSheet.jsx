@@ -43,7 +43,7 @@ export function JobPickerSheet({ title = "Choose a job", onSelect, ...sheetProps
       emptyMessage="Appointments, quotes and invoices start from a job."
       findSections={findSections}
       renderRow={(job) => (
-        <JobRow job={job} subtitle={customersById[job.customerId]?.name} onPress={() => selectJob(job)} />
+        <JobRow job={job} subtitle={customersById.get(job.customerId)?.name} onPress={() => selectJob(job)} />
       )}
     />
   );

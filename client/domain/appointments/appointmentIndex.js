@@ -6,14 +6,14 @@ import uniq from "lodash/uniq";
 
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
-import { buildChangedGroups, diffRecords, listRecords } from "../recordGroups";
+import { buildChangedGroups } from "../recordGroups";
+import { diffRecords, RecordMap } from "../RecordMap";
 import { getAppointmentInterval, overlapsSlot } from "./appointmentInterval";
 
 /** @typedef {import("./appointmentInterval").Appointment} Appointment */
 /**
  * @typedef {object} AppointmentIndex Immutable. A group keeps its identity until one of its appointments changes.
- * @property {Appointment[]} appointments
- * @property {Record<string, Appointment>} appointmentsById
+ * @property {RecordMap<Appointment>} appointmentsById
  * @property {Record<number, Appointment[]>} appointmentsByDay The key counts local days since 1970-01-01.
  * @property {Record<string, Appointment[]>} unreadByViewerId
  * @property {Record<string, Appointment[]>} unreadByViewerDay
@@ -25,8 +25,7 @@ const NO_APPOINTMENTS = [];
 
 /** @type {AppointmentIndex} */
 export const EMPTY_APPOINTMENT_INDEX = {
-  appointments: [],
-  appointmentsById: {},
+  appointmentsById: new RecordMap(),
   appointmentsByDay: {},
   unreadByViewerId: {},
   unreadByViewerDay: {},
@@ -50,7 +49,6 @@ export function updateAppointmentIndex(index, appointmentsById) {
   const diff = diffRecords(index.appointmentsById, appointmentsById);
   const updateGroups = (groups, listKeys) => ({ ...groups, ...buildChangedGroups(groups, diff, listKeys) });
   return {
-    appointments: listRecords(appointmentsById),
     appointmentsById,
     appointmentsByDay: updateGroups(index.appointmentsByDay, listAppointmentDays),
     unreadByViewerId: updateGroups(index.unreadByViewerId, ({ unreadBy }) => unreadBy),

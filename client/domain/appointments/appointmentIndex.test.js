@@ -1,7 +1,6 @@
-import keyBy from "lodash/keyBy";
-
 import { buildAppointment } from "@/test/factories";
 
+import { RecordMap } from "../RecordMap";
 import {
   EMPTY_APPOINTMENT_INDEX,
   getDayAppointments,
@@ -16,7 +15,7 @@ const tuesday = buildAppointment({ start: "2027-03-16T07:30:00Z", staffIds: ["an
 const friday = buildAppointment({ start: "2027-03-19T07:30:00Z" });
 
 function buildIndex(appointments, previousIndex = EMPTY_APPOINTMENT_INDEX) {
-  return updateAppointmentIndex(previousIndex, keyBy(appointments, "id"));
+  return updateAppointmentIndex(previousIndex, RecordMap.from(appointments));
 }
 
 test.each([

@@ -46,8 +46,9 @@ describe("findDuplicates", () => {
   test("ignores a value that an update removed", () => {
     const searchIndex = buildIndex([customer]);
     findDuplicates(searchIndex, { phone: customer.phone });
+    const diff = { addedRecords: [{ ...customer, phone: null }], removedRecords: new Set(searchIndex.customers) };
 
-    const updatedIndex = updateSearchIndex(searchIndex, [{ ...customer, phone: null }]);
+    const updatedIndex = updateSearchIndex(searchIndex, diff);
 
     expect(findDuplicates(updatedIndex, { phone: customer.phone })).toEqual({});
   });

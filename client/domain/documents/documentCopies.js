@@ -37,8 +37,8 @@ export function applyCurrentCopies(document, { business, jobsById, customersById
     return Object.assign({}, storedFields, ...updates.map(({ payload }) => payload));
   }
   const job =
-    jobsById[document.jobId] ??
+    jobsById.get(document.jobId) ??
     applyPendingUpdates(document.jobId, { title: document.jobTitle, customerId: document.customerId });
-  const customer = customersById[job.customerId] ?? applyPendingUpdates(job.customerId, document.recipient);
+  const customer = customersById.get(job.customerId) ?? applyPendingUpdates(job.customerId, document.recipient);
   return { ...document, ...buildCopies({ business, job, customer }) };
 }

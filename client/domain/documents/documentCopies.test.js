@@ -1,5 +1,6 @@
 import { buildBusiness, buildCustomer, buildDocument, buildJob } from "@/test/factories";
 
+import { RecordMap } from "../RecordMap";
 import { applyCurrentCopies } from "./documentCopies";
 
 const customer = buildCustomer({ name: "Birgit Lind", address: "Ulmenweg 3", phone: "030 23125001" });
@@ -7,11 +8,11 @@ const job = buildJob({ customerId: customer.id, title: "Cellar lighting" });
 const draft = buildDocument({ jobId: job.id, customerId: customer.id });
 const sources = {
   business: buildBusiness({ taxId: "DE999" }),
-  jobsById: { [job.id]: job },
-  customersById: { [customer.id]: customer },
+  jobsById: RecordMap.from([job]),
+  customersById: RecordMap.from([customer]),
   pendingMutations: [],
 };
-const deletedSources = { ...sources, jobsById: {}, customersById: {} };
+const deletedSources = { ...sources, jobsById: new RecordMap(), customersById: new RecordMap() };
 
 test("a draft follows its job and the business", () => {
   expect(applyCurrentCopies(draft, sources)).toMatchObject({ jobTitle: "Cellar lighting", issuer: { taxId: "DE999" } });

@@ -39,9 +39,9 @@ function buildJobSource(emptyDraft, { kind, business, job, timeEntries, staffByI
   const usesLoggedHours = kind === "invoice" && timeEntries.length > 0;
   const labourLines = (usesLoggedHours ? sumHoursByStaff(timeEntries) : job.plannedHours).map(({ staffId, hours }) => ({
     staffId,
-    description: getDefaultLabourDescription(staffById[staffId]),
+    description: getDefaultLabourDescription(staffById.get(staffId)),
     hours,
-    rate: rate ?? staffById[staffId]?.hourlyRate ?? business.defaultHourlyRate,
+    rate: rate ?? staffById.get(staffId)?.hourlyRate ?? business.defaultHourlyRate,
   }));
   return {
     type: getJobSourceType(job, usesLoggedHours),

@@ -1,5 +1,6 @@
 import { buildBusiness, buildDocument, buildJob, buildStaffMember, buildTimeEntry } from "@/test/factories";
 
+import { RecordMap } from "../RecordMap";
 import { listDraftSources } from "./documentSources";
 
 const member = buildStaffMember();
@@ -17,7 +18,7 @@ const timeEntries = [
 const acceptedQuote = buildDocument({ kind: "quote", status: "accepted", currency: "CHF", vatPct: 8.1 });
 
 function listSources(options) {
-  const staffById = { [member.id]: member };
+  const staffById = RecordMap.from([member]);
   const records = { business: buildBusiness(), job, documents: [], timeEntries: [], staffById };
   return listDraftSources({ kind: "invoice", today: "2027-03-15", ...records, ...options });
 }

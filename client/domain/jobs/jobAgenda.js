@@ -17,13 +17,13 @@ import { isJobOpen, sortJobs } from "./jobs";
 const LOOKBACK_DAY_COUNT = 2;
 
 /** Returns the open and the closed jobs, each latest first. */
-const partitionJobs = memoizeByIdentity((jobsById) => partition(sortJobs(Object.values(jobsById)), isJobOpen));
+const partitionJobs = memoizeByIdentity((jobsById) => partition(sortJobs(jobsById.listRecords()), isJobOpen));
 
 /**
  * `suggestedJobId` is the job on which the member most likely logs hours now.
  *
  * @param {object} records
- * @param {Record<string, import("./jobs").Job>} records.jobsById
+ * @param {import("../RecordMap").RecordMap<import("./jobs").Job>} records.jobsById
  * @param {import("../appointments/appointmentInterval").Appointment[]} records.appointments
  * @param {import("./hours").TimeEntry[]} records.timeEntries
  */
@@ -31,7 +31,7 @@ export function buildAgenda({ jobsById, appointments, timeEntries }, { staffId, 
   // Comparing ISO text spares parsing the dates of all past appointments.
   const earliestStart = subDays(now, LOOKBACK_DAY_COUNT).toISOString();
   const recentAppointments = appointments.filter(
-    ({ start, jobId }) => start >= earliestStart && jobId in jobsById && jobsById[jobId].status !== "cancelled",
+    ({ start, jobId }) => start >= earliestStart && jobsById.has(jobId) && jobsById.get(jobId).status !== "cancelled",
   );
   const remainingAppointments = partitionAppointments(recentAppointments, now).upcomingAppointments.filter(
     (appointment) => !isAppointmentLogged(appointment, timeEntries, staffId),

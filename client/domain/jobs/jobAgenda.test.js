@@ -1,7 +1,6 @@
-import keyBy from "lodash/keyBy";
-
 import { buildAppointment, buildJob, buildTimeEntry } from "@/test/factories";
 
+import { RecordMap } from "../RecordMap";
 import { buildAgenda, sumRecentHours } from "./jobAgenda";
 
 // Monday, 10:00 in Berlin.
@@ -13,7 +12,7 @@ const arrivals = { anna: "2027-03-15T07:32:00Z" };
 
 function buildDayAgenda({ morningFields, jobs = [unscheduledJob, afternoonJob, morningJob], timeEntries = [] } = {}) {
   const appointments = [afternoonAppointment, { ...morningAppointment, ...morningFields }];
-  return buildAgenda({ jobsById: keyBy(jobs, "id"), appointments, timeEntries }, { staffId: "anna", now });
+  return buildAgenda({ jobsById: RecordMap.from(jobs), appointments, timeEntries }, { staffId: "anna", now });
 }
 
 test("an appointment in progress is the next one", () => {

@@ -8,7 +8,6 @@ import { toCalendarDate } from "@/utils/dates";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 import { joinDetails } from "@/utils/text";
 
-import { listRecords } from "../recordGroups";
 import { getReminderDate, getReminderTime } from "./reminders";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
@@ -20,7 +19,7 @@ const MAX_SCHEDULED_COUNT = 60;
 // Most syncs change no appointment, and then need no scan. UTC timestamps order as text, so the scan parses no date.
 const getAppointmentLister = memoizeByIdentity((appointmentsById) =>
   memoize((minStart) => {
-    const appointments = listRecords(appointmentsById).filter(({ start }) => start >= minStart);
+    const appointments = appointmentsById.listRecords().filter(({ start }) => start >= minStart);
     return sortBy(appointments, "start");
   }),
 );
@@ -55,14 +54,14 @@ export function planPushes({ allocation, records, kinds, now }) {
 }
 
 function hasReminder(appointment, { jobs }) {
-  return appointment !== undefined && appointment.jobId in jobs && jobs[appointment.jobId].status !== "cancelled";
+  return appointment !== undefined && jobs.has(appointment.jobId) && jobs.get(appointment.jobId).status !== "cancelled";
 }
 
 function isPushCurrent(push, records) {
   if (push.kind === "tip") {
     return true;
   }
-  const appointment = records.appointments[push.appointmentId];
+  const appointment = records.appointments.get(push.appointmentId);
   return hasReminder(appointment, records) && Date.parse(appointment.start) === Date.parse(push.appointmentStart);
 }
 
@@ -105,13 +104,13 @@ function omitDisplacedTips(pushes, { days }) {
 
 /** The id and the wording are the server's, so that its push replaces this one. */
 function buildReminder({ id, jobId, start }, { jobs, customers }) {
-  const job = jobs[jobId];
+  const job = jobs.get(jobId);
   return {
     id: `reminder:${id}`,
     kind: "reminder",
     dueAt: getReminderTime(start).toISOString(),
     title: job.title,
-    text: joinDetails(format(start, "EEE d MMM 'at' HH:mm"), customers[job.customerId]?.name),
+    text: joinDetails(format(start, "EEE d MMM 'at' HH:mm"), customers.get(job.customerId)?.name),
     appointmentId: id,
   };
 }

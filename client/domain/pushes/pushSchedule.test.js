@@ -1,10 +1,10 @@
 import { addHours } from "date-fns";
-import keyBy from "lodash/keyBy";
 import range from "lodash/range";
 
 import { buildCustomer, buildJob } from "@/test/factories";
 import { buildAllocation, buildCappedAllocation, buildTipPush } from "@/test/pushFactories";
 
+import { RecordMap } from "../RecordMap";
 import { planPushes } from "./pushSchedule";
 
 const NOW = new Date("2027-03-15T09:00:00Z");
@@ -18,9 +18,9 @@ const APPOINTMENTS = ["08:00", "10:00", "12:00", "14:00"].map((time, index) =>
 
 function listPushes(allocation, appointments, job = JOB) {
   const records = {
-    appointments: keyBy(appointments, "id"),
-    jobs: { [job.id]: job },
-    customers: { [CUSTOMER.id]: CUSTOMER },
+    appointments: RecordMap.from(appointments),
+    jobs: RecordMap.from([job]),
+    customers: RecordMap.from([CUSTOMER]),
   };
   return planPushes({ allocation, records, kinds: ["reminder", "tip"], now: NOW });
 }

@@ -80,19 +80,15 @@ export function buildSearchIndex(customers, { countryCode }) {
 }
 
 /**
- * An index of `customers` that reuses the entry of each record whose identity is unchanged.
+ * Returns a new index that reuses the entry of each unchanged customer. `searchIndex` stays valid.
  *
- * @param {SearchIndex} searchIndex Stays valid, and is the result if no record changed.
- * @param {Customer[]} customers All current customers, in any order.
+ * @param {SearchIndex} searchIndex
+ * @param {import("../RecordMap").RecordDiff} diff
  * @returns {SearchIndex}
  */
-export function updateSearchIndex(searchIndex, customers) {
-  const unindexedCustomers = new Set(customers);
-  const keptEntries = searchIndex.entries.filter((entry) => unindexedCustomers.delete(entry.customer));
-  if (unindexedCustomers.size === 0 && keptEntries.length === searchIndex.entries.length) {
-    return searchIndex;
-  }
-  const addedEntries = Array.from(unindexedCustomers, createEntry).sort(compareEntries);
+export function updateSearchIndex(searchIndex, { addedRecords, removedRecords }) {
+  const keptEntries = searchIndex.entries.filter((entry) => !removedRecords.has(entry.customer));
+  const addedEntries = addedRecords.map(createEntry).sort(compareEntries);
   return createIndex(mergeSortedEntries(keptEntries, addedEntries), searchIndex.countryCode);
 }
 

@@ -46,19 +46,14 @@ test("prepares search text in batches", () => {
 });
 
 describe("updateSearchIndex", () => {
-  test("returns the same index when no record changed", () => {
-    const customer = buildCustomer();
-    const searchIndex = buildSearchIndex([customer], OPTIONS);
-
-    expect(updateSearchIndex(searchIndex, [customer])).toBe(searchIndex);
-  });
+  const buildDiff = (addedRecords, removedRecords) => ({ addedRecords, removedRecords: new Set(removedRecords) });
 
   test("does not re-index an unchanged customer", () => {
     const { customer, readAddress } = buildObservedCustomer();
     const searchIndex = buildSearchIndex([customer], OPTIONS);
     prepareSearchIndex(searchIndex);
 
-    prepareSearchIndex(updateSearchIndex(searchIndex, [customer, buildCustomer()]));
+    prepareSearchIndex(updateSearchIndex(searchIndex, buildDiff([buildCustomer()], [])));
 
     expect(readAddress).toHaveBeenCalledTimes(1);
   });
@@ -69,7 +64,9 @@ describe("updateSearchIndex", () => {
     const searchIndex = buildSearchIndex([customer], OPTIONS);
     searchCustomers(searchIndex, "zoe");
 
-    expect(searchCustomers(updateSearchIndex(searchIndex, [renamedCustomer]), "zoe")).toEqual([renamedCustomer]);
+    const updatedIndex = updateSearchIndex(searchIndex, buildDiff([renamedCustomer], [customer]));
+
+    expect(searchCustomers(updatedIndex, "zoe")).toEqual([renamedCustomer]);
   });
 
   test("orders customers as a new index does", () => {
@@ -79,10 +76,9 @@ describe("updateSearchIndex", () => {
     fc.assert(
       fc.property(lists, lists, lists, (kept, removed, added) => {
         const searchIndex = buildSearchIndex([...kept, ...removed], OPTIONS);
-        const customers = [...added, ...kept];
 
-        expect(updateSearchIndex(searchIndex, customers).customers).toEqual(
-          buildSearchIndex(customers, OPTIONS).customers,
+        expect(updateSearchIndex(searchIndex, buildDiff(added, removed)).customers).toEqual(
+          buildSearchIndex([...added, ...kept], OPTIONS).customers,
         );
       }),
       { seed: 1 },

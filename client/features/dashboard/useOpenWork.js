@@ -16,7 +16,7 @@ export function useOpenWork() {
   const sentDocuments = useRecordsWhere("documents", "status", "sent");
 
   return useMemo(() => {
-    const bookedAppointments = appointments.filter(({ jobId }) => jobsById[jobId]?.status !== "cancelled");
+    const bookedAppointments = appointments.filter(({ jobId }) => jobsById.get(jobId)?.status !== "cancelled");
     const sums = sumDocuments(sentDocuments, { currency, today });
     const openQuotes = sentDocuments.filter(isOpenQuote);
     const overdueInvoices = sentDocuments.filter((document) => isOverdue(document, today));

@@ -31,7 +31,7 @@ export function useDocument(documentId) {
 /** The current result of `useDocument`, for an event handler that has written since its render. */
 export function getDocument(documentId) {
   const state = useSyncStore.getState();
-  const document = state.records.documents[documentId];
-  const business = state.records.businesses[BUSINESS_RECORD_ID];
+  const document = state.records.documents.get(documentId);
+  const business = state.records.businesses.get(BUSINESS_RECORD_ID);
   return document && applyCurrentCopies(document, { business, ...selectSources(state) });
 }

@@ -17,15 +17,15 @@ export function useDocumentWrites() {
      */
     async createDraft(draft) {
       const { businesses, jobs, customers } = getRecords();
-      const job = jobs[draft.jobId];
-      const sources = { business: businesses[BUSINESS_RECORD_ID], job, customer: customers[job.customerId] };
+      const job = jobs.get(draft.jobId);
+      const sources = { business: businesses.get(BUSINESS_RECORD_ID), job, customer: customers.get(job.customerId) };
       const optimisticFields = { ...calculateCheckedTotals(draft), ...buildCopies(sources) };
       return createRecord("documents", draft, { optimisticFields });
     },
 
     /** @param {Schemas["DocumentUpdate"]} changedFields */
     async updateDraft(documentId, changedFields) {
-      const optimisticFields = calculateCheckedTotals({ ...getRecords().documents[documentId], ...changedFields });
+      const optimisticFields = calculateCheckedTotals({ ...getRecords().documents.get(documentId), ...changedFields });
       await updateRecord("documents", documentId, changedFields, { optimisticFields });
     },
 

@@ -26,7 +26,7 @@ export function JobField() {
   }
 
   const selectReturnedJob = useEffectEvent(() => {
-    const returnedJob = getRecords().jobs[returnedJobId];
+    const returnedJob = getRecords().jobs.get(returnedJobId);
     if (returnedJob && returnedJob !== job) {
       selectJob(returnedJob);
     }

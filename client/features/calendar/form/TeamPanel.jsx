@@ -23,9 +23,9 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
   const { initialValues } = useFormikContext();
   const staff = useRecords("staff");
   const jobsById = useRecordsById("jobs");
-  const projectType = jobsById[jobId]?.projectType;
+  const projectType = jobsById.get(jobId)?.projectType;
   const overlappingAppointments = listOverlappingAppointments(useIndexBeforeSave(), slot).filter(
-    (appointment) => appointment.id !== appointmentId && jobsById[appointment.jobId]?.status !== "cancelled",
+    (appointment) => appointment.id !== appointmentId && jobsById.get(appointment.jobId)?.status !== "cancelled",
   );
   const { freeCandidates, busyCandidates, bestCandidate } = rankTeam({ staff, projectType, overlappingAppointments });
   const deactivatedMembers = staff.filter(({ id, active }) => !active && initialValues.staffIds.includes(id));

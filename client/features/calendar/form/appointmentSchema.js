@@ -80,7 +80,7 @@ export function getDefaultStart(date, now) {
 
 /** @param {import("@/domain/jobs/jobs").Job | undefined} job */
 export function listPlannedStaffIds(job, staffById) {
-  return uniq(job?.plannedHours.map(({ staffId }) => staffId)).filter((staffId) => staffById[staffId]?.active);
+  return uniq(job?.plannedHours.map(({ staffId }) => staffId)).filter((staffId) => staffById.get(staffId)?.active);
 }
 
 /**

@@ -1,5 +1,4 @@
 import { router, useNavigation } from "expo-router";
-import keyBy from "lodash/keyBy";
 import { useCallback, useMemo, useState } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -16,8 +15,10 @@ import {
   sortByStart,
   updateAppointmentIndex,
 } from "@/domain/appointments/appointmentIndex";
+import { RecordMap } from "@/domain/RecordMap";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
-import { useRecord } from "@/store/records";
+import { listRecordsWhere } from "@/store/recordIndexes";
+import { getRecords, useRecord, useRecordsWhere } from "@/store/records";
 import { useIsOwner } from "@/store/sessionStore";
 import { formatCount, joinDetails } from "@/utils/text";
 
@@ -36,8 +37,7 @@ export function CalendarScreen() {
   const selectedDate = useDateParameter();
   const [filterJobId, setFilterJobId] = useState(null);
   const filterJob = useRecord("jobs", filterJobId);
-  const fullIndex = useAppointmentIndex();
-  const index = useMemo(() => (filterJob ? buildJobIndex(fullIndex, filterJob) : fullIndex), [fullIndex, filterJob]);
+  const index = useFilteredIndex(filterJob);
 
   const dayTitle = formatDate(selectedDate, "longWeekday");
   const appointments = sortByStart(getDayAppointments(index, selectedDate));
@@ -51,7 +51,7 @@ export function CalendarScreen() {
   function applyFilter(job) {
     setFilterJobId(job?.id);
     if (job) {
-      selectDate(chooseNearestDate(listJobAppointments(fullIndex, job), selectedDate));
+      selectDate(chooseNearestDate(listRecordsWhere(getRecords(), "appointments", "jobId", job.id), selectedDate));
     }
   }
 
@@ -100,10 +100,13 @@ export function CalendarScreen() {
   );
 }
 
-function listJobAppointments(index, job) {
-  return index.appointments.filter(({ jobId }) => jobId === job.id);
-}
-
-function buildJobIndex(index, job) {
-  return updateAppointmentIndex(EMPTY_APPOINTMENT_INDEX, keyBy(listJobAppointments(index, job), "id"));
+/** The index of all appointments, or of those of `job`. */
+function useFilteredIndex(job) {
+  const fullIndex = useAppointmentIndex();
+  const jobAppointments = useRecordsWhere("appointments", "jobId", job?.id);
+  const jobIndex = useMemo(
+    () => updateAppointmentIndex(EMPTY_APPOINTMENT_INDEX, RecordMap.from(jobAppointments)),
+    [jobAppointments],
+  );
+  return job ? jobIndex : fullIndex;
 }

@@ -16,7 +16,7 @@ import { StepScreen } from "./StepScreen";
 export function ProgressStep({ flow }) {
   const customersById = useRecordsById("customers");
   const customers = flow.listSelectedCustomers();
-  const arrivedCount = customers.filter(({ id }) => customersById[id]).length;
+  const arrivedCount = customers.filter(({ id }) => customersById.get(id)).length;
   const percentage = Math.round(50 * (flow.uploadedShare + arrivedCount / customers.length));
   const uploadText = flow.uploadedShare < 1 ? "Sending…" : "Saving…";
 

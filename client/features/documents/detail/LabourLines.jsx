@@ -34,7 +34,7 @@ export function LabourLines({ lines, currency, maxLineCount, onChange }) {
   const updateBusiness = useBusinessUpdate();
 
   function describeLine({ staffId, description, hours, rate }) {
-    const member = staffById[staffId];
+    const member = staffById.get(staffId);
     const name = member && description === getDefaultLabourDescription(member) ? member.name : description;
     return { name, qty: hours, unit: "h", unitPrice: rate };
   }
@@ -91,12 +91,12 @@ function WorkerField() {
     if (staffId === values.staffId) {
       return;
     }
-    const hasDefaultDescription = values.description === getDefaultLabourDescription(staffById[values.staffId]);
+    const hasDefaultDescription = values.description === getDefaultLabourDescription(staffById.get(values.staffId));
     setValues({
       ...values,
       staffId,
-      description: hasDefaultDescription ? getDefaultLabourDescription(staffById[staffId]) : values.description,
-      rate: formatInputMoney(staffById[staffId]?.hourlyRate ?? defaultHourlyRate),
+      description: hasDefaultDescription ? getDefaultLabourDescription(staffById.get(staffId)) : values.description,
+      rate: formatInputMoney(staffById.get(staffId)?.hourlyRate ?? defaultHourlyRate),
     });
   }
 

@@ -27,7 +27,7 @@ export function CustomerField() {
     }
   }
 
-  const selectReturnedCustomer = useEffectEvent((customerId) => selectCustomer(getRecords().customers[customerId]));
+  const selectReturnedCustomer = useEffectEvent((customerId) => selectCustomer(getRecords().customers.get(customerId)));
   useEffect(() => selectReturnedCustomer(returnedCustomerId), [returnedCustomerId]);
 
   const addAction = {

@@ -42,7 +42,7 @@ export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }
       await updateBusiness({ defaultHourlyRate });
     }
     const ownerRate = defaultHourlyRate ?? business.defaultHourlyRate ?? 0;
-    const hourlyCost = entry.staffId ? getRecords().staff[entry.staffId]?.hourlyCost : ownerRate;
+    const hourlyCost = entry.staffId ? getRecords().staff.get(entry.staffId)?.hourlyCost : ownerRate;
     await createRecord("timeEntries", entry, { optimisticFields: { hourlyCost } });
     showToast(`${formatHours(entry.hours)} logged`);
   }

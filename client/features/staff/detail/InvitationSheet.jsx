@@ -36,7 +36,7 @@ export function InvitationSheet({ member, ...sheetProps }) {
 
   /** The server mails its stored address, so a correction that has not been stored must stop the invitation. */
   function assertEmailStored(email) {
-    if (getRecords().staff[member.id].email !== email) {
+    if (getRecords().staff.get(member.id).email !== email) {
       const message = `email of staff member with id=${member.id} was not stored`;
       throw new ApiError({ status: 422, code: "staff_email_missing", message });
     }

@@ -38,7 +38,9 @@ function StaffDetail({ member }) {
   const jobsById = useRecordsById("jobs");
   const appointments = useMemo(
     () =>
-      listUpcomingAppointments(index, member.id, now).filter(({ jobId }) => jobsById[jobId]?.status !== "cancelled"),
+      listUpcomingAppointments(index, member.id, now).filter(
+        ({ jobId }) => jobsById.get(jobId)?.status !== "cancelled",
+      ),
     [index, member.id, now, jobsById],
   );
   const sections = useMemo(() => [{ title: APPOINTMENTS_TITLE, items: appointments }], [appointments]);
