@@ -84,6 +84,7 @@ test("first job", async ({ page, owner }) => {
   await captureScreen(page, "jobs-price-rate");
 
   await getButton(page, "Show price").click();
+  await expect(page.getByText(/^No market data/)).toBeVisible();
   await captureScreen(page, "jobs-price-no-market-data");
 });
 

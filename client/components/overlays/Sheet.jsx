@@ -1,6 +1,6 @@
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "expo-router";
-import { useRef, useState } from "react";
+import { useId, useRef, useState } from "react";
 import { Animated, useWindowDimensions, View } from "react-native";
 import { Modalize } from "react-native-modalize";
 import { useReducedMotion } from "react-native-reanimated";
@@ -31,6 +31,8 @@ const INPUT_LABEL_HEIGHT = 40;
 export function Sheet({ isOpen, ...panelProps }) {
   const isVisible = (useIsFocused() || Boolean(panelProps.isLocked)) && isOpen;
   const [isMounted, setIsMounted] = useState(false);
+  // The portal host adds no keys, so a sheet would lose its state when an earlier one unmounts.
+  const panelKey = useId();
   if (isVisible && !isMounted) {
     setIsMounted(true);
   }
@@ -38,7 +40,7 @@ export function Sheet({ isOpen, ...panelProps }) {
   return (
     isMounted && (
       <Portal>
-        <SheetPanel {...panelProps} isVisible={isVisible} onHidden={() => setIsMounted(false)} />
+        <SheetPanel key={panelKey} {...panelProps} isVisible={isVisible} onHidden={() => setIsMounted(false)} />
       </Portal>
     )
   );
