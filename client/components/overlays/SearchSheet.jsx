@@ -13,23 +13,13 @@ import { Sheet } from "./Sheet";
  *
  * @param {object} props
  * @param {(query: string) => { title?: string, items: object[] }[]} props.findSections Called only while it is open.
- * @param {{ label: string, onPress: () => void }} [props.addAction] A row in place of `header`. It closes the sheet.
+ * @param {{ label: string, onPress: (query: string) => void }} [props.addAction] A row in place of `header`. It closes
+ *   the sheet.
  */
-export function SearchSheet({ title, isOpen, onClose, header, addAction, ...listProps }) {
-  function runAddAction() {
-    onClose();
-    addAction.onPress();
-  }
-
-  const addRow = addAction && (
-    <RowGroup>
-      <AddRow label={addAction.label} onPress={runAddAction} />
-    </RowGroup>
-  );
-
+export function SearchSheet({ title, isOpen, onClose, ...listProps }) {
   return (
     <Sheet title={title} isOpen={isOpen} onClose={onClose} isFullHeight>
-      <SearchableList {...listProps} header={addRow ?? header} />
+      <SearchableList {...listProps} onClose={onClose} />
     </Sheet>
   );
 }
@@ -39,6 +29,8 @@ function SearchableList({
   findSections,
   renderRow,
   header,
+  addAction,
+  onClose,
   emptyIcon = "search-outline",
   emptyTitle,
   emptyMessage,
@@ -51,6 +43,17 @@ function SearchableList({
     <EmptyState icon={emptyIcon} tone="neutral" title={emptyTitle} message={emptyMessage} />
   );
 
+  function runAddAction() {
+    onClose();
+    addAction.onPress(query.trim());
+  }
+
+  const addRow = addAction && (
+    <RowGroup>
+      <AddRow label={addAction.label} onPress={runAddAction} />
+    </RowGroup>
+  );
+
   return (
     <>
       <View className="px-4">
@@ -59,7 +62,7 @@ function SearchableList({
       <GroupedList
         sections={sections}
         renderRow={(item) => renderRow(item, query.trim())}
-        header={header}
+        header={addRow ?? header}
         emptyState={emptyState}
       />
     </>
