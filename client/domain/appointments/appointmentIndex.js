@@ -76,12 +76,11 @@ export function listOverlappingAppointments(index, slot) {
   return sortByStart(candidates.filter((appointment) => overlapsSlot(appointment, slot)));
 }
 
-/** The appointments of `staffId` that have not ended at `now`. */
-export function listUpcomingAppointments(index, staffId, now) {
+/** The appointments that have not ended at `now`, soonest first. */
+export function listUpcomingAppointments(index, now) {
   const todayNumber = getDayNumber(now.getTime());
   const dayNumbers = Object.keys(index.appointmentsByDay).filter((dayNumber) => Number(dayNumber) >= todayNumber);
-  const isUpcoming = (appointment) =>
-    appointment.staffIds.includes(staffId) && getAppointmentInterval(appointment).end > now;
+  const isUpcoming = (appointment) => getAppointmentInterval(appointment).end > now;
   return sortByStart(collectAppointments(index, dayNumbers).filter(isUpcoming));
 }
 

@@ -1,7 +1,6 @@
 /** What a staff member does next, from their own jobs, appointments and time entries. */
 
 import { endOfWeek, startOfDay, startOfWeek, subDays } from "date-fns";
-import keyBy from "lodash/keyBy";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
@@ -11,7 +10,8 @@ import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 import { canRecordArrival, getAppointmentInterval } from "../appointments/appointmentInterval";
 import { sumHours } from "./hours";
 import { partitionAppointments } from "./jobProgress";
-import { isJobOpen, sortJobs } from "./jobs";
+import { isAppointmentCancelled, isJobOpen, sortJobs } from "./jobs";
+import { indexNextAppointments, sortByNextAppointment } from "./nextAppointments";
 
 // An appointment lasts at most 24 hours, so one that started earlier than this has ended.
 const LOOKBACK_DAY_COUNT = 2;
@@ -30,16 +30,16 @@ const partitionJobs = memoizeByIdentity((jobsById) => partition(sortJobs(jobsByI
 export function buildAgenda({ jobsById, appointments, timeEntries }, { staffId, now }) {
   // Comparing ISO text spares parsing the dates of all past appointments.
   const earliestStart = subDays(now, LOOKBACK_DAY_COUNT).toISOString();
-  const recentAppointments = appointments.filter(
-    ({ start, jobId }) => start >= earliestStart && jobsById.has(jobId) && jobsById.get(jobId).status !== "cancelled",
-  );
+  const recentAppointments = appointments
+    .filter(({ start, jobId }) => start >= earliestStart && jobsById.has(jobId))
+    .filter((appointment) => !isAppointmentCancelled(appointment, jobsById));
   const remainingAppointments = partitionAppointments(recentAppointments, now).upcomingAppointments.filter(
     (appointment) => !isAppointmentLogged(appointment, timeEntries, staffId),
   );
   const [nextAppointment] = remainingAppointments;
-  const nextAppointmentsByJobId = keyBy(remainingAppointments.toReversed(), "jobId");
+  const nextAppointmentsByJobId = indexNextAppointments(remainingAppointments);
   const [latestOpenJobs, closedJobs] = partitionJobs(jobsById);
-  const openJobs = sortBy(latestOpenJobs, (job) => nextAppointmentsByJobId[job.id]?.start);
+  const openJobs = sortByNextAppointment(latestOpenJobs, nextAppointmentsByJobId);
 
   return {
     nextAppointment,

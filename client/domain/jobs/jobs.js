@@ -24,6 +24,16 @@ export function isJobOpen(job) {
   return job.status === "planned" || job.status === "active";
 }
 
+/**
+ * An appointment is cancelled with its job.
+ *
+ * @param {import("../appointments/appointmentInterval").Appointment} appointment
+ * @param {import("../RecordMap").RecordMap<Job>} jobsById
+ */
+export function isAppointmentCancelled(appointment, jobsById) {
+  return jobsById.get(appointment.jobId)?.status === "cancelled";
+}
+
 const getSortTimestamp = (job) => job.completedAt ?? job.createdAt;
 const getSortDate = (job) => getSortTimestamp(job).slice(0, "YYYY-MM-DD".length);
 

@@ -6,16 +6,20 @@ import { EmptyState } from "@/components/EmptyState";
 import { FilterChips } from "@/components/FilterChips";
 import { SearchField } from "@/components/forms/SearchField";
 import { GroupedList } from "@/components/lists/GroupedList";
-import { useDateTimeLabel, useDayLabel } from "@/components/records/dateLabels";
+import { useDayLabel } from "@/components/records/dateLabels";
 import { JobRow } from "@/components/records/JobRow";
 import { SyncNotice } from "@/components/sync/SyncNotice";
-import { partitionAppointments } from "@/domain/jobs/jobProgress";
+import { listUpcomingAppointments } from "@/domain/appointments/appointmentIndex";
 import { isJobOpen, JOB_STATUSES } from "@/domain/jobs/jobs";
-import { useClockValue } from "@/store/clock";
+import { indexNextAppointments, sortByNextAppointment } from "@/domain/jobs/nextAppointments";
+import { useAppointmentIndex } from "@/store/appointmentIndex";
+import { useNow } from "@/store/clock";
 import { useJobSearch } from "@/store/jobSearch";
 import { useValueWhileFocused } from "@/store/navigatorState";
 import { useRecord, useRecordsWhere } from "@/store/records";
 import { joinDetails } from "@/utils/text";
+
+import { useProgressLabel } from "../useProgressLabel";
 
 const STATUS_ORDER = ["active", "planned", "done", "cancelled"];
 
@@ -25,10 +29,14 @@ export function JobDirectory() {
   const [query, setQuery] = useState("");
   const [statusFilter, setStatusFilter] = useState("all");
   const searchJobs = useValueWhileFocused(useJobSearch());
+  const nextAppointmentsByJobId = useNextAppointments();
   const allSections = useMemo(() => groupJobsByStatus(searchJobs(query)), [searchJobs, query]);
   const sections = useMemo(
-    () => allSections.filter(({ status }) => statusFilter === "all" || status === statusFilter),
-    [allSections, statusFilter],
+    () =>
+      allSections
+        .filter(({ status }) => statusFilter === "all" || status === statusFilter)
+        .map((section) => sortSection(section, nextAppointmentsByJobId)),
+    [allSections, statusFilter, nextAppointmentsByJobId],
   );
 
   useEffect(() => {
@@ -62,11 +70,18 @@ export function JobDirectory() {
       <GroupedList
         ref={listRef}
         sections={sections}
-        renderRow={(job) => <DirectoryRow job={job} />}
+        renderRow={(job) => <DirectoryRow job={job} nextStart={nextAppointmentsByJobId[job.id]?.start} />}
         emptyState={emptyState}
       />
     </>
   );
+}
+
+/** Reads only the days from today on, so past appointments cost nothing. */
+function useNextAppointments() {
+  const index = useValueWhileFocused(useAppointmentIndex());
+  const now = useValueWhileFocused(useNow());
+  return useMemo(() => indexNextAppointments(listUpcomingAppointments(index, now)), [index, now]);
 }
 
 function groupJobsByStatus(jobs) {
@@ -77,20 +92,18 @@ function groupJobsByStatus(jobs) {
   }));
 }
 
-/** @param {{ job: import("@/domain/jobs/jobs").Job }} props */
-const DirectoryRow = memo(function DirectoryRow({ job }) {
+/** A section of finished jobs stays latest first. */
+function sortSection({ status, title, items }, nextAppointmentsByJobId) {
+  return { title, items: isJobOpen({ status }) ? sortByNextAppointment(items, nextAppointmentsByJobId) : items };
+}
+
+/** @param {{ job: import("@/domain/jobs/jobs").Job, nextStart?: string }} props */
+const DirectoryRow = memo(function DirectoryRow({ job, nextStart }) {
   const customer = useRecord("customers", job.customerId);
+  const hasAppointments = useRecordsWhere("appointments", "jobId", job.id).length > 0;
+  const isUnscheduled = job.status === "planned" && !hasAppointments;
+  const progressLabel = useProgressLabel(job.id, nextStart) ?? (isUnscheduled && "Not scheduled");
   const completionLabel = useDayLabel(job.completedAt);
-  const subtitle = joinDetails(useScheduleLabel(job), customer?.name, completionLabel);
+  const subtitle = joinDetails(isJobOpen(job) && progressLabel, customer?.name, completionLabel);
   return <JobRow job={job} subtitle={subtitle} hasStatusBadge={false} />;
 });
-
-/** The start of an open job's next appointment, or "Not scheduled" for a planned job without any. */
-function useScheduleLabel(job) {
-  const appointments = useRecordsWhere("appointments", "jobId", job.id);
-  const nextStart = useClockValue((now) =>
-    isJobOpen(job) ? partitionAppointments(appointments, now).upcomingAppointments[0]?.start : undefined,
-  );
-  const startLabel = useDateTimeLabel(nextStart);
-  return job.status === "planned" && appointments.length === 0 ? "Not scheduled" : startLabel;
-}

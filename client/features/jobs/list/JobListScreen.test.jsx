@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildAppointment, buildCustomer, buildFreeBusiness, buildJob } from "@/test/factories";
-import { fillField, pressButton, pressControl, renderApp } from "@/test/renderApp";
+import { buildAppointment, buildCustomer, buildFreeBusiness, buildJob, buildTimeEntry } from "@/test/factories";
+import { fillField, pressButton, pressControl, renderApp, settleApp } from "@/test/renderApp";
 
 const customer = buildCustomer();
 const jobs = [
@@ -17,6 +17,29 @@ test("lists active jobs, then planned ones, then done ones", async () => {
   await renderList();
 
   expect(listTitles()).toEqual(["Stairwell lighting", "Shop lighting", "Garden lighting"]);
+});
+
+describe("open jobs", () => {
+  const [unscheduledJob, aprilJob, todayJob] = ["Cellar", "Garden", "Shop"].map((name, index) =>
+    buildJob({ title: `${name} lighting`, createdAt: `2027-03-0${3 - index}T09:00:00Z` }),
+  );
+  const appointments = [
+    buildAppointment({ jobId: aprilJob.id, start: "2027-04-06T07:30:00Z" }),
+    // Ends one minute after the test starts.
+    buildAppointment({ jobId: todayJob.id, start: "2027-03-15T08:00:00Z", durationMin: 61 }),
+  ];
+
+  beforeEach(() => renderList({ jobs: [unscheduledJob, aprilJob, todayJob], appointments }));
+
+  test("are ordered by their next appointment", () => {
+    expect(listTitles()).toEqual(["Shop lighting", "Garden lighting", "Cellar lighting"]);
+  });
+
+  test("stop showing an appointment when it ends", async () => {
+    await settleApp(() => jest.advanceTimersByTime(90_000));
+
+    expect(screen.getByText(/\d\d:\d\d/)).toHaveTextContent("Tue 6 Apr 09:30");
+  });
 });
 
 test.each([
@@ -42,6 +65,12 @@ test("a planned job without an appointment says that it is not scheduled", async
   await renderList();
 
   expect(screen.getByRole("button", { name: /Shop lighting/ })).toHaveTextContent(/Not scheduled/);
+});
+
+test("an open job with no next appointment shows its logged hours", async () => {
+  await renderList({ timeEntries: [buildTimeEntry({ jobId: jobs[1].id, hours: 2.5 })] });
+
+  expect(screen.getByRole("button", { name: /Shop lighting/ })).toHaveTextContent(/2\.5 h logged/);
 });
 
 test("the status filter leaves out other jobs", async () => {

@@ -8,15 +8,14 @@ import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/TabHeader";
 import { useSheet } from "@/components/overlays/useSheet";
-import { useDateTimeLabel } from "@/components/records/dateLabels";
 import { JobRow } from "@/components/records/JobRow";
 import { ReminderPrompt } from "@/components/records/ReminderPrompt";
 import { StatCard } from "@/components/StatCard";
 import { SyncNotice } from "@/components/sync/SyncNotice";
-import { sortTimeEntries, sumHours } from "@/domain/jobs/hours";
+import { sortTimeEntries } from "@/domain/jobs/hours";
 import { buildAgenda, sumRecentHours } from "@/domain/jobs/jobAgenda";
 import { useNow } from "@/store/clock";
-import { useRecord, useRecords, useRecordsById, useRecordsWhere } from "@/store/records";
+import { useRecord, useRecords, useRecordsById } from "@/store/records";
 import { useViewerId } from "@/store/sessionStore";
 import { joinDetails } from "@/utils/text";
 
@@ -24,6 +23,7 @@ import { CollapsibleList } from "../CollapsibleList";
 import { EditTimeEntrySheet } from "../hours/EditTimeEntrySheet";
 import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";
 import { JobTimeEntryRow } from "../hours/TimeEntryRow";
+import { useProgressLabel } from "../useProgressLabel";
 import { NextAppointmentCard } from "./NextAppointmentCard";
 
 /** A staff member's home. Their device holds only their own jobs, appointments and time entries. */
@@ -110,11 +110,8 @@ function WorkStats({ timeEntries, openJobCount }) {
 
 /** @param {{ job: import("@/api/schema").components["schemas"]["JobStaffView"] }} props */
 function AssignedJobRow({ job, nextAppointment }) {
-  const { formatHours } = useFormatter();
   const customer = useRecord("customers", job.customerId);
-  const loggedHours = sumHours(useRecordsWhere("timeEntries", "jobId", job.id));
-  const startLabel = useDateTimeLabel(nextAppointment?.start);
-  const progressText = startLabel ?? (loggedHours > 0 && `${formatHours(loggedHours)} logged`);
+  const progressLabel = useProgressLabel(job.id, nextAppointment?.start);
 
-  return <JobRow job={job} subtitle={joinDetails(progressText, customer?.name)} />;
+  return <JobRow job={job} subtitle={joinDetails(progressLabel, customer?.name)} />;
 }

@@ -13,6 +13,7 @@ import { MenuSheet } from "@/components/overlays/MenuSheet";
 import { useSheet } from "@/components/overlays/useSheet";
 import { AppointmentRow } from "@/components/records/AppointmentRow";
 import { listUpcomingAppointments } from "@/domain/appointments/appointmentIndex";
+import { isAppointmentCancelled } from "@/domain/jobs/jobs";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
 import { useNow } from "@/store/clock";
 import { useRecord, useRecordsById } from "@/store/records";
@@ -38,8 +39,8 @@ function StaffDetail({ member }) {
   const jobsById = useRecordsById("jobs");
   const appointments = useMemo(
     () =>
-      listUpcomingAppointments(index, member.id, now).filter(
-        ({ jobId }) => jobsById.get(jobId)?.status !== "cancelled",
+      listUpcomingAppointments(index, now).filter(
+        (appointment) => appointment.staffIds.includes(member.id) && !isAppointmentCancelled(appointment, jobsById),
       ),
     [index, member.id, now, jobsById],
   );

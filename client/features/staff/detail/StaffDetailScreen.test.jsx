@@ -32,6 +32,12 @@ test("lists the member's upcoming appointments", async () => {
   expect(screen.getByText("Tomorrow 08:30 · Anna")).toBeOnTheScreen();
 });
 
+test("leaves out the appointments of other members", async () => {
+  await renderApp(url, { staff: [anna], appointments: [buildAppointment({ staffIds: ["marek-id"] })] });
+
+  expect(screen.getByText("No appointments planned.")).toBeOnTheScreen();
+});
+
 test("leaves out the appointments of a cancelled job", async () => {
   const job = buildJob({ status: "cancelled" });
   const appointments = [buildAppointment({ jobId: job.id, staffIds: [anna.id] })];
