@@ -28,12 +28,12 @@ export function findValidDocument(documents, kind) {
  * @param {import("./jobs").Job} job
  */
 export function getNextActionName(job, { upcomingAppointments, pastAppointments, timeEntries, documents }) {
-  if (isJobOpen(job) && timeEntries.length > 0 && upcomingAppointments.length === 0) {
-    return "completeJob";
+  if (isJobOpen(job) && timeEntries.length > 0) {
+    return upcomingAppointments.length > 0 ? "logHours" : "completeJob";
   }
   switch (job.status) {
     case "planned":
-      if (upcomingAppointments.length + pastAppointments.length + timeEntries.length > 0) {
+      if (upcomingAppointments.length + pastAppointments.length > 0) {
         return "startJob";
       }
       return findValidDocument(documents, "quote") ? "planAppointment" : "createQuote";

@@ -10,7 +10,7 @@ test.each([
   ["planned", "no records", "createQuote", {}],
   ["planned", "a quote", "planAppointment", { documents: [buildDocument({ kind: "quote" })] }],
   ["planned", "an appointment", "startJob", { upcomingAppointments }],
-  ["planned", "hours and an upcoming appointment", "startJob", { timeEntries, upcomingAppointments }],
+  ["planned", "hours and an upcoming appointment", "logHours", { timeEntries, upcomingAppointments }],
   ["planned", "hours only", "completeJob", { timeEntries }],
   ["active", "no records", "logHours", {}],
   ["active", "hours and an upcoming appointment", "logHours", { timeEntries, upcomingAppointments }],

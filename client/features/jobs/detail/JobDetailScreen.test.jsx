@@ -51,6 +51,14 @@ test("the status menu changes the status", async () => {
   expect(server.listRecords("jobs")[0].status).toBe("done");
 });
 
+test("a planned job with logged hours is marked as active with one tap", async () => {
+  const { server } = await renderDetail({ jobFields: { status: "planned" }, timeEntries: [entry] });
+
+  await pressButton(/Mark as active/);
+
+  expect(server.listRecords("jobs")[0].status).toBe("active");
+});
+
 test("a done job is invoiced with one tap", async () => {
   const { server } = await renderDetail({ jobFields: { status: "done" }, timeEntries: [entry] });
 

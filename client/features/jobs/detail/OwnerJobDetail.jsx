@@ -3,6 +3,7 @@ import omit from "lodash/omit";
 import { View } from "react-native";
 
 import { ActionTile } from "@/components/ActionTile";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { MaterialLines } from "@/components/fields/MaterialLines";
 import { IconButton } from "@/components/IconButton";
@@ -55,6 +56,15 @@ export function OwnerJobDetail({ job }) {
   const listHeader = (
     <>
       <JobHeading job={job} onChangeStatus={changeStatus} />
+      {/* Not automatic: queued with offline hours, it could overwrite a status that another device has set. */}
+      {job.status === "planned" && records.timeEntries.length > 0 && (
+        <Banner
+          icon="play-outline"
+          message="Work has started."
+          actionLabel="Mark as active"
+          onPress={allActions.startJob.onPress}
+        />
+      )}
       <JobContactCard job={job} onOpenCustomer={() => router.push(`/customers/${job.customerId}`)} />
       <JobFigures job={job} timeEntries={records.timeEntries} />
       <View className="flex-row gap-2">
