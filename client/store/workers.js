@@ -1,6 +1,6 @@
 /** A worker is a staff member, or the owner, whose `staffId` is null. */
 
-import sortBy from "lodash/sortBy";
+import { sortStaffByName } from "@/domain/appointments/teamRanking";
 
 import { useBusiness, useRecord, useRecords } from "./records";
 import { useUser } from "./sessionStore";
@@ -12,7 +12,7 @@ export function useWorkerOptions(selectedStaffId) {
   const members = useRecords("staff").filter(({ id, active }) => active || id === selectedStaffId);
   return [
     { value: null, label: VIEWER_LABEL },
-    ...sortBy(members, "name").map(({ id, name }) => ({ value: id, label: name })),
+    ...sortStaffByName(members).map(({ id, name }) => ({ value: id, label: name })),
   ];
 }
 

@@ -43,6 +43,19 @@ describe("first use", () => {
     expect(screen).toHavePathname(expectedPathname);
   });
 
+  test("the latest of several draft invoices is offered", async () => {
+    const documents = [1, 3, 2].map((day) => ({
+      ...draft,
+      id: `draft-${day}`,
+      createdAt: `2027-03-0${day}T09:00:00Z`,
+    }));
+    await renderApp("/dashboard", { customers: [customer], documents });
+
+    await pressButton("Open draft invoice");
+
+    expect(screen).toHavePathname("/documents/draft-3");
+  });
+
   test("a completed step is no longer offered", async () => {
     await renderApp("/dashboard");
 
@@ -145,6 +158,22 @@ describe("figures from the device", () => {
     await pressButton(/Stairwell lighting/);
 
     expect(screen).toHavePathname(`/appointments/${appointments[0].id}`);
+  });
+
+  test("invoices that were due on the same day are listed oldest first", async () => {
+    const overdueInvoices = ["c", "a", "b"].map((id, index) =>
+      buildDocument({
+        id,
+        status: "sent",
+        dueAt: "2027-03-14",
+        number: `INV-${index}`,
+        createdAt: `2027-02-28T09:0${index}:00Z`,
+      }),
+    );
+
+    await renderFigures({}, { documents: overdueInvoices });
+
+    expect(screen.getAllByText(/^INV-/).map(({ props }) => props.children)).toEqual(["INV-0", "INV-1", "INV-2"]);
   });
 
   test("the overdue invoices lead to the filtered list", async () => {

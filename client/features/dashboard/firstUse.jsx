@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import maxBy from "lodash/maxBy";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -38,13 +39,14 @@ export function NoInvoicesState() {
 function useNextInvoiceStep() {
   const { openCreateForm } = usePlanLimit("jobs");
   const hasJobs = useRecords("jobs").length > 0;
-  const draftInvoice = useRecordsWhere("documents", "status", "draft").find(({ kind }) => kind === "invoice");
+  const draftInvoices = useRecordsWhere("documents", "status", "draft").filter(({ kind }) => kind === "invoice");
+  const latestDraft = maxBy(draftInvoices, "createdAt");
 
-  if (draftInvoice) {
+  if (latestDraft) {
     return {
       message: "An invoice counts as revenue once you mark it as sent.",
       label: "Open draft invoice",
-      onPress: () => router.push(`/documents/${draftInvoice.id}`),
+      onPress: () => router.push(`/documents/${latestDraft.id}`),
     };
   }
   if (hasJobs) {

@@ -23,11 +23,15 @@ export function useOpenWork() {
     return {
       appointments: { records: bookedAppointments, url: `/calendar?date=${today}` },
       openQuotes: {
-        records: sortBy(openQuotes, "issuedAt"),
+        records: sortBy(openQuotes, "issuedAt", "createdAt"),
         sum: sums.openQuotes,
         url: "/documents?filter=openQuotes",
       },
-      overdue: { records: sortBy(overdueInvoices, "dueAt"), sum: sums.overdue, url: "/documents?filter=overdue" },
+      overdue: {
+        records: sortBy(overdueInvoices, "dueAt", "createdAt"),
+        sum: sums.overdue,
+        url: "/documents?filter=overdue",
+      },
     };
   }, [appointments, jobsById, sentDocuments, currency, today]);
 }

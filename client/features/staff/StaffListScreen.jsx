@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import partition from "lodash/partition";
-import sortBy from "lodash/sortBy";
 import { useMemo } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
@@ -15,8 +14,8 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { GroupedList } from "@/components/lists/GroupedList";
 import { ListRow } from "@/components/lists/ListRow";
 import { UnsyncedMark } from "@/components/sync/UnsyncedMark";
+import { sortStaffByName } from "@/domain/appointments/teamRanking";
 import { PROJECT_TYPES } from "@/domain/jobs/jobs";
-import { foldText } from "@/domain/search/normalization";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useBusiness, useRecords } from "@/store/records";
 import { joinDetails } from "@/utils/text";
@@ -27,8 +26,7 @@ export function StaffListScreen() {
   const staff = useRecords("staff");
   const { remainingCapacity, openCreateForm } = usePlanLimit("staff");
   const sections = useMemo(() => {
-    const sortedStaff = sortBy(staff, ({ name }) => foldText(name));
-    const [activeStaff, deactivatedStaff] = partition(sortedStaff, "active");
+    const [activeStaff, deactivatedStaff] = partition(sortStaffByName(staff), "active");
     return [{ items: activeStaff }, { title: "Deactivated", items: deactivatedStaff }];
   }, [staff]);
 

@@ -9,7 +9,7 @@ import { ListRow } from "@/components/lists/ListRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { SelectableRow } from "@/components/lists/SelectableRow";
 import { listOverlappingAppointments } from "@/domain/appointments/appointmentIndex";
-import { rankTeam } from "@/domain/appointments/teamRanking";
+import { rankTeam, sortStaffByName } from "@/domain/appointments/teamRanking";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
 import { useRecords, useRecordsById } from "@/store/records";
 import { useFrozenValue } from "@/store/useFrozenValue";
@@ -28,7 +28,9 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
     (appointment) => appointment.id !== appointmentId && jobsById.get(appointment.jobId)?.status !== "cancelled",
   );
   const { freeCandidates, busyCandidates, bestCandidate } = rankTeam({ staff, projectType, overlappingAppointments });
-  const deactivatedMembers = staff.filter(({ id, active }) => !active && initialValues.staffIds.includes(id));
+  const deactivatedMembers = sortStaffByName(staff).filter(
+    ({ id, active }) => !active && initialValues.staffIds.includes(id),
+  );
   const doubleBookedMembers = busyCandidates.map(({ member }) => member).filter(({ id }) => staffIds.includes(id));
 
   const getSelectionProps = ({ id }) => ({

@@ -64,6 +64,17 @@ test("a deactivated member can be taken off the appointment", async () => {
   expect(getStaffRow(/Sara Kaya/)).not.toBeChecked();
 });
 
+test.each([true, false])("equally suitable members with active=%s are listed alphabetically", async (active) => {
+  const staff = Object.entries({ a: "Zoe", b: "Özlem", c: "ben" }).map(([id, name]) =>
+    buildStaffMember({ id, name, active }),
+  );
+  const appointments = [{ ...ovenAppointment, staffIds: staff.map(({ id }) => id) }];
+
+  await renderApp(editUrl, { ...records, staff, appointments });
+
+  expect(screen.getAllByText(/^(Zoe|Özlem|ben)$/).map(({ props }) => props.children)).toEqual(["ben", "Özlem", "Zoe"]);
+});
+
 test("choosing a job keeps a team that the owner has chosen", async () => {
   await renderApp("/appointments/new", records);
   await pressControl("checkbox", /Sara Kaya/);
