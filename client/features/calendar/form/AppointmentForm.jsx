@@ -58,7 +58,12 @@ export function AppointmentForm({ title, appointment, leadingContent, onSave }) 
         appointmentId={appointment.id}
         slot={{ start, end: end ?? addMinutes(start, 1) }}
       />
-      <ReminderHint start={start} hasStaff={form.values.staffIds.length > 0} appointmentId={appointment.id} />
+      <ReminderHint
+        start={start}
+        jobId={form.values.jobId}
+        hasStaff={form.values.staffIds.length > 0}
+        appointmentId={appointment.id}
+      />
     </FormScreen>
   );
 }

@@ -57,6 +57,12 @@ test("the reminder after the clock change is at 07:00 local time", async () => {
   expect(screen.getByText(/reminder at 07:00/)).toBeOnTheScreen();
 });
 
+test("promises no reminder for a cancelled job", async () => {
+  await renderApp(newUrl, { jobs: [{ ...lighting, status: "cancelled" }] });
+
+  expect(screen.getByText("No reminder, because this job was cancelled.")).toBeOnTheScreen();
+});
+
 test("refuses a time that the clock change skips", async () => {
   await renderApp("/appointments/new?date=2027-03-28");
   await selectDate(/^Start/, new Date("2027-03-15T02:30"));
@@ -163,6 +169,18 @@ test("an edit sends only the changed field", async () => {
   expect(server.listRequestBodies(`PATCH /appointments/${ovenAppointment.id}`)).toEqual([
     { durationMin: 120, updatedAt: expect.any(String) },
   ]);
+});
+
+test("deselecting and reselecting a member does not mark the appointment as changed", async () => {
+  const sara = buildStaffMember({ name: "Sara Kaya" });
+  const appointments = [{ ...ovenAppointment, staffIds: [anna.id, sara.id] }];
+  const { server } = await renderApp(editUrl, { ...records, staff: [anna, sara], appointments });
+  await pressControl("checkbox", /Anna Becker/);
+  await pressControl("checkbox", /Anna Becker/);
+
+  await pressButton("Save appointment");
+
+  expect(server.listRequestBodies(`PATCH /appointments/${ovenAppointment.id}`)).toEqual([]);
 });
 
 describe("a picker that is a system dialog", () => {

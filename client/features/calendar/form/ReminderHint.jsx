@@ -11,18 +11,22 @@ import { usePushAllocation } from "@/store/pushAllocation";
 import { useRecord } from "@/store/records";
 
 /**
- * Says whether and when an appointment at `start` gets its reminder.
+ * Says whether and when an appointment at `start` gets its reminder. A new appointment has no `appointmentId`.
  *
- * @param {{ start: Date, hasStaff?: boolean, appointmentId?: string }} props A new appointment has no `appointmentId`.
+ * @param {{ start: Date, jobId: string | null, hasStaff?: boolean, appointmentId?: string }} props
  */
-export function ReminderHint({ start, hasStaff = false, appointmentId }) {
+export function ReminderHint({ start, jobId, hasStaff = false, appointmentId }) {
   const { formatDate } = useFormatter();
   const { permission, areRemindersOn, setPushEnabled } = useNotificationSettings();
+  const job = useRecord("jobs", jobId);
   const savedAppointment = useRecord("appointments", appointmentId);
   const { effect, cap } = getCapEffect(usePushAllocation(), { start, savedAppointment });
   const now = useNow();
   const reminderTime = getReminderTime(start);
 
+  if (job?.status === "cancelled") {
+    return <HintLine icon="notifications-off-outline" message="No reminder, because this job was cancelled." />;
+  }
   if (reminderTime <= now) {
     const reason = start <= now ? "this time has passed" : "this starts within the hour";
     return <HintLine icon="notifications-off-outline" message={`No reminder, because ${reason}.`} />;

@@ -1,4 +1,6 @@
 import { useFormikContext } from "formik";
+import intersection from "lodash/intersection";
+import union from "lodash/union";
 import xor from "lodash/xor";
 
 import { Avatar } from "@/components/Avatar";
@@ -33,9 +35,15 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
   );
   const doubleBookedMembers = busyCandidates.map(({ member }) => member).filter(({ id }) => staffIds.includes(id));
 
+  /** The initial members keep their order, so that an undone toggle leaves `staffIds` unchanged. */
+  function toggleMember(staffId) {
+    const selectedIds = xor(staffIds, [staffId]);
+    setStaffIds(union(intersection(initialValues.staffIds, selectedIds), selectedIds));
+  }
+
   const getSelectionProps = ({ id }) => ({
     isSelected: staffIds.includes(id),
-    onPress: () => setStaffIds(xor(staffIds, [id])),
+    onPress: () => toggleMember(id),
   });
 
   return (
