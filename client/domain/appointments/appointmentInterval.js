@@ -3,7 +3,7 @@ import { addHours, addMinutes, areIntervalsOverlapping, isWithinInterval, subHou
 /** @typedef {import("@/api/schema").components["schemas"]["AppointmentResponse"]} Appointment */
 
 export const MAX_DURATION_MIN = 24 * 60;
-// The server's `ARRIVAL_TOLERANCE` in `appointments/service.py`.
+// The server's `STALE_ARRIVAL_THRESHOLD` in `appointments/service.py`.
 const ARRIVAL_TOLERANCE_HOURS = 3;
 
 /** @param {Appointment} appointment */

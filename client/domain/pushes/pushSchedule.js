@@ -8,6 +8,7 @@ import { toCalendarDate } from "@/utils/dates";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 import { joinDetails } from "@/utils/text";
 
+import { isAppointmentCancelled } from "../jobs/jobs";
 import { getReminderDate, getReminderTime } from "./reminders";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
@@ -54,7 +55,7 @@ export function planPushes({ allocation, records, kinds, now }) {
 }
 
 function hasReminder(appointment, { jobs }) {
-  return appointment !== undefined && jobs.has(appointment.jobId) && jobs.get(appointment.jobId).status !== "cancelled";
+  return appointment !== undefined && jobs.has(appointment.jobId) && !isAppointmentCancelled(appointment, jobs);
 }
 
 function isPushCurrent(push, records) {

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 
 import { sortByStart } from "@/domain/appointments/appointmentIndex";
 import { isOpenQuote, isOverdue, sumDocuments } from "@/domain/documents/documentStatus";
+import { isAppointmentCancelled } from "@/domain/jobs/jobs";
 import { useDayAppointments } from "@/store/appointmentIndex";
 import { useToday } from "@/store/clock";
 import { useBusiness, useRecordsById, useRecordsWhere } from "@/store/records";
@@ -16,7 +17,7 @@ export function useOpenWork() {
   const sentDocuments = useRecordsWhere("documents", "status", "sent");
 
   return useMemo(() => {
-    const bookedAppointments = appointments.filter(({ jobId }) => jobsById.get(jobId)?.status !== "cancelled");
+    const bookedAppointments = appointments.filter((appointment) => !isAppointmentCancelled(appointment, jobsById));
     const sums = sumDocuments(sentDocuments, { currency, today });
     const openQuotes = sentDocuments.filter(isOpenQuote);
     const overdueInvoices = sentDocuments.filter((document) => isOverdue(document, today));

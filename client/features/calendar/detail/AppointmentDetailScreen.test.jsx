@@ -180,11 +180,8 @@ describe("device calendar", () => {
   });
 
   test("follows a move after a forced sign-out and a new sign-in", async () => {
-    const { deviceCalendar, server, syncApp } = await renderWithEvent();
-    server.setHandler("GET /changes", () => buildErrorResponse(401, "not_authenticated"));
-    server.setHandler("POST /auth/refresh", () => buildErrorResponse(401, "not_authenticated"));
-    await syncApp();
-    server.removeHandler("GET /changes");
+    const { deviceCalendar, server, expireSession } = await renderWithEvent();
+    await expireSession();
     server.setHandler("POST /auth/login", () => ({ data: buildSession() }));
     server.putRecord("appointments", movedAppointment);
 

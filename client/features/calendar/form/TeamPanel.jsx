@@ -12,6 +12,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { SelectableRow } from "@/components/lists/SelectableRow";
 import { listOverlappingAppointments } from "@/domain/appointments/appointmentIndex";
 import { rankTeam, sortStaffByName } from "@/domain/appointments/teamRanking";
+import { isAppointmentCancelled } from "@/domain/jobs/jobs";
 import { useAppointmentIndex } from "@/store/appointmentIndex";
 import { useRecords, useRecordsById } from "@/store/records";
 import { useFrozenValue } from "@/store/useFrozenValue";
@@ -27,7 +28,7 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
   const jobsById = useRecordsById("jobs");
   const projectType = jobsById.get(jobId)?.projectType;
   const overlappingAppointments = listOverlappingAppointments(useIndexBeforeSave(), slot).filter(
-    (appointment) => appointment.id !== appointmentId && jobsById.get(appointment.jobId)?.status !== "cancelled",
+    (appointment) => appointment.id !== appointmentId && !isAppointmentCancelled(appointment, jobsById),
   );
   const { freeCandidates, busyCandidates, bestCandidate } = rankTeam({ staff, projectType, overlappingAppointments });
   const deactivatedMembers = sortStaffByName(staff).filter(
@@ -100,6 +101,7 @@ export function TeamPanel({ jobId, appointmentId, slot }) {
   );
 }
 
+/** @param {{ members: import("@/domain/appointments/teamRanking").StaffMember[] }} props */
 function DoubleBookingBanner({ members }) {
   const namesText = formatList(members.map(({ name }) => getFirstName(name)));
   const verb = members.length === 1 ? "is" : "are";

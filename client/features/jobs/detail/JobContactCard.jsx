@@ -27,6 +27,7 @@ export function JobContactCard({ job, onOpenCustomer }) {
   );
 }
 
+/** @param {{ customer: import("@/api/schema").components["schemas"]["CustomerStaffView"] }} props */
 function JobCustomerRow({ customer: { name, company, phone }, onPress }) {
   return (
     <ListRow

@@ -54,6 +54,7 @@ export function JobRecordList({ records, actions = {}, ...listProps }) {
   );
 }
 
+/** @param {{ appointment: import("@/domain/appointments/appointmentInterval").Appointment, isUpcoming: boolean }} props */
 function JobAppointmentRow({ appointment, isUpcoming }) {
   const dayLabel = useDayLabel(appointment.start);
   const { formatDate } = useFormatter();
