@@ -33,7 +33,10 @@ export function JobField() {
   });
   useEffect(() => selectReturnedJob(), [returnedJobId]);
 
-  const addAction = { label: "New job", onPress: () => openCreateForm(`/jobs/new?returnTo=${pathname}`) };
+  const addAction = {
+    label: "New job",
+    onPress: (query = "") => openCreateForm(`/jobs/new?returnTo=${pathname}&query=${encodeURIComponent(query)}`),
+  };
 
   return <JobPickerField addAction={addAction} onSelect={selectJob} />;
 }

@@ -32,7 +32,7 @@ export function CustomerField() {
 
   const addAction = {
     label: "New customer",
-    onPress: () => openCreateForm(`/customers/new?returnTo=${encodeURIComponent(pathname)}`),
+    onPress: (query = "") => openCreateForm(`/customers/new?returnTo=${pathname}&query=${encodeURIComponent(query)}`),
   };
   return (
     <>

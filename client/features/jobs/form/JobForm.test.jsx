@@ -61,6 +61,12 @@ test("a blank form names its missing title and customer", async () => {
   ]);
 });
 
+test("a search query becomes the title", async () => {
+  await renderApp("/jobs/new?query=socket%20repair");
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Socket repair");
+});
+
 test("a site chip fills in the address and the access note", async () => {
   const { server } = await renderNewJob();
 

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
+import upperFirst from "lodash/upperFirst";
 import { useState } from "react";
 
 import { showToast } from "@/components/overlays/toast";
@@ -13,12 +14,12 @@ import { JobForm } from "./JobForm";
 const PROJECT_TYPE_VALUE_NAME = "lastProjectType";
 
 /**
- * Starts from the `customerId` parameter, or as a copy of `sourceJobId`.
+ * Starts from the `customerId` parameter, with a search `query` as the title, or as a copy of `sourceJobId`.
  * With `returnTo`, it goes back to that path with the new `jobId` instead of opening the job.
  */
 export function NewJobScreen() {
   // Fixed at mount, because the return from a new customer replaces the parameters.
-  const [{ customerId, sourceJobId, returnTo }] = useState(useLocalSearchParams());
+  const [{ customerId, query, sourceJobId, returnTo }] = useState(useLocalSearchParams());
   const customer = useRecord("customers", customerId);
   const sourceJob = useRecord("jobs", sourceJobId);
   const projectType = useUserValue(PROJECT_TYPE_VALUE_NAME) ?? "repair";
@@ -43,6 +44,12 @@ export function NewJobScreen() {
 
   const job = sourceJob
     ? { ...sourceJob, status: "planned" }
-    : { status: "planned", customerId: customer?.id, projectType, site: getDefaultSite(customer) };
+    : {
+        status: "planned",
+        title: upperFirst(query),
+        customerId: customer?.id,
+        projectType,
+        site: getDefaultSite(customer),
+      };
   return <JobForm title="New job" job={job} isNew onSave={createJob} />;
 }
