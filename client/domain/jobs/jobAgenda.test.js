@@ -42,6 +42,13 @@ test.each([
   expect(buildDayAgenda({ morningFields }).isArrivalDue).toBe(expectedValue);
 });
 
+test("of simultaneous appointments, the next one is the first in the calendar's order", () => {
+  const appointments = ["a2", "a1"].map((id) => ({ ...morningAppointment, id }));
+  const records = { jobsById: RecordMap.from([morningJob]), appointments, timeEntries: [] };
+
+  expect(buildAgenda(records, { staffId: "anna", now }).nextAppointment.id).toBe("a1");
+});
+
 test("orders open jobs by their next appointment", () => {
   expect(buildDayAgenda().openJobs).toEqual([morningJob, afternoonJob, unscheduledJob]);
 });

@@ -1,6 +1,6 @@
 import partition from "lodash/partition";
-import sortBy from "lodash/sortBy";
 
+import { sortByStart } from "../appointments/appointmentIndex";
 import { getAppointmentInterval } from "../appointments/appointmentInterval";
 import { isJobOpen } from "./jobs";
 
@@ -11,7 +11,7 @@ import { isJobOpen } from "./jobs";
  */
 export function partitionAppointments(appointments, now) {
   const [upcomingAppointments, pastAppointments] = partition(
-    sortBy(appointments, "start"),
+    sortByStart(appointments),
     (appointment) => getAppointmentInterval(appointment).end > now,
   );
   return { upcomingAppointments, pastAppointments: pastAppointments.toReversed() };

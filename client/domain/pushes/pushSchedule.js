@@ -21,7 +21,7 @@ const MAX_SCHEDULED_COUNT = 60;
 const getAppointmentLister = memoizeByIdentity((appointmentsById) =>
   memoize((minStart) => {
     const appointments = appointmentsById.listRecords().filter(({ start }) => start >= minStart);
-    return sortBy(appointments, "start");
+    return sortBy(appointments, "start", "id");
   }),
 );
 

@@ -46,6 +46,18 @@ test("adds new reminders only up to the cap", () => {
   expect(listIds(pushes)).toEqual(["reminder:a1", "reminder:a2", "reminder:a3"]);
 });
 
+test("gives a day's last reminder to the lowest id of simultaneous appointments, as the server does", () => {
+  const allocatedAppointments = APPOINTMENTS.slice(0, 2);
+  const newAppointments = ["c-new", "b-new"].map((id) => buildAppointmentAt(id, "12:00"));
+
+  const pushes = listPushes(buildCappedAllocation(allocatedAppointments), [
+    ...allocatedAppointments,
+    ...newAppointments,
+  ]);
+
+  expect(listIds(pushes)).toEqual(["reminder:a1", "reminder:a2", "reminder:b-new"]);
+});
+
 test("drops the tip of a day that new reminders have filled", () => {
   const allocation = { ...buildCappedAllocation([]), pushes: [buildTipPush("2027-03-16")] };
 
