@@ -1,11 +1,16 @@
+import { createUnexpectedResponseError } from "./errors";
+import { getResponseObject } from "./responses";
+
 /** @typedef {import("./schema").components["schemas"]} Schemas */
+
+const getSession = (response) => getResponseObject(response, "refreshToken");
 
 /**
  * @param {Schemas["RegisterRequest"]} registration
  * @returns {Promise<Schemas["SessionResponse"]>}
  */
 export async function registerOwner(apiClient, registration) {
-  return (await apiClient.post("/auth/register", registration, { isAnonymous: true })).data;
+  return getSession(await apiClient.post("/auth/register", registration, { isAnonymous: true }));
 }
 
 /**
@@ -13,12 +18,12 @@ export async function registerOwner(apiClient, registration) {
  * @returns {Promise<Schemas["SessionResponse"]>}
  */
 export async function logInUser(apiClient, credentials) {
-  return (await apiClient.post("/auth/login", credentials, { isAnonymous: true })).data;
+  return getSession(await apiClient.post("/auth/login", credentials, { isAnonymous: true }));
 }
 
 /** @returns {Promise<Schemas["SessionResponse"]>} */
 export async function refreshSession(apiClient, refreshToken) {
-  return (await apiClient.post("/auth/refresh", { refreshToken }, { isAnonymous: true })).data;
+  return getSession(await apiClient.post("/auth/refresh", { refreshToken }, { isAnonymous: true }));
 }
 
 /** Takes `refreshToken` as an argument, because the device erases its tokens without waiting for this request. */
@@ -38,7 +43,7 @@ export async function requestResetCode(apiClient, email) {
  * @returns {Promise<Schemas["SessionResponse"]>}
  */
 export async function redeemCode(apiClient, confirmation) {
-  return (await apiClient.post("/auth/password-reset/confirm", confirmation, { isAnonymous: true })).data;
+  return getSession(await apiClient.post("/auth/password-reset/confirm", confirmation, { isAnonymous: true }));
 }
 
 /**
@@ -46,9 +51,13 @@ export async function redeemCode(apiClient, confirmation) {
  * @returns {Promise<Schemas["SessionResponse"]>} The user's only remaining session.
  */
 export async function requestPasswordChange(apiClient, passwords) {
-  return (await apiClient.post("/auth/password", passwords)).data;
+  return getSession(await apiClient.post("/auth/password", passwords));
 }
 
 export async function requestAccountDeletion(apiClient, password) {
-  await apiClient.post("/auth/account-deletion", { password });
+  const response = await apiClient.post("/auth/account-deletion", { password });
+  // The caller erases the device's mutation queue on success.
+  if (response.status !== 204) {
+    throw createUnexpectedResponseError(response);
+  }
 }

@@ -1,16 +1,13 @@
 import kebabCase from "lodash/kebabCase";
 
-import { createUnexpectedResponseError } from "./errors";
+import { getResponseObject } from "./responses";
 
 const METHODS = { create: "POST", update: "PATCH", delete: "DELETE", action: "POST" };
 
 /** @returns {Promise<import("./schema").components["schemas"]["ChangesResponse"]>} */
 export async function fetchChanges(apiClient, cursor, requestOptions) {
   const response = await apiClient.get("/changes", { ...requestOptions, params: { cursor } });
-  if (!response.data?.collections) {
-    throw createUnexpectedResponseError(response);
-  }
-  return response.data;
+  return getResponseObject(response, "collections");
 }
 
 /** Resolves to the server's version of the record, or to null if the mutation deleted it. */
@@ -27,10 +24,7 @@ export async function sendMutation(apiClient, { id, type, collection, recordId, 
     return null;
   }
   // The caller drops the mutation on success, so other JSON must not pass for the record.
-  if (!response.data?.id) {
-    throw createUnexpectedResponseError(response);
-  }
-  return response.data;
+  return getResponseObject(response, "id");
 }
 
 export function getChangeSocketUrl(apiClient) {

@@ -41,8 +41,7 @@ export function createApiClient({ baseUrl, tokenStorage, onSessionExpired }) {
     }
     try {
       const { accessToken, refreshToken } = await refreshSession(apiClient, tokens?.refreshToken ?? "");
-      // A Wi-Fi login page may answer with JSON that has no tokens.
-      if (refreshToken && (await isSameSession())) {
+      if (await isSameSession()) {
         await tokenStorage.writeTokens({ accessToken, refreshToken });
         lastRefresh = { expiredToken, accessToken };
       }

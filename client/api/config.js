@@ -1,4 +1,6 @@
+import { getResponseObject } from "./responses";
+
 /** @returns {Promise<import("./schema").components["schemas"]["AppConfig"]>} */
 export async function fetchConfig(apiClient) {
-  return (await apiClient.get("/config", { isAnonymous: true })).data;
+  return getResponseObject(await apiClient.get("/config", { isAnonymous: true }), "minVersion");
 }

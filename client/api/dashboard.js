@@ -1,4 +1,6 @@
+import { getResponseObject } from "./responses";
+
 /** @returns {Promise<import("./schema").components["schemas"]["Dashboard"]>} */
 export async function fetchDashboard(apiClient) {
-  return (await apiClient.get("/dashboard")).data;
+  return getResponseObject(await apiClient.get("/dashboard"), "trend");
 }

@@ -1,3 +1,5 @@
+import { getResponseObject } from "./responses";
+
 /** @typedef {import("./client").ApiClient} ApiClient */
 /** @typedef {import("./schema").components["schemas"]} Schemas */
 
@@ -8,7 +10,7 @@ const NUMBERING_PATH = "/documents/numbering";
  * @returns {Promise<Schemas["DocumentNumbering"]>}
  */
 export async function fetchNumbering(apiClient) {
-  return (await apiClient.get(NUMBERING_PATH)).data;
+  return getResponseObject(await apiClient.get(NUMBERING_PATH), "nextInvoiceNumber");
 }
 
 /**

@@ -1,4 +1,6 @@
+import { getResponseArray } from "./responses";
+
 /** @returns {Promise<import("./schema").components["schemas"]["MarketRateResponse"][]>} */
 export async function fetchMarketRates(apiClient) {
-  return (await apiClient.get("/market-rates")).data;
+  return getResponseArray(await apiClient.get("/market-rates"));
 }

@@ -1,3 +1,5 @@
+import { getResponseObject } from "./responses";
+
 /** @typedef {import("./schema").components["schemas"]["BusinessResponse"]} Business */
 
 /** @returns {Promise<Business>} */
@@ -7,5 +9,5 @@ export async function startTrial(apiClient) {
 
 /** @returns {Promise<Business>} */
 export async function postReceipt(apiClient, receipt) {
-  return (await apiClient.post("/subscription/receipts", { receipt })).data;
+  return getResponseObject(await apiClient.post("/subscription/receipts", { receipt }), "id");
 }

@@ -54,6 +54,14 @@ describe("sign-in", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
   });
 
+  test("takes a captive portal's JSON for a missing connection", async () => {
+    await renderSignedOut("POST /auth/login", { data: { captive: true } });
+
+    await signIn();
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/needs a connection/);
+  });
+
   test("says that it needs a connection", async () => {
     const { setOnline } = await renderApp("/sign-in", { user: null });
     await setOnline(false);
