@@ -83,6 +83,17 @@ test("a new note appears in the history", async () => {
   expect(screen.getByText("Wants a wallbox in spring")).toBeOnTheScreen();
 });
 
+test("the sheet of a note says so when another device deletes the note", async () => {
+  const note = buildCustomerNote({ customerId: customer.id });
+  const { server, syncApp } = await renderDetail({ customerNotes: [note] });
+  await pressButton(/Called about the stairwell/);
+  server.removeRecord("customerNotes", note.id);
+
+  await syncApp();
+
+  expect(screen.getByText(/just deleted on another device/)).toBeOnTheScreen();
+});
+
 test("the delete confirmation names the jobs that go too", async () => {
   await renderDetail({ appointments: [buildAppointment({ jobId: job.id })] });
   await pressButton("More actions");

@@ -3,9 +3,11 @@ import { object } from "yup";
 import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { showToast } from "@/components/overlays/toast";
+import { DeletedRecordBanner } from "@/components/records/editedRecord";
 import { useRecordDeletion } from "@/components/records/useRecordDeletion";
 import { TextButton } from "@/components/TextButton";
 import { noteSchema } from "@/domain/validation";
+import { useRecord } from "@/store/records";
 import { useRuntime } from "@/store/runtime";
 
 const customerNoteSchema = object({ text: noteSchema.required("Write the note first.") });
@@ -18,6 +20,8 @@ const customerNoteSchema = object({ text: noteSchema.required("Write the note fi
 export function NoteSheet({ customerId, note, ...sheetProps }) {
   const { createRecord, updateRecord } = useRuntime();
   const confirmDeletion = useRecordDeletion("customerNotes");
+  const currentNote = useRecord("customerNotes", note?.id);
+  const isDeletedElsewhere = note && !currentNote && sheetProps.isOpen;
 
   async function saveNote(values, changedValues) {
     await (note
@@ -45,6 +49,7 @@ export function NoteSheet({ customerId, note, ...sheetProps }) {
       onSubmit={saveNote}
       secondaryAction={note && <TextButton label="Delete note" color="danger" onPress={deleteNote} />}
     >
+      {isDeletedElsewhere && <DeletedRecordBanner />}
       <TextField name="text" label="Note" lineCount={4} placeholder="What was said or agreed?" autoFocus={!note} />
     </FormSheet>
   );

@@ -87,6 +87,15 @@ test("a deletion on another device keeps the typed text", async () => {
   expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Call first");
 });
 
+test("a deletion on another device is reported in the form", async () => {
+  const { server, syncApp } = await renderApp(editUrl, { customers: [birgit] });
+  server.removeRecord("customers", birgit.id);
+
+  await syncApp();
+
+  expect(screen.getByText(/just deleted on another device/)).toBeOnTheScreen();
+});
+
 test("a failed storage write is reported in the form", async () => {
   const { adapters } = await renderApp("/customers/new");
   await fillField("Name", "Ben Okafor");
@@ -119,6 +128,16 @@ test("a tag with a comma stays whole when other tags are edited", async () => {
   await pressButton("Save customer");
 
   expect(server.listRecords("customers")[0].tags).toEqual(["Roth, Weber", "Annual", "Key holder"]);
+});
+
+test("suggests the most common tags first, and equally common ones by name", async () => {
+  const customers = [buildCustomer({ tags: ["Roof", "Garden", "Annual"] }), buildCustomer({ tags: ["Garden"] })];
+  await renderApp("/customers/new", { customers });
+
+  await pressButton("Add tags");
+
+  const tags = screen.getAllByText(/^(Annual|Garden|Roof)$/).map((label) => label.props.children);
+  expect(tags).toEqual(["Garden", "Annual", "Roof"]);
 });
 
 test("filling in from a contact keeps the typed name and saves further numbers as contacts", async () => {

@@ -26,7 +26,7 @@ export function EditCustomerScreen() {
     <CustomerForm
       title="Edit customer"
       customer={customer}
-      header={isDeleted && <DeletedRecordBanner />}
+      leadingContent={isDeleted && <DeletedRecordBanner />}
       onSave={updateCustomer}
     />
   );

@@ -20,7 +20,7 @@ export function TagsField({ autoFocus }) {
   const customers = useRecords("customers");
   const commonTags = useMemo(() => {
     const tagCounts = countBy(customers.flatMap((customer) => customer.tags));
-    return orderBy(Object.keys(tagCounts), (tag) => tagCounts[tag], "desc").slice(0, MAX_SUGGESTION_COUNT);
+    return orderBy(Object.keys(tagCounts).sort(), (tag) => tagCounts[tag], "desc").slice(0, MAX_SUGGESTION_COUNT);
   }, [customers]);
 
   return (
