@@ -21,7 +21,7 @@ export function CustomerMenu({ customer, hasInvoices }) {
     const paragraphs = [
       childrenText && `This also deletes ${childrenText}.`,
       hasInvoices && "Invoices stay under Documents.",
-      "You can restore them from Recently deleted for 30 days.",
+      "You can restore this customer from Recently deleted for 30 days.",
     ];
     return confirmDeletion(customer.id, {
       title: `Delete ${customer.name}?`,
