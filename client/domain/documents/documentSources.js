@@ -3,6 +3,7 @@
 import groupBy from "lodash/groupBy";
 import max from "lodash/max";
 import pick from "lodash/pick";
+import sortBy from "lodash/sortBy";
 
 import { toCalendarDate } from "@/utils/dates";
 
@@ -18,11 +19,13 @@ import { buildEmptyDraft, countLines, getDefaultLabourDescription, PRICE_FIELDS 
  * @property {Schemas["DocumentResponse"]} [quote]
  */
 
-function sumHoursByStaff(timeEntries) {
-  return Object.values(groupBy(timeEntries, "staffId")).map((entries) => ({
+/** Sorted by name, with the owner last. */
+function sumHoursByStaff(timeEntries, staffById) {
+  const lines = Object.values(groupBy(timeEntries, "staffId")).map((entries) => ({
     staffId: entries[0].staffId,
     hours: sumHours(entries),
   }));
+  return sortBy(lines, ({ staffId }) => staffById.get(staffId)?.name);
 }
 
 function getJobSourceType(job, usesLoggedHours) {
@@ -37,7 +40,8 @@ function getJobSourceType(job, usesLoggedHours) {
 
 function buildJobSource(emptyDraft, { kind, business, job, timeEntries, staffById, rate }) {
   const usesLoggedHours = kind === "invoice" && timeEntries.length > 0;
-  const labourLines = (usesLoggedHours ? sumHoursByStaff(timeEntries) : job.plannedHours).map(({ staffId, hours }) => ({
+  const hourLines = usesLoggedHours ? sumHoursByStaff(timeEntries, staffById) : job.plannedHours;
+  const labourLines = hourLines.map(({ staffId, hours }) => ({
     staffId,
     description: getDefaultLabourDescription(staffById.get(staffId)),
     hours,

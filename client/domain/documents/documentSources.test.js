@@ -38,6 +38,17 @@ test("an invoice sums the logged hours of each person", () => {
   expect(draft.labourLines.map(({ hours }) => hours)).toEqual([6.75, 1]);
 });
 
+test("an invoice lists the staff by name, then the owner", () => {
+  const otherMember = buildStaffMember({ name: "Marek Nowak" });
+
+  const [{ draft }] = listSources({
+    staffById: RecordMap.from([member, otherMember]),
+    timeEntries: [null, otherMember.id, member.id].map((staffId) => buildTimeEntry({ staffId })),
+  });
+
+  expect(draft.labourLines.map(({ staffId }) => staffId)).toEqual([member.id, otherMember.id, null]);
+});
+
 test("an invoice takes its dates from the payment term and the last day of work", () => {
   const [{ draft }] = listSources({ timeEntries });
 

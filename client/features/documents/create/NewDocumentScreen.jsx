@@ -9,6 +9,7 @@ import { StackHeader } from "@/components/layout/StackHeader";
 import { ListSkeleton } from "@/components/lists/ListSkeleton";
 import { showToast } from "@/components/overlays/toast";
 import { RecordNotFound } from "@/components/records/RecordNotFound";
+import { sortNewestFirst } from "@/domain/documents/documentList";
 import { applyHourlyRate, listDraftSources, needsHourlyRate } from "@/domain/documents/documentSources";
 import { describeError } from "@/domain/errorMessages";
 import { useToday } from "@/store/clock";
@@ -50,7 +51,7 @@ export function NewDocumentScreen() {
 
 function NewDocumentSteps({ job, customer, kind, rate, quoteId }) {
   const business = useBusiness();
-  const documents = useRecordsWhere("documents", "jobId", job.id);
+  const documents = sortNewestFirst(useRecordsWhere("documents", "jobId", job.id));
   const timeEntries = useRecordsWhere("timeEntries", "jobId", job.id);
   const staffById = useRecordsById("staff");
   const today = useToday();

@@ -67,6 +67,17 @@ test("warns of an existing invoice before it creates another", async () => {
   expect(server.listRequestBodies("POST /documents")).toEqual([]);
 });
 
+test("lists the job's invoices newest first", async () => {
+  const documents = [1, 2, 3].map((day) =>
+    buildDocument({ id: `invoice-${day}`, jobId: job.id, number: `INV-2027-00${day}`, issuedAt: `2027-03-0${day}` }),
+  );
+
+  await renderNewInvoice({ documents });
+
+  const numbers = screen.getAllByText(/INV-/).map((title) => title.props.children.match(/INV-\S+/)[0]);
+  expect(numbers).toEqual(["INV-2027-003", "INV-2027-002", "INV-2027-001"]);
+});
+
 test("a job beyond the limits can still start a draft without lines", async () => {
   const materialLines = [{ name: "Turbine", qty: 1000, unit: null, unitPrice: 999_999_999 }];
   const { server } = await renderNewInvoice({ jobs: [{ ...job, materialLines }] });
