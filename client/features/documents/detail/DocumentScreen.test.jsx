@@ -115,10 +115,13 @@ describe("a draft", () => {
 });
 
 describe("a document that has left draft", () => {
-  test("shows the amount with VAT as its total", async () => {
-    await renderDocument({ status: "sent" });
+  test.each([
+    ["Total with VAT: €714.00", {}],
+    ["Total: €600.00", { vatPct: 0, vatAmount: 0, grossTotal: 60000 }],
+  ])("ends its calculation with %s", async (expectedLabel, fields) => {
+    await renderDocument({ status: "sent", ...fields });
 
-    expect(screen.getByLabelText("Total: €714.00")).toBeOnTheScreen();
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   test("leads from an accepted quote to the job's first appointment", async () => {

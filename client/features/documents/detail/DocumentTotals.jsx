@@ -45,7 +45,7 @@ export function GrossTotalRows({ document: { total, vatAmount, grossTotal, vatPc
           <KeyValueRow label={`VAT ${formatNumber(vatPct)}%`} value={formatMoney(vatAmount, currency)} />
         </>
       )}
-      <KeyValueRow label="Total" value={formatMoney(grossTotal, currency)} isTotal />
+      <KeyValueRow label={vatPct > 0 ? "Total with VAT" : "Total"} value={formatMoney(grossTotal, currency)} isTotal />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useFormatter } from "@/adapters/useFormatter";
 import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
-import { getDocumentStatusBadge } from "@/domain/documents/documentStatus";
+import { getDocumentStatusBadge, isUnpaid } from "@/domain/documents/documentStatus";
 import { LABELS_BY_KIND } from "@/domain/pdf/wording";
 import { useToday } from "@/store/clock";
 
@@ -24,16 +24,24 @@ function describeStatus({ kind, status, issuedAt, dueAt, paidAt }, formatDate) {
   return `Dated ${formatDate(issuedAt)}`;
 }
 
+/** @param {Document} document */
+function getAmountLabel(document) {
+  const labels = LABELS_BY_KIND[document.kind];
+  if (isUnpaid(document)) {
+    return labels.grossTotal;
+  }
+  return document.vatPct > 0 ? `${labels.kind} total with VAT` : `${labels.kind} total`;
+}
+
 /** @param {{ document: Document }} props */
 export function StatusCard({ document }) {
   const { formatMoney, formatDate } = useFormatter();
-  const labels = LABELS_BY_KIND[document.kind];
 
   return (
     <Card isInverse accessible className="gap-0.5 p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="caption" color="onInverseMuted">
-          {document.status === "sent" ? labels.grossTotal : `${labels.kind} total`}
+          {getAmountLabel(document)}
         </Text>
         <Badge {...getDocumentStatusBadge(document, useToday())} />
       </View>
