@@ -21,7 +21,7 @@ test("600 customers from a file are searchable", async ({ page, owner }) => {
   await expect(getText(page, "Customer 599")).toBeVisible();
 });
 
-test("neither a retry nor importing a file again adds a customer", async ({ page, owner }) => {
+test("a retry after a lost response adds no customer twice", async ({ page, owner }) => {
   await signInUser(page, owner, "/customers/import");
   await dropNextResponse(page, "/customers/import");
   await chooseImportFile(page, getFixturePath("plain.csv"));
@@ -29,11 +29,20 @@ test("neither a retry nor importing a file again adds a customer", async ({ page
   await expect(getText(page, /The connection dropped/)).toBeVisible();
 
   await getButton(page, "Import 3 customers").click();
+
+  await expect(getText(page, "3 customers imported")).toBeVisible();
+  expect(await listCustomers(owner)).toHaveLength(3);
+});
+
+test("a file that was already imported has nothing to import", async ({ page, owner }) => {
+  await signInUser(page, owner, "/customers/import");
+  await chooseImportFile(page, getFixturePath("plain.csv"));
+  await getButton(page, "Import 3 customers").click();
   await getButton(page, "Import more").click();
+
   await chooseImportFile(page, getFixturePath("plain.csv"));
 
   await expect(getButton(page, "Nothing to import")).toBeDisabled();
-  expect(await listCustomers(owner)).toHaveLength(3);
 });
 
 test("a file with unknown headers is imported with the owner's mapping", async ({ page, owner }) => {
