@@ -11,7 +11,7 @@ import { getPlan, isSubscribed } from "./plans";
 
 const TRIAL_DAY_COUNT = 7;
 const TRIAL_LABEL = `Start ${TRIAL_DAY_COUNT}-day free trial`;
-const GENERAL_DESCRIPTION = { title: "Crewslate Pro", message: "Run your whole business, without limits." };
+const GENERAL_DESCRIPTION = { title: "Crewslate Pro", message: "Run your whole business, with no limits." };
 
 export const BILLING_PERIODS = {
   monthly: { label: "Monthly", unit: "month", monthCount: 1 },

@@ -14,8 +14,8 @@ test.each([
   ["jobs", "The free plan has room for 3 jobs."],
   ["staff", "The free plan has room for 1 staff member."],
   ["pushes", "The free plan sends 3 notifications a day."],
-  ["unknown", "Run your whole business, without limits."],
-  [undefined, "Run your whole business, without limits."],
+  ["unknown", "Run your whole business, with no limits."],
+  [undefined, "Run your whole business, with no limits."],
 ])("describes the limit %s", (limit, expectedMessage) => {
   expect(describeLimit(limit, FREE_LIMITS, { customers: 3, jobs: 40, staff: 1 }).message).toBe(expectedMessage);
 });

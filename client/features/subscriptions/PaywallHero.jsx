@@ -8,6 +8,15 @@ import { describeLimit, PRO_FEATURES } from "@/domain/subscriptions/paywall";
 import { useAppConfig } from "@/store/appConfig";
 import { useRecordCounts } from "@/store/plan";
 
+const MIN_LAST_LINE_WORD_COUNT = 3;
+
+/** Joins the last words with no-break spaces, so that a wrapped line never holds a single word. */
+function preventOrphan(text) {
+  const words = text.split(" ");
+  const lastWords = words.splice(-MIN_LAST_LINE_WORD_COUNT);
+  return [...words, lastWords.join("\u00a0")].join(" ");
+}
+
 /** `isCompact` leaves room for the offers on a short screen. */
 export function PaywallHero({ limit, isCompact }) {
   const { title, message } = describeLimit(limit, useAppConfig()?.freeLimits, useRecordCounts());
@@ -19,7 +28,7 @@ export function PaywallHero({ limit, isCompact }) {
         <Text variant={isCompact ? "title" : "display"} color="onInverse" role="heading">
           {title}
         </Text>
-        <Text color="onInverseMuted">{message}</Text>
+        <Text color="onInverseMuted">{preventOrphan(message)}</Text>
       </View>
       <View className={isCompact ? "gap-1" : "gap-2.5"}>
         {PRO_FEATURES.map((feature) => (
