@@ -1,9 +1,10 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
 import { ApiError } from "@/api/errors";
 import { startTrial } from "@/api/subscriptions";
 import { showToast } from "@/components/overlays/toast";
+import { useExclusiveTask } from "@/components/useExclusiveTask";
 import { describeError } from "@/domain/errorMessages";
 import { getPlan, hasPaidPeriod } from "@/domain/subscriptions/plans";
 import { useRuntime } from "@/store/runtime";
@@ -35,15 +36,10 @@ export function useBillingActions({ onUpgrade, onCancel } = {}) {
   const isOffline = useIsOffline();
   const [runningAction, setRunningAction] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
-  // A second tap can arrive before `runningAction` has rendered.
-  const isRunningRef = useRef(false);
+  const { runTask } = useExclusiveTask();
 
   async function runBillingAction(actionName, performAction) {
-    if (isRunningRef.current) {
-      return;
-    }
     const messages = ACTION_MESSAGES[actionName];
-    isRunningRef.current = true;
     setRunningAction(actionName);
     setErrorMessage(null);
     try {
@@ -55,7 +51,6 @@ export function useBillingActions({ onUpgrade, onCancel } = {}) {
     } catch (error) {
       setErrorMessage(error instanceof ApiError ? describeError(error, ERROR_MESSAGES) : messages.storeError);
     } finally {
-      isRunningRef.current = false;
       setRunningAction(null);
     }
   }
@@ -101,8 +96,8 @@ export function useBillingActions({ onUpgrade, onCancel } = {}) {
     runningAction,
     errorMessage,
     isActivationPending: hasPendingReceipts && runningAction === null,
-    purchasePlan: (planId) => runBillingAction("purchase", () => purchasePlan(planId)),
-    restorePurchase: () => runBillingAction("restore", restorePurchase),
-    activatePurchase: () => runBillingAction("purchase", activatePurchase),
+    purchasePlan: (planId) => runTask(() => runBillingAction("purchase", () => purchasePlan(planId))),
+    restorePurchase: () => runTask(() => runBillingAction("restore", restorePurchase)),
+    activatePurchase: () => runTask(() => runBillingAction("purchase", activatePurchase)),
   };
 }

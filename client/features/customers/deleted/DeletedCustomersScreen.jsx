@@ -78,7 +78,7 @@ function useDeletedCustomers() {
   const { data, error, refreshResource } = useServerResource("deletedCustomers", fetchResource, { refreshKey: cursor });
   const customersById = useRecordsById("customers");
   // The cached list still has a customer that has just been restored.
-  const customers = useMemo(() => data?.filter(({ id }) => !customersById.get(id)), [data, customersById]);
+  const customers = useMemo(() => data?.filter(({ id }) => !customersById.has(id)), [data, customersById]);
 
   return { customers, error, refreshResource };
 }

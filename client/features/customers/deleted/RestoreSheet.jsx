@@ -12,6 +12,7 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { showToast } from "@/components/overlays/toast";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
 import { describeRecordCounts } from "@/domain/customers/customerRecordCounts";
+import { getDistinctCompany } from "@/domain/customers/customers";
 import { describeError } from "@/domain/errorMessages";
 import { openPaywall, usePlanLimit } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
@@ -26,13 +27,14 @@ const ERROR_MESSAGES = {
 /** @param {{ customer: import("@/api/schema").components["schemas"]["DeletedCustomer"] }} props */
 export function RestoreSheet({ customer, ...sheetProps }) {
   const { formatDate } = useFormatter();
-  const { name, company, counts, deletedAt, erasesAt } = customer;
+  const { name, counts, deletedAt, erasesAt } = customer;
+  const company = getDistinctCompany(customer);
   const childrenText = describeRecordCounts(counts);
 
   return (
     <Sheet {...sheetProps} title={name}>
       <RowGroup>
-        {company && company !== name && <ListRow leading={<IconTile icon="business-outline" />} title={company} />}
+        {company && <ListRow leading={<IconTile icon="business-outline" />} title={company} />}
         <ListRow
           leading={<IconTile icon="arrow-undo-outline" tone="success" />}
           title="What comes back"

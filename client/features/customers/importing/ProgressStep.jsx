@@ -1,12 +1,13 @@
-import { View } from "react-native";
-
 import { EmptyState } from "@/components/EmptyState";
 import { ScrollContent } from "@/components/layout/ScrollContent";
+import { ProgressBar } from "@/components/ProgressBar";
 import { Text } from "@/components/Text";
 import { useRecordsById } from "@/store/records";
 import { formatCount } from "@/utils/text";
 
 import { StepScreen } from "./StepScreen";
+
+const MIN_VISIBLE_SHARE = 0.03;
 
 /**
  * The upload is the first half of the bar, and the customers' arrival through the change feed the second.
@@ -16,7 +17,7 @@ import { StepScreen } from "./StepScreen";
 export function ProgressStep({ flow }) {
   const customersById = useRecordsById("customers");
   const customers = flow.listSelectedCustomers();
-  const arrivedCount = customers.filter(({ id }) => customersById.get(id)).length;
+  const arrivedCount = customers.filter(({ id }) => customersById.has(id)).length;
   const percentage = Math.round(50 * (flow.uploadedShare + arrivedCount / customers.length));
   const uploadText = flow.uploadedShare < 1 ? "Sending…" : "Saving…";
 
@@ -28,17 +29,15 @@ export function ProgressStep({ flow }) {
           title={`Importing ${formatCount(customers.length, "customer")}`}
           message="Keep Crewslate open for a moment."
         >
-          <View
+          <ProgressBar
+            share={Math.max(percentage / 100, MIN_VISIBLE_SHARE)}
             accessible
             role="progressbar"
             aria-label="Import progress"
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={percentage}
-            className="h-2 overflow-hidden rounded-full bg-surface-variant"
-          >
-            <View className="h-2 min-w-2 rounded-full bg-accent" style={{ width: `${percentage}%` }} />
-          </View>
+          />
           <Text variant="caption" color="textMuted" className="text-center">
             {arrivedCount > 0 ? `${arrivedCount} of ${customers.length} on this phone` : uploadText}
           </Text>

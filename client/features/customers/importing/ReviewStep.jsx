@@ -70,7 +70,7 @@ function ReviewActions({ flow }) {
   const upgradeAndImport = useUpgrade(flow.startImport);
   const selectedCount = flow.selectedRowNumbers.size;
   // After a lost response, the stored customers already count against the limit, and the retry adds none.
-  const countAdditions = () => flow.listSelectedCustomers().filter(({ id }) => !customersById.get(id)).length;
+  const countAdditions = () => flow.listSelectedCustomers().filter(({ id }) => !customersById.has(id)).length;
 
   if (remainingCapacity === Infinity || countAdditions() <= remainingCapacity) {
     return (

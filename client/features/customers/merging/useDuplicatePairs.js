@@ -23,7 +23,7 @@ export function useDuplicatePairs() {
   const [dismissedPairs, pairs] = useMemo(() => {
     const dismissedIdSet = new Set(dismissedIds);
     const indexedPairs = duplicateIndex ? getPairs(duplicateIndex) : [];
-    const currentPairs = indexedPairs.filter(({ customers }) => customers.every(({ id }) => customersById.get(id)));
+    const currentPairs = indexedPairs.filter(({ customers }) => customers.every(({ id }) => customersById.has(id)));
     return partition(currentPairs, ({ id }) => dismissedIdSet.has(id));
   }, [duplicateIndex, customersById, dismissedIds]);
 
