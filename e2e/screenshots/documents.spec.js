@@ -1,3 +1,5 @@
+import { getShownContent } from "@/domain/documents/documentDrafts";
+
 import { logInDemoOwner } from "../support/account";
 import { fillFields, getButton, getText, openTab, signInUser } from "../support/app";
 import { captureScreen, captureSheet } from "../support/captureScreen";
@@ -6,6 +8,15 @@ import { expect, test } from "../support/fixtures";
 import { createCustomerJob, createStaffAccount } from "../support/records";
 
 const LONG_NAME = "Wohnungseigentümergemeinschaft Am Alten Wasserturm 112 bis 118";
+
+/** Sends a new document, applies `statusChange` to it, and resolves to its path. */
+async function createFrozenDocument(owner, job, kind, statusChange) {
+  const draft = await createDraft(owner, job, { kind, issuedAt: "2026-12-07", dueAt: "2026-12-21" });
+  const documentPath = `/documents/${draft.id}`;
+  await owner.post(`${documentPath}/status`, { status: "sent", shownContent: getShownContent(draft) });
+  await owner.post(`${documentPath}/status`, statusChange);
+  return documentPath;
+}
 
 test("document list", async ({ page }) => {
   await signInUser(page, await logInDemoOwner());
@@ -82,6 +93,28 @@ test("document editor", async ({ page, owner }) => {
   await getButton(page, "Share PDF").click();
   await expect(getButton(page, "Mark as sent")).toBeVisible();
   await captureScreen(page, "documents-sent-dialog");
+});
+
+test("accepted, paid and void documents", async ({ page, owner }) => {
+  await completeBusinessProfile(owner);
+  const job = await createCustomerJob(owner);
+  const quotePath = await createFrozenDocument(owner, job, "quote", { status: "accepted" });
+  const paidPath = await createFrozenDocument(owner, job, "invoice", { status: "paid", paidAt: "2026-12-18" });
+  const voidPath = await createFrozenDocument(owner, job, "invoice", { status: "void" });
+  await signInUser(page, owner, quotePath);
+  await expect(getText(page, "Accepted")).toBeVisible();
+  await captureScreen(page, "documents-quote-accepted");
+
+  await page.goto(paidPath);
+  await expect(getText(page, "Paid")).toBeVisible();
+  await captureScreen(page, "documents-invoice-paid");
+
+  await getText(page, /can't be edited/).scrollIntoViewIfNeeded();
+  await captureScreen(page, "documents-invoice-paid-totals");
+
+  await page.goto(voidPath);
+  await expect(getText(page, "Void")).toBeVisible();
+  await captureScreen(page, "documents-invoice-void");
 });
 
 test("document with long names and large amounts", async ({ page, owner }) => {
