@@ -26,6 +26,7 @@ export function HistoryRow({ entry: { type, record, time }, onOpenNote }) {
   }
 }
 
+/** @param {{ note: import("@/api/schema").components["schemas"]["CustomerNoteResponse"] }} props */
 function NoteRow({ note, dayText, onPress }) {
   return (
     <Pressable role="button" onPress={onPress} className="flex-row gap-3 px-3.5 py-3 active:bg-surface-variant">

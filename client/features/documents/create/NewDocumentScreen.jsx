@@ -20,6 +20,8 @@ import { HourlyRateForm } from "./HourlyRateForm";
 import { InvoiceSourceChoice } from "./InvoiceSourceChoice";
 import { JobChoice } from "./JobChoice";
 
+/** @typedef {import("@/api/schema").components["schemas"]} Schemas */
+
 const CENTS_PATTERN = /^\d{1,9}$/;
 
 /**
@@ -49,6 +51,7 @@ export function NewDocumentScreen() {
   );
 }
 
+/** @param {{ job: Schemas["JobResponse"], customer: Schemas["CustomerResponse"] }} props */
 function NewDocumentSteps({ job, customer, kind, rate, quoteId }) {
   const business = useBusiness();
   const documents = sortNewestFirst(useRecordsWhere("documents", "jobId", job.id));
