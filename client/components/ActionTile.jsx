@@ -11,7 +11,7 @@ export function ActionTile({ label, icon, isDisabled = false, onPress }) {
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className="min-h-[60px] flex-1 items-center gap-1 rounded-button border border-control-border bg-surface px-1 py-2 active:bg-surface-variant"
+      className="min-h-[60px] flex-1 items-center gap-1 rounded-button border border-control-border bg-surface px-px py-2 active:bg-surface-variant"
     >
       <Icon name={icon} size={21} color={isDisabled ? "outline" : "accentText"} />
       <Text

@@ -77,7 +77,7 @@ function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = 
     >
       {title && (
         <View className={`-mb-1 flex-row items-center ${isFullHeight ? "pl-4 pr-2" : "-mr-2"}`}>
-          <Text variant="title" role="heading" numberOfLines={2} className="flex-1 py-2">
+          <Text variant="title" role="heading" numberOfLines={2} className="my-2 flex-1">
             {title}
           </Text>
           <IconButton icon="close" label="Close sheet" variant="plain" onPress={requestClose} />
