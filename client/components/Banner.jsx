@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import { TONES } from "@/config/theme";
 
 import { Icon } from "./Icon";
+import { MotionView } from "./MotionView";
 import { Text } from "./Text";
 import { useColors } from "./theme/useColors";
 
@@ -30,12 +31,12 @@ export function Banner({ message, icon = "information-circle-outline", tone = "a
 
   return onPress ? (
     <Pressable role="button" onPress={() => onPress()} className="active:opacity-60">
-      {content}
+      <MotionView animation="fadeIn">{content}</MotionView>
     </Pressable>
   ) : (
-    <View accessible role={tone === "danger" ? "alert" : "status"} aria-live="polite">
+    <MotionView animation="fadeIn" accessible role={tone === "danger" ? "alert" : "status"} aria-live="polite">
       {content}
-    </View>
+    </MotionView>
   );
 }
 

@@ -95,3 +95,5 @@ export const TEXT_SIZES = {
 export const RADII = { input: 12, button: 14, card: 16, sheet: 28 };
 
 export const SCREEN_PADDING = 16;
+
+export const MOTION_DURATION_MS = 200;

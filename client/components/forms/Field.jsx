@@ -1,5 +1,6 @@
 import { FormControl } from "@gluestack-ui/themed";
 
+import { MotionView } from "../MotionView";
 import { Text } from "../Text";
 
 /** The label above a control, and its `error` or `hint` below. */
@@ -11,9 +12,11 @@ export function Field({ label, isRequired = false, error, hint, children }) {
       </Text>
       {children}
       {error && (
-        <Text variant="caption" color="danger" role="alert" accessibilityLiveRegion="polite" className="px-0.5">
-          {error}
-        </Text>
+        <MotionView animation="fadeIn">
+          <Text variant="caption" color="danger" role="alert" accessibilityLiveRegion="polite" className="px-0.5">
+            {error}
+          </Text>
+        </MotionView>
       )}
       {Boolean(hint) && !error && (
         <Text variant="caption" color="textMuted" className="px-0.5">

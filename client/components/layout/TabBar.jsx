@@ -1,6 +1,7 @@
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "../Icon";
+import { MotionView } from "../MotionView";
 import { Text } from "../Text";
 
 const NARROW_LABEL_STYLE = { fontSize: 10 };
@@ -41,9 +42,12 @@ function Tab({ options: { title, iconName, tabBarBadge }, isSelected, onPress })
       onPress={onPress}
       className="flex-1 items-center gap-0.5 py-2 active:opacity-60"
     >
-      <View
-        className={`h-8 w-[54px] items-center justify-center rounded-2xl ${isSelected ? "bg-accent" : "bg-surface"}`}
-      >
+      <View className="h-8 w-[54px] items-center justify-center">
+        {isSelected && (
+          <MotionView animation="scaleIn" style={StyleSheet.absoluteFill}>
+            <View className="flex-1 rounded-2xl bg-accent" />
+          </MotionView>
+        )}
         <Icon
           name={isSelected ? iconName : `${iconName}-outline`}
           size={22}

@@ -1,11 +1,12 @@
 import range from "lodash/range";
 import { View } from "react-native";
 
+import { MotionView } from "../MotionView";
 import { RowGroup } from "./RowGroup";
 
 export function ListSkeleton({ rowCount = 6 }) {
   return (
-    <View accessible role="progressbar" aria-label="Loading">
+    <MotionView animation="pulse" accessible role="progressbar" aria-label="Loading">
       <RowGroup>
         {range(rowCount).map((index) => (
           <View key={index} className="h-16 flex-row items-center gap-3 px-3.5">
@@ -17,6 +18,6 @@ export function ListSkeleton({ rowCount = 6 }) {
           </View>
         ))}
       </RowGroup>
-    </View>
+    </MotionView>
   );
 }

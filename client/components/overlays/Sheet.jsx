@@ -6,7 +6,7 @@ import { Modalize } from "react-native-modalize";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADII, SCREEN_PADDING } from "@/config/theme";
+import { MOTION_DURATION_MS, RADII, SCREEN_PADDING } from "@/config/theme";
 
 import { measureFocusedInput } from "../forms/measureFocusedInput";
 import { IconButton } from "../IconButton";
@@ -15,7 +15,6 @@ import { useColors } from "../theme/useColors";
 import { useIsTopOverlay } from "./useIsTopOverlay";
 import { useModalizeVisibility } from "./useModalizeVisibility";
 
-const ANIMATION_DURATION_MS = 220;
 const TOP_MARGIN = 24;
 const INPUT_LABEL_HEIGHT = 40;
 
@@ -57,7 +56,7 @@ function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = 
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height - insets.top - TOP_MARGIN;
-  const animationConfig = { timing: { duration: useReducedMotion() ? 0 : ANIMATION_DURATION_MS } };
+  const animationConfig = { timing: { duration: useReducedMotion() ? 0 : MOTION_DURATION_MS } };
 
   // The keyboard shortens the sheet. The focused input goes to the top, which leaves most room for the button below it.
   function scrollToFocusedInput() {

@@ -1,13 +1,15 @@
 import { AlertDialog, AlertDialogBackdrop, AlertDialogContent } from "@gluestack-ui/themed";
 import { useEffect } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 import { Button } from "../Button";
+import { MotionView } from "../MotionView";
 import { Text } from "../Text";
 import { useIsTopOverlay } from "./useIsTopOverlay";
 
 const MAX_LARGE_TITLE_LENGTH = 48;
+const CONTENT_BOUNDS = { width: "100%", maxWidth: 380, maxHeight: "90%" };
 
 const useDialogStore = create(() => ({ request: null }));
 
@@ -37,27 +39,31 @@ export function DialogHost() {
 
   return (
     <AlertDialog isOpen onClose={() => settleRequest(false)}>
-      <AlertDialogBackdrop />
-      <AlertDialogContent role="alertdialog" aria-label={title}>
-        <ScrollView alwaysBounceVertical={false}>
-          <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? "figure" : "title"} weight="bold" role="heading">
-            {title}
-          </Text>
-          {message && (
-            <Text color="textSecondary" className="mt-2">
-              {message}
+      <MotionView animation="fadeIn" style={StyleSheet.absoluteFill}>
+        <AlertDialogBackdrop />
+      </MotionView>
+      <MotionView animation="slideIn" style={CONTENT_BOUNDS}>
+        <AlertDialogContent role="alertdialog" aria-label={title}>
+          <ScrollView alwaysBounceVertical={false}>
+            <Text variant={title.length > MAX_LARGE_TITLE_LENGTH ? "figure" : "title"} weight="bold" role="heading">
+              {title}
             </Text>
-          )}
-        </ScrollView>
-        <View className="mt-5 gap-2">
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? "danger" : "primary"}
-            onPress={() => settleRequest(true)}
-          />
-          <Button label={cancelLabel} variant="secondary" onPress={() => settleRequest(false)} />
-        </View>
-      </AlertDialogContent>
+            {message && (
+              <Text color="textSecondary" className="mt-2">
+                {message}
+              </Text>
+            )}
+          </ScrollView>
+          <View className="mt-5 gap-2">
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? "danger" : "primary"}
+              onPress={() => settleRequest(true)}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={() => settleRequest(false)} />
+          </View>
+        </AlertDialogContent>
+      </MotionView>
     </AlertDialog>
   );
 }

@@ -2,14 +2,15 @@ import { Toast } from "@gluestack-ui/themed";
 import { useFocusEffect } from "expo-router";
 import { useEffect } from "react";
 import { AccessibilityInfo, Keyboard, View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
 import { describeError } from "@/domain/errorMessages";
 
 import { Icon } from "../Icon";
+import { MotionView } from "../MotionView";
 import { Text } from "../Text";
+import { useHasOverlay } from "./useIsTopOverlay";
 
 const BASE_DURATION_MS = 1800;
 const DURATION_PER_CHARACTER_MS = 50;
@@ -59,8 +60,15 @@ export function ToastFooterOffset() {
 export function ToastHost() {
   const { toast, bottomOffset } = useToastStore();
   const bottom = useSafeAreaInsets().bottom + bottomOffset + (Keyboard.isVisible() ? Keyboard.metrics().height : 0);
+  const hasOverlay = useHasOverlay();
 
   useEffect(() => hideToast, []);
+  // An earlier toast would cover the fields of a sheet that opens.
+  useEffect(() => {
+    if (hasOverlay) {
+      hideToast();
+    }
+  }, [hasOverlay]);
   useEffect(() => {
     if (!toast) {
       return undefined;
@@ -73,14 +81,14 @@ export function ToastHost() {
   return (
     toast && (
       <View className="absolute inset-x-4 items-center" style={{ bottom, pointerEvents: "none" }}>
-        <Animated.View key={toast.message} entering={FadeInDown.duration(180)} style={{ maxWidth: "100%" }}>
+        <MotionView key={toast.message} animation="slideIn" style={{ maxWidth: "100%" }}>
           <Toast role="status">
             <Icon name={toast.icon} color="accent" />
             <Text weight="medium" color="onInverse" className="shrink">
               {toast.message}
             </Text>
           </Toast>
-        </Animated.View>
+        </MotionView>
       </View>
     )
   );

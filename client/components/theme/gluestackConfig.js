@@ -42,9 +42,7 @@ const buildComponentStyles = (colors) => ({
   AlertDialog: { width: "100%", height: "100%", alignItems: "center", justifyContent: "center", padding: 24 },
   AlertDialogBackdrop: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
   AlertDialogContent: {
-    width: "100%",
-    maxWidth: 380,
-    maxHeight: "90%",
+    flexShrink: 1,
     padding: 20,
     borderWidth: 1,
     borderRadius: RADII.sheet,

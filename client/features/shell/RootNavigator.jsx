@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { StackHeader } from "@/components/layout/StackHeader";
 import { RecordsGate } from "@/components/sync/RecordsGate";
@@ -10,6 +11,13 @@ const RECORD_ROUTE_NAMES = new Set([...SIGNED_IN_ROUTES, ...OWNER_ROUTES].map(({
 export function RootNavigator() {
   const isSignedIn = useUser() !== null;
   const isOwner = useIsOwner();
+  const isMotionReduced = useReducedMotion();
+
+  // A native modal presentation would cover the sheets, dialogs and toasts, so a modal differs only in its animation.
+  function renderScreen({ name, isModal }) {
+    const animation = isModal ? "slide_from_bottom" : "default";
+    return <Stack.Screen key={name} name={name} options={{ animation: isMotionReduced ? "fade" : animation }} />;
+  }
 
   return (
     <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
@@ -24,11 +32,6 @@ export function RootNavigator() {
       <Stack.Protected guard={isOwner}>{OWNER_ROUTES.map(renderScreen)}</Stack.Protected>
     </Stack>
   );
-}
-
-// A native modal presentation would cover the sheets, dialogs and toasts, so a modal differs only in its animation.
-function renderScreen({ name, isModal }) {
-  return <Stack.Screen key={name} name={name} options={isModal ? { animation: "slide_from_bottom" } : undefined} />;
 }
 
 function renderScreenLayout({ route, children }) {
