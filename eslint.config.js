@@ -59,7 +59,8 @@ module.exports = defineConfig([
     files: ["client/**/*.{js,jsx}"],
     ignores: [...TEST_FILES, "client/dev/**", "client/*.config.js"],
     rules: {
-      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // The SCC pre-pass ignores `ignoreExternal`, and makes this rule several times slower.
+      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       "import/no-restricted-paths": [
         "error",
         { basePath: __dirname, zones: [...layerZones, ...featureZones, entryZone] },

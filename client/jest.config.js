@@ -22,6 +22,8 @@ function buildPlatformProject(platform) {
 module.exports = {
   // The first test of a cold run waits for Babel to transform the libraries.
   testTimeout: 300_000,
+  // The default leaves one core idle, which on two cores doubles the duration.
+  maxWorkers: "100%",
   projects: [
     {
       displayName: "logic",
