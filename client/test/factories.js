@@ -1,15 +1,16 @@
 /** Records as the API returns them to an owner. */
 
 import mapValues from "lodash/mapValues";
-import { randomUUID } from "node:crypto";
 
 import { RecordMap } from "@/domain/RecordMap";
 import { createEmptyRecords } from "@/sync/collections";
 
+import { createId } from "./ids";
+
 const CREATED_AT = "2027-03-01T09:00:00Z";
 
 function buildRecord(fields, overrides) {
-  return { id: randomUUID(), createdAt: CREATED_AT, updatedAt: CREATED_AT, ...fields, ...overrides };
+  return { id: createId(), createdAt: CREATED_AT, updatedAt: CREATED_AT, ...fields, ...overrides };
 }
 
 export function buildBusiness(overrides) {
@@ -60,12 +61,12 @@ export function buildCustomer(overrides) {
 }
 
 export function buildCustomerNote(overrides) {
-  return buildRecord({ customerId: randomUUID(), text: "Called about the stairwell" }, overrides);
+  return buildRecord({ customerId: createId(), text: "Called about the stairwell" }, overrides);
 }
 
 export function buildJob(overrides) {
   const fields = {
-    customerId: randomUUID(),
+    customerId: createId(),
     title: "Stairwell lighting",
     projectType: "installation",
     status: "planned",
@@ -83,7 +84,7 @@ export function buildStaffMember(overrides) {
   const fields = {
     name: "Anna Becker",
     loginEmail: "anna.b@staff.crewslate.example",
-    authUid: randomUUID(),
+    authUid: createId(),
     email: null,
     hourlyCost: 2500,
     hourlyRate: 4000,
@@ -100,7 +101,7 @@ export function buildStaffMember(overrides) {
 
 export function buildAppointment(overrides) {
   const fields = {
-    jobId: randomUUID(),
+    jobId: createId(),
     staffIds: [],
     start: "2027-03-16T07:30:00Z",
     durationMin: 240,
@@ -111,7 +112,7 @@ export function buildAppointment(overrides) {
 }
 
 export function buildTimeEntry(overrides) {
-  const fields = { jobId: randomUUID(), staffId: null, date: "2027-03-15", hours: 2.5, note: null, hourlyCost: 2500 };
+  const fields = { jobId: createId(), staffId: null, date: "2027-03-15", hours: 2.5, note: null, hourlyCost: 2500 };
   return buildRecord(fields, overrides);
 }
 
@@ -119,8 +120,8 @@ export function buildTimeEntry(overrides) {
 export function buildDocument(overrides) {
   const { name, address, email, phone, taxId, paymentDetails } = buildBusiness();
   const fields = {
-    jobId: randomUUID(),
-    customerId: randomUUID(),
+    jobId: createId(),
+    customerId: createId(),
     kind: "invoice",
     number: "INV-2027-001",
     status: "draft",

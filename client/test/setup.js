@@ -11,7 +11,7 @@ jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => false,
 }));
-jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("./ids").createId }));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 // FlashList renders the rows that fit its measured size. Its own `jestSetup` mocks the same module, but also replaces
 // `FlashList` with an export that this version does not have.

@@ -1,11 +1,10 @@
 /** The real sync engine and API client, on the fake server and in-memory storage. */
 
-import { randomUUID } from "node:crypto";
-
 import { createApiClient } from "@/api/client";
 import { createSyncEngine } from "@/sync/engine";
 
 import { createFakeServer } from "./fakeServer";
+import { createId } from "./ids";
 import { createMemoryStorage } from "./memoryStorage";
 
 /** Resolves to a device that has read `storage` and sent no request. Pass a device to restart it. */
@@ -20,7 +19,7 @@ export async function startDevice({
   apiClient.defaults.adapter = server.handleAxiosRequest;
   const device = { server, storage, userId, getDeviceTime };
   const onChange = (state) => Object.assign(device, state);
-  device.engine = createSyncEngine({ apiClient, storage, userId, createId: randomUUID, onChange, getDeviceTime });
+  device.engine = createSyncEngine({ apiClient, storage, userId, createId, onChange, getDeviceTime });
   device.loadError = await device.engine.loadStoredState().catch((error) => error);
   return device;
 }
