@@ -149,6 +149,16 @@ test("the calendar shows the day of the saved appointment", async () => {
   expect(screen.getByText("Wednesday 7 April · 1 appointment")).toBeOnTheScreen();
 });
 
+test("the picker's search text becomes the new job's title", async () => {
+  await renderApp("/appointments/new");
+  await pressButton("Job: Choose a job");
+  await fillField("Search jobs", "socket & switch");
+
+  await pressButton("New job");
+
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("Socket & switch");
+});
+
 test("coming back from the job form selects its job and keeps the date", async () => {
   const { server } = await renderApp("/appointments/new?date=2027-03-23", records);
   await pressButton("Job: Choose a job");

@@ -35,7 +35,7 @@ export function JobField() {
 
   const addAction = {
     label: "New job",
-    onPress: (query = "") => openCreateForm(`/jobs/new?returnTo=${pathname}&query=${encodeURIComponent(query)}`),
+    onPress: (query) => openCreateForm(`/jobs/new?returnTo=${pathname}&query=${encodeURIComponent(query)}`),
   };
 
   return <JobPickerField addAction={addAction} onSelect={selectJob} />;

@@ -32,7 +32,7 @@ export function CustomerField() {
 
   const addAction = {
     label: "New customer",
-    onPress: (query = "") => openCreateForm(`/customers/new?returnTo=${pathname}&query=${encodeURIComponent(query)}`),
+    onPress: (query) => openCreateForm(`/customers/new?returnTo=${pathname}&query=${encodeURIComponent(query)}`),
   };
   return (
     <>
