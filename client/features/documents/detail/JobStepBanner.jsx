@@ -5,7 +5,7 @@ import { runWithFeedback } from "@/components/overlays/toast";
 import { isInvoiced } from "@/domain/documents/documentStatus";
 import { isJobOpen } from "@/domain/jobs/jobs";
 import { useRecord, useRecordsWhere } from "@/store/records";
-import { useRuntime } from "@/store/runtime";
+import { useJobUpdate } from "@/store/useJobUpdate";
 
 /**
  * Offers the job's next step: an appointment after an accepted quote, and completion after a sent invoice.
@@ -14,14 +14,9 @@ import { useRuntime } from "@/store/runtime";
  */
 export function JobStepBanner({ document }) {
   const { jobId, status } = document;
-  const { updateRecord } = useRuntime();
+  const updateJob = useJobUpdate(jobId);
   const job = useRecord("jobs", jobId);
   const hasAppointments = useRecordsWhere("appointments", "jobId", jobId).length > 0;
-
-  function completeJob() {
-    const optimisticFields = { completedAt: new Date().toISOString() };
-    runWithFeedback(() => updateRecord("jobs", jobId, { status: "done" }, { optimisticFields }), "Job marked as done");
-  }
 
   if (job?.status === "planned" && status === "accepted" && !hasAppointments) {
     return (
@@ -39,7 +34,7 @@ export function JobStepBanner({ document }) {
         icon="construct-outline"
         message="This job is still open."
         actionLabel="Mark as done"
-        onPress={completeJob}
+        onPress={() => runWithFeedback(() => updateJob({ status: "done" }), "Job marked as done")}
       />
     );
   }

@@ -14,11 +14,11 @@ import { runWithFeedback } from "@/components/overlays/toast";
 import { useSheet } from "@/components/overlays/useSheet";
 import { getNextActionName } from "@/domain/jobs/jobProgress";
 import { useBusiness } from "@/store/records";
+import { useJobUpdate } from "@/store/useJobUpdate";
 
 import { NewTimeEntrySheet } from "../hours/NewTimeEntrySheet";
 import { PlannedHoursLines } from "../hours/PlannedHoursLines";
 import { PriceSuggestionSheets } from "../pricing/PriceSuggestionSheets";
-import { useJobUpdate } from "../useJobUpdate";
 import { buildJobActions } from "./jobActions";
 import { JobContactCard } from "./JobContactCard";
 import { JobDescription } from "./JobDescription";

@@ -4,8 +4,8 @@ import { closeScreen } from "@/components/layout/navigation";
 import { showToast } from "@/components/overlays/toast";
 import { DeletedRecordBanner, useEditedRecord } from "@/components/records/editedRecord";
 import { RecordNotFound } from "@/components/records/RecordNotFound";
+import { useJobUpdate } from "@/store/useJobUpdate";
 
-import { useJobUpdate } from "../useJobUpdate";
 import { JobForm } from "./JobForm";
 
 export function EditJobScreen() {

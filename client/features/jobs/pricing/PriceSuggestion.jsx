@@ -10,9 +10,9 @@ import { sumHours } from "@/domain/jobs/hours";
 import { findMarketRate, NEUTRAL_SCORE, suggestPrice } from "@/domain/jobs/pricing";
 import { MAX_CENTS } from "@/domain/validation";
 import { useBusiness } from "@/store/records";
+import { useJobUpdate } from "@/store/useJobUpdate";
 
 import { useMarketRates } from "../MarketRatesRefresh";
-import { useJobUpdate } from "../useJobUpdate";
 import { PriceReasoning } from "./PriceReasoning";
 
 /**
