@@ -1,6 +1,6 @@
 /** The response of `GET /dashboard` on 15 March 2027. */
 
-import { randomUUID } from "node:crypto";
+import { createId } from "./ids";
 
 /** `revenues` are those of the last months, ending with March. */
 export function buildTrend(revenues) {
@@ -13,7 +13,7 @@ export function buildTrend(revenues) {
 
 export function buildStaffRankingEntry(overrides) {
   return {
-    staffId: randomUUID(),
+    staffId: createId(),
     name: "Anna Becker",
     jobCount: 2,
     hours: 24.5,
@@ -26,7 +26,7 @@ export function buildStaffRankingEntry(overrides) {
 export function buildJobRankingEntry(overrides) {
   return {
     rank: 1,
-    jobId: randomUUID(),
+    jobId: createId(),
     isJobDeleted: false,
     title: "Wallbox",
     customerName: "Café Lumen",
