@@ -88,6 +88,14 @@ test("first job", async ({ page, owner }) => {
   await captureScreen(page, "jobs-price-no-market-data");
 });
 
+test("a planned job with logged hours", async ({ page, owner }) => {
+  const { job, member } = await createAssignedJob(owner);
+  await owner.post("/time-entries", { jobId: job.id, staffId: member.id, date: "2027-01-08", hours: 3 });
+  await signInUser(page, owner, `/jobs/${job.id}`);
+  await expect(getButton(page, /Mark as active/)).toBeVisible();
+  await captureScreen(page, "jobs-detail-started");
+});
+
 test("long names and large amounts", async ({ page, owner }) => {
   const { job } = await createAssignedJob(owner, {
     customer: { name: LONG_NAME },

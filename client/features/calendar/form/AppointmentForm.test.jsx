@@ -126,6 +126,30 @@ test.each([
   expect(screen.getByLabelText("Hours")).toHaveDisplayValue(hours);
 });
 
+describe("choosing a job with 8 planned hours", () => {
+  async function chooseJob() {
+    await pressButton("Job: Choose a job");
+    await pressButton(new RegExp(lighting.title));
+  }
+
+  test("sets the duration to them", async () => {
+    await renderApp("/appointments/new", records);
+
+    await chooseJob();
+
+    expect(screen.getByRole("radio", { name: "8 h" })).toBeChecked();
+  });
+
+  test("keeps a duration that the owner has chosen", async () => {
+    await renderApp("/appointments/new", records);
+    await pressControl("radio", "2 h");
+
+    await chooseJob();
+
+    expect(screen.getByRole("radio", { name: "2 h" })).toBeChecked();
+  });
+});
+
 test("saves a typed duration", async () => {
   const { server } = await renderApp(newUrl, records);
   await pressControl("radio", "Other");

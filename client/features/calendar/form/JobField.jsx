@@ -7,7 +7,7 @@ import { JobPickerField } from "@/components/records/JobPickerField";
 import { usePlanLimit } from "@/store/plan";
 import { getRecords, useRecord } from "@/store/records";
 
-import { listPlannedStaffIds } from "./appointmentSchema";
+import { buildDurationValues, getDefaultDurationMin, getDurationMin, listPlannedStaffIds } from "./appointmentSchema";
 
 /** Chooses a job, or opens the job form, which comes back with the `jobId` parameter. */
 export function JobField() {
@@ -17,12 +17,14 @@ export function JobField() {
   const job = useRecord("jobs", values.jobId);
   const { openCreateForm } = usePlanLimit("jobs");
 
-  /** The team follows the job's planned staff, unless the owner has chosen a different one. */
+  /** The team and the duration each follow the job's planned hours, unless the owner has chosen another value. */
   function selectJob(nextJob) {
     const { staff } = getRecords();
     const isPlannedTeam = xor(values.staffIds, listPlannedStaffIds(job, staff)).length === 0;
     const staffIds = isPlannedTeam ? listPlannedStaffIds(nextJob, staff) : values.staffIds;
-    setValues({ ...values, jobId: nextJob.id, staffIds });
+    const isPlannedDuration = getDurationMin(values) === getDefaultDurationMin(job);
+    const durationValues = isPlannedDuration ? buildDurationValues(getDefaultDurationMin(nextJob)) : {};
+    setValues({ ...values, ...durationValues, jobId: nextJob.id, staffIds });
   }
 
   const selectReturnedJob = useEffectEvent(() => {

@@ -46,10 +46,16 @@ export function buildFormValues({ jobId, start, durationMin, staffIds }) {
     jobId,
     date: toCalendarDate(start),
     time: format(start, "HH:mm"),
+    ...buildDurationValues(durationMin),
+    staffIds,
+  };
+}
+
+export function buildDurationValues(durationMin) {
+  return {
     durationPreset: DURATION_PRESETS_MIN.includes(durationMin) ? durationMin : CUSTOM_DURATION,
     hours: String(Math.floor(durationMin / 60)),
     minutes: String(durationMin % 60),
-    staffIds,
   };
 }
 

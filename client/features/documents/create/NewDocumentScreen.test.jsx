@@ -91,8 +91,8 @@ test("a job that is added from the Documents tab leads on to its draft", async (
   const { server } = await renderWithJob("/documents", { jobs: [] });
   await pressButton("New document");
   await pressButton(/Offer a price/);
+  await fillField("Search jobs", "Wallbox");
   await pressButton("New job");
-  await fillField("Title", "Wallbox");
   await pressButton(/^Customer:/);
   await pressButton(/Birgit Müller/);
 

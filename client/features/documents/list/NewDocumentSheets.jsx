@@ -34,7 +34,10 @@ export function NewDocumentSheets(kindSheetProps) {
     subtitle: KIND_DESCRIPTIONS[value],
     onPress: () => openSheet(value),
   }));
-  const addAction = { label: "New job", onPress: () => openCreateForm("/jobs/new?returnTo=/documents") };
+  const addAction = {
+    label: "New job",
+    onPress: (query) => openCreateForm(`/jobs/new?returnTo=/documents&query=${encodeURIComponent(query)}`),
+  };
 
   return (
     <>
