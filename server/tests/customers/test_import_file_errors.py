@@ -1,10 +1,12 @@
+import re
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
-from openpyxl.xml.constants import ARC_CONTENT_TYPES, ARC_SHARED_STRINGS, SHARED_STRINGS, SHEET_MAIN_NS
+from openpyxl.xml.constants import ARC_CONTENT_TYPES, ARC_SHARED_STRINGS, ARC_WORKBOOK, SHARED_STRINGS, SHEET_MAIN_NS
 
 from tests.customers.import_support import build_workbook, post_preview, preview_customers, save_workbook
+from tests.support.responses import get_error
 
 MEBIBYTE = 1024 * 1024
 SHEET_PART_NAME = "xl/worksheets/sheet1.xml"
@@ -19,8 +21,8 @@ def build_archive(content_by_name):
     return stream.getvalue()
 
 
-def read_workbook_parts():
-    with ZipFile(BytesIO(WORKBOOK)) as archive:
+def read_workbook_parts(workbook=WORKBOOK):
+    with ZipFile(BytesIO(workbook)) as archive:
         return {name: archive.read(name) for name in archive.namelist()}
 
 
@@ -46,6 +48,29 @@ def build_shared_string_workbook(strings, row_count=1, column_count=1):
     return build_archive(parts)
 
 
+def rename_part(workbook, old_name, new_name):
+    """Also updates the content type and the relationship that refer to the part."""
+    parts = read_workbook_parts(workbook)
+    parts[new_name] = parts.pop(old_name)
+    return build_archive({name: xml.replace(old_name.encode(), new_name.encode()) for name, xml in parts.items()})
+
+
+def build_workbook_with_rows_in_part(part_name, end_tag):
+    """Adds 200,000 cells, which openpyxl frees only in a worksheet."""
+    parts = read_workbook_parts(build_shared_string_workbook(["Petra"]))
+    rows = f'<row xmlns="{SHEET_MAIN_NS}">{"<c/>" * 1000}</row>'.encode() * 200
+    parts[part_name] = parts[part_name].replace(end_tag, rows + end_tag)
+    return build_archive(parts)
+
+
+def build_workbook_with_repeated_sheet(sheet_count):
+    """Every sheet refers to one part of 200 KB."""
+    parts = read_workbook_parts(replace_workbook_xml(b"Petra", b"x" * 200_000))
+    sheet = re.search(rb"<sheet .*?/>", parts[ARC_WORKBOOK])[0]
+    parts[ARC_WORKBOOK] = parts[ARC_WORKBOOK].replace(sheet, sheet * sheet_count)
+    return build_archive(parts)
+
+
 BAD_FILES = {
     "no bytes": (lambda: b"", "file_empty"),
     "only empty rows": (lambda: b"\r\n \r\n", "file_empty"),
@@ -65,6 +90,11 @@ BAD_FILES = {
         "file_too_large",
     ),
     "XML entity": (lambda: insert_workbook_xml(b'<!DOCTYPE a [<!ENTITY b "c">]>', b"<worksheet "), "file_unreadable"),
+    "XML default attribute": (
+        lambda: insert_workbook_xml(b'<!DOCTYPE a [<!ATTLIST c b CDATA "c">]>', b"<worksheet "),
+        "file_unreadable",
+    ),
+    "400 sheets in one part": (lambda: build_workbook_with_repeated_sheet(400), "file_too_large"),
     "400,001 shared strings": (lambda: build_shared_string_workbook(["Name"] * 400_001), "file_too_large"),
     "long string in each row": (lambda: build_shared_string_workbook(["x" * 30_000], row_count=700), "file_too_large"),
     "long string in each column": (
@@ -87,7 +117,7 @@ BAD_FILES = {
 async def test_bad_file_is_rejected_with_its_cause(owner_client, build_content, expected_code):
     response = await post_preview(owner_client, build_content())
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 @pytest.mark.parametrize("dimension", [b"A1:XFD1048576", b"A1:A1"])
@@ -95,3 +125,24 @@ async def test_declared_xlsx_dimension_is_ignored(owner_client, dimension):
     customers = await preview_customers(owner_client, replace_workbook_xml(b"A1:B2", dimension))
 
     assert customers == [{"name": "Petra", "phone": "030 1"}]
+
+
+@pytest.mark.parametrize("part_name", ["xl/media/sheet.xml", "xl/comments1.xml", "sheet.bin"])
+async def test_oversized_sheet_is_rejected_under_any_part_name(owner_client, part_name):
+    workbook = rename_part(insert_workbook_xml(b"<a/>" * 150_000, b"</worksheet>"), SHEET_PART_NAME, part_name)
+
+    assert get_error(await post_preview(owner_client, workbook)) == (422, "file_too_large")
+
+
+@pytest.mark.parametrize(("part_name", "end_tag"), [(ARC_SHARED_STRINGS, b"</sst>"), (ARC_WORKBOOK, b"</workbook>")])
+async def test_part_named_as_a_worksheet_has_the_limits_of_its_role(owner_client, part_name, end_tag):
+    workbook = rename_part(build_workbook_with_rows_in_part(part_name, end_tag), part_name, "xl/worksheets/other.xml")
+
+    assert get_error(await post_preview(owner_client, workbook)) == (422, "file_too_large")
+
+
+async def test_large_sheet_is_read_under_any_part_name(owner_client):
+    empty_rows = (b"<row>" + b"<c/>" * 1000 + b"</row>") * 150
+    workbook = rename_part(insert_workbook_xml(empty_rows, b"</sheetData>"), SHEET_PART_NAME, "xl/sheet1.xml")
+
+    assert await preview_customers(owner_client, workbook) == [{"name": "Petra", "phone": "030 1"}]

@@ -1,16 +1,13 @@
 from collections.abc import Iterator, Sequence
 from contextlib import closing
-from io import BytesIO
-from zipfile import ZipFile
 
-from openpyxl import load_workbook
 from openpyxl.cell import Cell, MergedCell
 from openpyxl.utils.escape import unescape
 from openpyxl.worksheet.worksheet import Worksheet
 
 from crewslate.customers.importing.limits import MAX_ROW_LENGTH, ImportFileError, check_limit
 from crewslate.customers.importing.tables import Table, TableRow, build_table, iterate_table_rows, score_rows
-from crewslate.customers.importing.xlsx_validation import validate_workbook
+from crewslate.customers.importing.xlsx_validation import load_validated_workbook
 
 _MAX_SEARCHED_SHEET_COUNT = 10
 
@@ -18,9 +15,7 @@ _MAX_SEARCHED_SHEET_COUNT = 10
 def read_xlsx_table(content: bytes) -> tuple[Table, list[str]]:
     """Return the visible sheet that most resembles a table of customers, and the names of the other sheets."""
     try:
-        with ZipFile(BytesIO(content)) as archive:
-            validate_workbook(archive)
-        with closing(load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)) as workbook:
+        with closing(load_validated_workbook(content)) as workbook:
             sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
             best_sheet = max(sheets[:_MAX_SEARCHED_SHEET_COUNT], key=lambda sheet: score_rows(_iterate_rows(sheet)))
             return build_table(_iterate_rows(best_sheet)), [sheet.title for sheet in sheets if sheet is not best_sheet]
