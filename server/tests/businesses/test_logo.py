@@ -9,6 +9,7 @@ from crewslate.businesses.logo_storage import delete_business_files
 from crewslate.core.errors import NotFoundError
 from tests.support.images import PNG_CONTENT, encode_image
 from tests.support.records import get_cursor
+from tests.support.responses import get_error
 
 PATH = "/businesses/me/logo"
 MEBIBYTE = 1024 * 1024
@@ -90,6 +91,13 @@ async def test_logo_at_both_limits_is_accepted(owner_client):
     [
         pytest.param(PNG_CONTENT.ljust(5 * MEBIBYTE + 1, b"\0"), "logo_too_large", id="over 5 MB"),
         pytest.param(encode_image(size=(5001, 5000), mode="1"), "logo_too_many_pixels", id="over 25 megapixels"),
+        pytest.param(encode_image("WEBP", (3001, 2000), method=0), "logo_too_many_pixels", id="WebP over 6 megapixels"),
+        pytest.param(encode_image("JPEG", (512, 512))[:-1000], "logo_not_an_image", id="truncated JPEG"),
+        pytest.param(
+            encode_image("JPEG", (3001, 2000), progressive=True),
+            "logo_too_many_pixels",
+            id="progressive JPEG over 6 megapixels",
+        ),
         pytest.param(b"", "logo_not_an_image", id="empty"),
         pytest.param(b"<svg></svg>", "logo_not_an_image", id="SVG"),
         pytest.param(encode_image("TIFF"), "logo_not_an_image", id="TIFF"),
@@ -99,7 +107,7 @@ async def test_logo_at_both_limits_is_accepted(owner_client):
 async def test_invalid_logo_gets_its_error_code(owner_client, content, expected_code):
     response = await put_logo(owner_client, content)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_rejected_upload_keeps_the_current_logo(owner_client):
