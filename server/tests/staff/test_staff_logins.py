@@ -58,3 +58,12 @@ async def test_reactivation_enables_the_login(owner_client, anonymous_client, me
     await patch_record(owner_client, f"/staff/{member['id']}", active=True)
 
     assert (await post_login(anonymous_client, member)).status_code == 200
+
+
+async def test_regenerated_password_signs_in_after_ten_wrong_passwords(owner_client, anonymous_client, member):
+    for _ in range(10):
+        await post_login(anonymous_client, member | {"password": "incorrect"})
+
+    credentials = (await owner_client.post(f"/staff/{member['id']}/password")).json()
+
+    assert (await post_login(anonymous_client, credentials)).status_code == 200

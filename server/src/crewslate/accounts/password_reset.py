@@ -10,7 +10,7 @@ from crewslate.accounts.credentials import replace_password
 from crewslate.accounts.models import PasswordCode, User
 from crewslate.accounts.passwords import hash_password
 from crewslate.accounts.schemas import PasswordResetConfirmation, SessionResponse
-from crewslate.accounts.service import build_login_throttle_key, find_owner
+from crewslate.accounts.service import find_owner
 from crewslate.accounts.sessions import start_session
 from crewslate.accounts.throttle import count_attempt, reset_attempts
 from crewslate.core.context import Adapters
@@ -79,7 +79,6 @@ async def redeem_code(settings: Settings, adapters: Adapters, payload: PasswordR
         user = _require_code_user(await transaction.session.scalar(user_query))
         await replace_password(transaction, user.id, password_hash)
         await reset_attempts(transaction.session, throttle_key)
-        await reset_attempts(transaction.session, build_login_throttle_key(user.email))
         return start_session(settings, transaction.session, user, transaction.now)
 
 
