@@ -65,6 +65,12 @@ async def test_regenerated_password_revokes_the_code(code, anonymous_client, pro
     assert get_error(await redeem_code(anonymous_client, LOGIN, code)) == (422, "invalid_code")
 
 
+async def test_corrected_address_revokes_the_code(code, anonymous_client, pro_client, member):
+    await patch_record(pro_client, f"/staff/{member['id']}", email="anna.becker@example.com")
+
+    assert (await redeem_code(anonymous_client, LOGIN, code)).status_code == 422
+
+
 async def test_31st_invitation_returns_429(pro_client, member):
     responses = [await post_invitation(pro_client, member) for _ in range(31)]
 

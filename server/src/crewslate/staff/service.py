@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from sqlalchemy.exc import IntegrityError
 
+from crewslate.accounts.codes import revoke_code
 from crewslate.accounts.credentials import set_login_active
 from crewslate.accounts.models import User
 from crewslate.core.errors import ConflictError
@@ -33,12 +34,15 @@ async def create_staff_member(
 
 
 async def update_staff_member(transaction: Transaction, member: StaffMember, payload: StaffUpdate) -> None:
-    if "active" not in apply_update(transaction, member, payload):
-        return
-    if member.active:
-        with transaction.session.no_autoflush:  # A flush would count `member` among the active staff already.
-            await check_plan_limit(transaction, "staff")
-    await set_login_active(transaction, member.auth_uid, member.active)
+    previous_values = apply_update(transaction, member, payload)
+    if "active" in previous_values:
+        if member.active:
+            with transaction.session.no_autoflush:  # A flush would count `member` among the active staff already.
+                await check_plan_limit(transaction, "staff")
+        await set_login_active(transaction, member.auth_uid, member.active)
+    if "email" in previous_values:
+        # An invitation to a mistyped address has reached another person.
+        await revoke_code(transaction, member.auth_uid)
 
 
 async def deactivate_staff_member(transaction: Transaction, member: StaffMember) -> None:
