@@ -3,6 +3,7 @@ from contextlib import AsyncExitStack
 from dataclasses import replace
 from datetime import UTC, datetime
 
+import asyncpg
 import httpx
 import pytest
 from hypothesis import settings as hypothesis_settings
@@ -42,6 +43,15 @@ def pytest_sessionstart():
 @pytest.fixture(scope="session")
 async def database_url():
     async with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def empty_database_url():
+    async with create_temporary_database() as url:
+        connection = await asyncpg.connect(url)
+        await connection.execute("DROP SCHEMA public CASCADE")
+        await connection.close()
         yield url
 
 

@@ -44,6 +44,13 @@ async def test_set_plan_names_an_unknown_owner():
     assert message == "no owner has the e-mail address nobody@example.com"
 
 
+@pytest.mark.parametrize("last_date", ["2020-01-01", "9999-12-31"])
+async def test_set_plan_names_a_date_outside_its_range(owner_client, last_date):
+    message = await run_command("set-plan", OWNER_EMAIL, "pro", "--until", last_date)
+
+    assert message == f"--until must be between today and 2199-12-31, got {last_date}"
+
+
 async def test_missing_setting_is_one_line(monkeypatch):
     monkeypatch.delenv("DATABASE_URL")
 
@@ -56,3 +63,9 @@ async def test_unreachable_database_is_named_without_its_password(monkeypatch, u
     message = await run_command("reset-sync")
 
     assert message.startswith(f"Cannot connect to PostgreSQL at postgresql://app:***@127.0.0.1:{unused_tcp_port}/")
+
+
+async def test_database_without_a_schema_names_the_migration_command(monkeypatch, empty_database_url):
+    monkeypatch.setenv("DATABASE_URL", empty_database_url)
+
+    assert await run_command("reset-sync") == "The database at DATABASE_URL has no schema. Run `alembic upgrade head`."

@@ -13,6 +13,8 @@ from crewslate.core.context import StorageAdapters
 from crewslate.core.errors import InvalidInputError, NotFoundError
 from crewslate.records.transaction import open_tenant_transaction
 
+MAX_PLAN_DATE = date(2199, 12, 31)
+
 
 async def set_plan(adapters: StorageAdapters, owner_email: str, last_pro_date: date | None) -> None:
     """Grant the pro plan through `last_pro_date` in the business's time zone. None returns it to the free plan."""
@@ -22,8 +24,8 @@ async def set_plan(adapters: StorageAdapters, owner_email: str, last_pro_date: d
 
     async with open_tenant_transaction(adapters, owner.business_id) as transaction:
         business = transaction.business
-        if last_pro_date and last_pro_date < business.get_local_date(transaction.now):
-            raise InvalidInputError(f"--until must not be in the past, got {last_pro_date}")
+        if last_pro_date and not business.get_local_date(transaction.now) <= last_pro_date <= MAX_PLAN_DATE:
+            raise InvalidInputError(f"--until must be between today and {MAX_PLAN_DATE}, got {last_pro_date}")
         business.plan_renews_at = _get_end_of_day(last_pro_date, business.time_zone) if last_pro_date else None
         # A granted plan does not renew by itself, and it replaces a running trial.
         business.cancel_at_period_end = True

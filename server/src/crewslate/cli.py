@@ -13,6 +13,7 @@ from crewslate.core.context import StorageAdapters
 from crewslate.core.database import Database, create_engine, exit_on_connection_error
 from crewslate.core.errors import ApiError
 from crewslate.core.settings import DatabaseSettings, load_settings
+from crewslate.core.startup import check_database
 
 
 def main(argv: list[str] | None = None) -> None:
@@ -22,6 +23,7 @@ def main(argv: list[str] | None = None) -> None:
         return
 
     database_url = load_settings(DatabaseSettings).database_url
+    check_database(database_url)
     try:
         with exit_on_connection_error(database_url):
             print(asyncio.run(_run_database_command(database_url, arguments)))
