@@ -137,12 +137,17 @@ async def test_preview_returns_the_customer_that_the_merge_stores(owner_client, 
     assert preview["customer"] == (await post_merge(owner_client, kept_customer, other_customer)).json()
 
 
-async def test_preview_counts_what_moves_and_writes_nothing(owner_client, kept_customer, customer_with_history):
-    cursor = await get_cursor(owner_client)
-
+async def test_preview_counts_the_records_that_move(owner_client, kept_customer, customer_with_history):
     response = await post_merge(owner_client, kept_customer, customer_with_history, "merge/preview")
 
     assert response.json()["counts"] == {"jobCount": 1, "quoteCount": 1, "invoiceCount": 0, "noteCount": 1}
+
+
+async def test_preview_writes_nothing(owner_client, kept_customer, customer_with_history):
+    cursor = await get_cursor(owner_client)
+
+    (await post_merge(owner_client, kept_customer, customer_with_history, "merge/preview")).raise_for_status()
+
     assert await get_cursor(owner_client) == cursor
 
 

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
-from tests.support.accounts import log_in_client
+import pytest
+
 from tests.support.records import (
     build_idempotency_header,
     create_customer,
@@ -119,24 +120,40 @@ async def test_replayed_restore_does_not_undo_a_later_deletion(owner_client, del
     assert (await post_restore(owner_client, deleted_customer, headers)).status_code == 410
 
 
-async def test_customer_is_not_restorable_after_30_days(owner_client, clock, deleted_customer):
+@pytest.fixture
+def expired_customer(clock, deleted_customer):
     clock.advance_time(timedelta(days=30))
-    await log_in_client(owner_client)
-
-    assert (await post_restore(owner_client, deleted_customer)).json()["code"] == "restore_expired"
-    assert (await get_json(owner_client, "/customers/deleted"))["items"] == []
+    return deleted_customer
 
 
-async def test_merged_customer_is_not_restorable(owner_client):
-    kept, other = await create_customers(owner_client, 2)
-    await owner_client.post(f"/customers/{kept['id']}/merge", json={"otherId": other["id"]})
+@pytest.fixture
+async def merged_customer(owner_client):
+    kept_customer, other_customer = await create_customers(owner_client, 2)
+    await owner_client.post(f"/customers/{kept_customer['id']}/merge", json={"otherId": other_customer["id"]})
+    return other_customer
 
-    assert (await post_restore(owner_client, other)).json()["code"] == "customer_merged"
-    assert (await get_json(owner_client, "/customers/deleted"))["items"] == []
+
+async def test_customer_is_not_restorable_after_30_days(owner_client, expired_customer):
+    assert (await post_restore(owner_client, expired_customer)).json()["code"] == "restore_expired"
 
 
-async def test_deleted_customer_is_invisible_to_another_tenant(other_tenant_client, deleted_customer):
+async def test_merged_customer_is_not_restorable(owner_client, merged_customer):
+    assert (await post_restore(owner_client, merged_customer)).json()["code"] == "customer_merged"
+
+
+async def test_restore_of_another_tenants_customer_is_404(other_tenant_client, deleted_customer):
     assert (await post_restore(other_tenant_client, deleted_customer)).status_code == 404
+
+
+async def test_deleted_list_omits_a_customer_after_30_days(owner_client, expired_customer):
+    assert (await get_json(owner_client, "/customers/deleted"))["items"] == []
+
+
+async def test_deleted_list_omits_a_merged_customer(owner_client, merged_customer):
+    assert (await get_json(owner_client, "/customers/deleted"))["items"] == []
+
+
+async def test_deleted_list_omits_another_tenants_customer(other_tenant_client, deleted_customer):
     assert (await get_json(other_tenant_client, "/customers/deleted"))["items"] == []
 
 
