@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.accounts import build_registration_payload
 from tests.support.records import get_json
+from tests.support.responses import get_error
 
 
 async def test_registration_signs_in_an_owner(anonymous_client):
@@ -19,7 +20,7 @@ async def test_new_business_is_on_the_free_plan(owner_client):
 async def test_registered_email_is_taken_in_any_case(owner_client, anonymous_client):
     response = await anonymous_client.post("/auth/register", json=build_registration_payload(email="OWNER@example.com"))
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert get_error(response) == (409, "email_taken")
 
 
 @pytest.mark.parametrize(

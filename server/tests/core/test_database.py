@@ -3,6 +3,7 @@ from sqlalchemy import func, select
 
 from crewslate.core.database import Database, create_engine
 from dev.databases import connect_to_server
+from tests.support.responses import get_error
 
 
 @pytest.fixture
@@ -13,7 +14,7 @@ def database(unused_tcp_port):
 async def test_unreachable_database_returns_503(anonymous_client):
     response = await anonymous_client.get("/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
 
 
 async def test_pool_replaces_a_connection_that_the_database_closed(database_url):

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.records import get_json, patch_record
+from tests.support.responses import get_error
 from tests.support.work_records import build_staff_payload, create_staff_member
 
 
@@ -49,7 +50,7 @@ async def test_login_name_is_unique_across_businesses(owner_client, other_tenant
 
     response = await post_staff_member(owner_client, loginName="anna.b")
 
-    assert (response.status_code, response.json()["code"]) == (409, "login_taken")
+    assert get_error(response) == (409, "login_taken")
 
 
 @pytest.mark.parametrize(
