@@ -1,15 +1,14 @@
 import runpy
 
-import asyncpg
 import pytest
 
 from crewslate.core.receipts import RejectingReceiptVerifier
-from dev.databases import create_temporary_database
 
 
 @pytest.fixture(autouse=True)
 def production_environment(monkeypatch, database_url):
-    # These two are global, and would outlast the test.
+    # These are global, and would outlast the test.
+    monkeypatch.setattr("crewslate.core.allocator.configure_allocator", lambda: None)
     monkeypatch.setattr("crewslate.core.garbage_collection.configure_garbage_collector", lambda: None)
     monkeypatch.setattr("crewslate.core.logs.configure_logging", lambda: None)
     monkeypatch.setenv("DATABASE_URL", database_url)
@@ -30,15 +29,11 @@ async def test_unreachable_database_exits_with_one_line(monkeypatch, unused_tcp_
         runpy.run_module("crewslate.main")
 
 
-async def test_database_without_a_schema_names_the_migration_command(monkeypatch):
-    async with create_temporary_database() as empty_database_url:
-        connection = await asyncpg.connect(empty_database_url)
-        await connection.execute("DROP SCHEMA public CASCADE")
-        await connection.close()
-        monkeypatch.setenv("DATABASE_URL", empty_database_url)
+async def test_database_without_a_schema_names_the_migration_command(monkeypatch, empty_database_url):
+    monkeypatch.setenv("DATABASE_URL", empty_database_url)
 
-        with pytest.raises(SystemExit, match="alembic upgrade head"):
-            runpy.run_module("crewslate.main")
+    with pytest.raises(SystemExit, match="alembic upgrade head"):
+        runpy.run_module("crewslate.main")
 
 
 def test_smtp_host_requires_a_sender(monkeypatch):

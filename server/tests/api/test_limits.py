@@ -15,8 +15,8 @@ MEBIBYTE_LIMIT_BY_ROUTE = {
     "POST /customers": 1,
     "PUT /businesses/me/logo": 10,
     "POST /customers/import/preview": 40,
-    "POST /customers/import/contacts/preview": 40,
-    "POST /customers/import": 40,
+    "POST /customers/import/contacts/preview": 12,
+    "POST /customers/import": 12,
 }
 UPLOAD_ROUTES = [route for route, limit in MEBIBYTE_LIMIT_BY_ROUTE.items() if limit > 1]
 

@@ -83,3 +83,10 @@ async def test_phone_contacts_get_the_statuses_of_file_rows(owner_client):
     rows = await preview_contacts(owner_client, [{"name": "Petra"}, {"name": "PETRA"}, {"name": None}])
 
     assert [row["status"] for row in rows] == ["new", "duplicate", "invalid"]
+
+
+@pytest.mark.parametrize("line_end", ["\n", "\r", "\r\r\n"])
+async def test_cards_are_read_with_any_line_end(owner_client, line_end):
+    card = build_card("NOTE;ENCODING=QUOTED-PRINTABLE:T=C3=", "=BCr", version="2.1").replace("\r\n", line_end)
+
+    assert await preview_customers(owner_client, line_end + card * 2) == [{"name": "Petra Lind", "notes": "Tür"}] * 2

@@ -103,6 +103,7 @@ BAD_FILES = {
     ),
     "801,000 filled cells": (lambda: (b"x," * 100 + b"\n") * 8010, "file_too_large"),
     "2 million vCard values": (lambda: b"BEGIN:VCARD\nCATEGORIES:" + b"ab," * 2_000_000, "file_too_large"),
+    "13 MB of customers": (lambda: b"Name,Notes\n" + (b"Petra," + b"x" * 10_000 + b"\n") * 1300, "file_too_large"),
     "20,001 rows": (lambda: b"Name\n" + b"Petra\n" * 20_001, "too_many_rows"),
     "20,001 cards": (lambda: b"BEGIN:VCARD\nFN:Petra\nEND:VCARD\n" * 20_001, "too_many_rows"),
     "huge row index": (lambda: replace_workbook_xml(b'<row r="2"', b'<row r="2000000000"'), "too_many_rows"),

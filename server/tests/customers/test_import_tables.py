@@ -123,3 +123,16 @@ async def test_preview_reads_the_sheet_with_customers_and_names_the_others(owner
     preview = await get_preview(owner_client, save_workbook(workbook))
 
     assert (len(preview["rows"]), preview["unusedSheets"]) == (3, ["Cover"])
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+async def test_first_umlaut_after_2_mb_keeps_its_encoding(owner_client, encoding):
+    content = build_csv([["Name", "Phone", "Id"], *[["Petra", "", "x" * 100_000]] * 21, ["Jörg Grün"]], encoding)
+
+    assert (await preview_customers(owner_client, content))[-1] == {"name": "Jörg Grün"}
+
+
+async def test_large_file_that_changes_its_encoding_is_rejected(owner_client):
+    content = build_csv([["Name", "Id"], *[["Jörg", "x" * 100_000]] * 21]) + build_csv([["Grün"]], "cp1252")
+
+    assert (await post_preview(owner_client, content)).json()["code"] == "file_unreadable"

@@ -7,7 +7,10 @@ from fastapi import Request, Response
 from fastapi.routing import APIRoute
 
 from crewslate.accounts.dependencies import bearer_scheme, require_member, require_owner
+from crewslate.core.allocator import release_memory
 from crewslate.core.context import get_adapters, get_settings
+from crewslate.core.error_handlers import build_error_response
+from crewslate.core.errors import InvalidInputError
 from crewslate.core.spooled_request import spool_request
 
 
@@ -25,6 +28,12 @@ class OwnerUploadRoute(APIRoute):
             settings, adapters = await get_settings(request), await get_adapters(request)
             await require_owner(await require_member(await bearer_scheme(request), settings, adapters))
             async with spool_request(request) as spooled_request, request.app.state.upload_lock:
-                return await handle_request(spooled_request)
+                try:
+                    return await handle_request(spooled_request)
+                except InvalidInputError as error:
+                    # Its traceback holds the parsed file, which must be freed before the next upload starts.
+                    return build_error_response(error)
+                finally:
+                    release_memory()
 
         return handle_owner_request

@@ -21,9 +21,10 @@ def map_columns(headers: list[str], mapping: list[ColumnField] | None) -> list[C
 
 def describe_columns(table: Table, columns: list[Column]) -> list[ImportColumn]:
     cell_by_index: dict[int, str] = {}
-    for row in reversed(table.rows):
+    for row in table.rows:
         if not row.is_malformed:
-            cell_by_index.update(row.cells)
+            for index, cell in row.cells.items():
+                cell_by_index.setdefault(index, cell)
     samples = {index: unescape_cell(cell)[:MAX_LINE_LENGTH] for index, cell in cell_by_index.items()}
     return [
         ImportColumn(index=index, header=column.header or None, sample=samples.get(index), field=column.field)

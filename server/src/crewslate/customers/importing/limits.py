@@ -5,13 +5,15 @@ from typing import Literal
 from crewslate.core.errors import InvalidInputError
 
 MAX_FILE_BYTES = 20 * 1024 * 1024
-# Larger than a file, because JSON repeats the field names in each row.
-MAX_BODY_BYTES = 2 * MAX_FILE_BYTES
+# Above the file limit, so that a moderately oversized file gets `file_too_large` and not the generic 413.
+MAX_FORM_BYTES = 2 * MAX_FILE_BYTES
+# Of a preview, and of the customers or contacts in a request. Parsed, they take four times as much.
+MAX_JSON_BYTES = 12 * 1024 * 1024
 MAX_ROW_COUNT = 20_000
 MAX_COLUMN_COUNT = 2_000
 # Checked before a row is split into cells. The largest customer that the export writes has less than half of it.
 MAX_ROW_LENGTH = 1_000_000
-# A cell takes about 100 bytes beside its text, and the cells of a workbook can repeat one long shared string.
+# The cells of a workbook can repeat one long shared string.
 MAX_FILLED_CELL_COUNT = 800_000
 MAX_TEXT_LENGTH = MAX_FILE_BYTES
 MAX_VCARD_VALUE_COUNT = 2_000_000

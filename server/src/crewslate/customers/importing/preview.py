@@ -1,11 +1,11 @@
 """Builds the preview of a file or of phone contacts. CPU-bound: call it in a thread."""
 
-import math
 from collections.abc import Iterable
 from contextlib import suppress
 from dataclasses import dataclass
+from io import BytesIO, TextIOWrapper
+from typing import cast
 
-from charset_normalizer import from_bytes
 from pydantic import ValidationError
 
 from crewslate.core.fields import MAX_LINE_LENGTH
@@ -14,7 +14,9 @@ from crewslate.customers.importing.cleaning import RowCleaner, clean_text
 from crewslate.customers.importing.columns import describe_columns, map_columns
 from crewslate.customers.importing.csv_reader import read_csv_table
 from crewslate.customers.importing.duplicates import DuplicateIndex, ImportTarget
+from crewslate.customers.importing.encoding import detect_encoding
 from crewslate.customers.importing.limits import MAX_FILE_BYTES, ImportFileError, check_limit
+from crewslate.customers.importing.pickled_list import PickledList
 from crewslate.customers.importing.schemas import ColumnField, ImportPreview, ImportRow, PhoneContact, RowIssue
 from crewslate.customers.importing.sources import SourceRow, convert_phone_contact
 from crewslate.customers.importing.table_rows import convert_table_row
@@ -25,7 +27,7 @@ from crewslate.customers.schemas import CustomerContent
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
 # PDF, HTML, XML, JSON, RTF and iCalendar files decode as text.
-_OTHER_TEXT_SIGNATURES = ("%PDF", "<", "{", "[{", "[\n", "[\r", "BEGIN:")
+_OTHER_TEXT_SIGNATURES = ("%PDF", "<", "{", "[{", "[\n", "BEGIN:")
 
 
 @dataclass(slots=True)
@@ -44,21 +46,28 @@ def preview_file(content: bytes, mapping: list[ColumnField] | None, target: Impo
             update={"format": "xlsx", "unused_sheets": unused_sheets}
         )
 
-    # The default `threshold` rejects valid text that consists mostly of punctuation, as a sparse table does.
-    best_match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=math.inf).best()
-    text = str(best_match)
-    text_start = text[:MAX_LINE_LENGTH].lstrip()
-    if CARD_START_PATTERN.match(text_start):
-        sources, unused_properties = read_vcards(text.lstrip(), target.country_code)
-        return ImportPreview(format="vcard", rows=_build_rows(sources, target), unused_properties=unused_properties)
-    if best_match is None or "\x00\x00" in text_start or text_start.startswith(_OTHER_TEXT_SIGNATURES):
-        raise ImportFileError("file_type_unsupported", f"file must be CSV, XLSX or vCard, got prefix {content[:8]!r}")
-    return _preview_table(read_csv_table(text), mapping, target)
+    try:
+        return _preview_text_file(content, mapping, target)
+    except UnicodeDecodeError as error:
+        raise ImportFileError("file_unreadable", f"file must be in {error.encoding} throughout") from error
 
 
 def preview_contacts(contacts: Iterable[PhoneContact], target: ImportTarget) -> ImportPreview:
     sources = (convert_phone_contact(row_number, contact) for row_number, contact in enumerate(contacts, start=1))
     return ImportPreview(format="contacts", rows=_build_rows(sources, target))
+
+
+def _preview_text_file(content: bytes, mapping: list[ColumnField] | None, target: ImportTarget) -> ImportPreview:
+    if encoding := detect_encoding(content):
+        stream = TextIOWrapper(BytesIO(content), encoding)
+        text_start = stream.read(MAX_LINE_LENGTH).lstrip()
+        if CARD_START_PATTERN.match(text_start):
+            untranslated_stream = TextIOWrapper(BytesIO(content), encoding, newline="")
+            sources, unused_properties = read_vcards(untranslated_stream, target.country_code)
+            return ImportPreview(format="vcard", rows=_build_rows(sources, target), unused_properties=unused_properties)
+        if "\x00\x00" not in text_start and not text_start.startswith(_OTHER_TEXT_SIGNATURES):
+            return _preview_table(read_csv_table(stream), mapping, target)
+    raise ImportFileError("file_type_unsupported", f"file must be CSV, XLSX or vCard, got prefix {content[:8]!r}")
 
 
 def _preview_table(table: Table, mapping: list[ColumnField] | None, target: ImportTarget) -> ImportPreview:
@@ -100,21 +109,23 @@ def _clean_row(source: SourceRow, country_code: str) -> _ValidRow | ImportRow:
     return ImportRow(row_number=source.row_number, status="invalid", customer=None, reason=reason, warnings=[])
 
 
-def _combine_site_rows(rows: Iterable[_ValidRow | ImportRow], country_code: str) -> list[_ValidRow | ImportRow]:
+def _combine_site_rows(rows: Iterable[_ValidRow | ImportRow], country_code: str) -> Iterable[_ValidRow | ImportRow]:
     """Combine the rows of an export that repeats a customer for each of their sites."""
-    combined_rows = []
-    first_row_by_key: dict[tuple[str | None, ...], _ValidRow] = {}
+    combined_rows: PickledList[_ValidRow | ImportRow] = PickledList()
+    first_index_by_key: dict[tuple[str | None, ...], int] = {}
     for row in rows:
         if isinstance(row, _ValidRow):
             content = row.content
             # Without a phone or e-mail address, only the address tells namesakes apart.
             key = (content.name, content.company, content.phone, content.email or content.phone or content.address)
-            first_row = first_row_by_key.setdefault(key, row)
-            if first_row is not row:
+            first_index = first_index_by_key.setdefault(key, len(combined_rows))
+            if first_index < len(combined_rows):
+                first_row = cast(_ValidRow, combined_rows[first_index])
                 # A row that would exceed a field's limit stays separate, and is listed as a duplicate.
                 with suppress(ValidationError):
                     first_row.content = combine_customers(first_row.content, content, country_code)
                     first_row.warnings += [warning for warning in row.warnings if warning not in first_row.warnings]
+                    combined_rows[first_index] = first_row
                     continue
         combined_rows.append(row)
     return combined_rows

@@ -1,11 +1,11 @@
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable
+from itertools import islice
 from uuid import UUID
 
 from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewslate.businesses.models import Business
-from crewslate.core.errors import InvalidInputError
 from crewslate.customers.importing.duplicates import ImportTarget, StoredCustomer
 from crewslate.customers.importing.schemas import ImportCustomer, ImportResult
 from crewslate.customers.models import Customer
@@ -33,37 +33,35 @@ async def load_import_target(session: AsyncSession, business_id: UUID) -> Import
     return ImportTarget(business_id, business.country_code, customers)
 
 
-async def import_customers(transaction: Transaction, customers: Sequence[ImportCustomer]) -> ImportResult:
+async def import_customers(transaction: Transaction, customers: Iterable[ImportCustomer]) -> ImportResult:
     """Create each customer whose id is not stored. Similar customers are created too: the owner has included them."""
-    if repeated_count := len(customers) - len({customer.id for customer in customers}):
-        raise InvalidInputError(f"customers must have distinct ids, got {repeated_count} repeated")
-    existing_ids = await _find_existing_ids(transaction, customers)
-    new_customers = [customer for customer in customers if customer.id not in existing_ids]
-    await check_plan_limit(transaction, "customers", added_count=len(new_customers))
+    created_count = existing_count = 0
+    remaining_customers = iter(customers)
+    while batch := list(islice(remaining_customers, _BATCH_SIZE)):
+        existing_ids = await _find_existing_ids(transaction, batch)
+        new_customers = [customer for customer in batch if customer.id not in existing_ids]
+        if new_customers:
+            await check_plan_limit(transaction, "customers", added_count=len(new_customers))
+            await _insert_customers(transaction, new_customers)
+        created_count += len(new_customers)
+        existing_count += len(existing_ids)
+    return ImportResult(created_count=created_count, existing_count=existing_count)
 
+
+async def _find_existing_ids(transaction: Transaction, customers: list[ImportCustomer]) -> set[UUID]:
+    customer_ids = [customer.id for customer in customers]
+    query = select(Customer.id).where(Customer.business_id == transaction.business.id, Customer.id.in_(customer_ids))
+    return set(await transaction.session.scalars(query))
+
+
+async def _insert_customers(transaction: Transaction, customers: list[ImportCustomer]) -> None:
     business = transaction.business
     shared_values = {"business_id": business.id, "created_at": transaction.now, "updated_at": transaction.now}
-    for batch in _split_into_batches(new_customers):
-        # A bulk insert bypasses the flush that assigns revisions.
-        rows = [
-            dict(customer) | shared_values | {"revision": revision}
-            for revision, customer in enumerate(batch, start=business.revision + 1)
-        ]
-        business.revision += len(rows)
-        # Without `render_nulls`, rows with different empty fields are sent as separate statements.
-        await transaction.session.execute(insert(Customer).execution_options(render_nulls=True), rows)
-    return ImportResult(created_count=len(new_customers), existing_count=len(existing_ids))
-
-
-async def _find_existing_ids(transaction: Transaction, customers: Sequence[ImportCustomer]) -> set[UUID]:
-    query = select(Customer.id).where(Customer.business_id == transaction.business.id)
-    existing_ids: set[UUID] = set()
-    for batch in _split_into_batches(customers):
-        existing_ids.update(
-            await transaction.session.scalars(query.where(Customer.id.in_([item.id for item in batch])))
-        )
-    return existing_ids
-
-
-def _split_into_batches(customers: Sequence[ImportCustomer]) -> Iterator[Sequence[ImportCustomer]]:
-    return (customers[start : start + _BATCH_SIZE] for start in range(0, len(customers), _BATCH_SIZE))
+    # A bulk insert bypasses the flush that assigns revisions.
+    rows = [
+        dict(customer) | shared_values | {"revision": revision}
+        for revision, customer in enumerate(customers, start=business.revision + 1)
+    ]
+    business.revision += len(rows)
+    # Without `render_nulls`, rows with different empty fields are sent as separate statements.
+    await transaction.session.execute(insert(Customer).execution_options(render_nulls=True), rows)

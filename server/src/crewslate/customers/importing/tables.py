@@ -9,6 +9,7 @@ from crewslate.core.fields import MAX_LINE_LENGTH
 from crewslate.customers.csv_cells import DATE_PATTERN, TEXT_MARKER, resembles_footer
 from crewslate.customers.importing import limits
 from crewslate.customers.importing.headers import parse_header
+from crewslate.customers.importing.pickled_list import PickledList
 from crewslate.customers.importing.schemas import SkippedRow
 
 HEADER_SEARCH_ROW_COUNT = 25
@@ -33,7 +34,7 @@ class TableRow:
 @dataclass(frozen=True)
 class Table:
     headers: list[str]
-    rows: list[TableRow]
+    rows: PickledList[TableRow]
     skipped_rows: list[SkippedRow]
 
 
@@ -68,7 +69,7 @@ def build_table(rows: Iterator[TableRow]) -> Table:
     title_rows, header_cells, first_data_rows = _split_at_header(first_rows)
     # A report repeats its header row on each page.
     remaining_rows = (row for row in chain(first_data_rows, rows) if row.cells != header_cells)
-    data_rows = list(islice(remaining_rows, limits.MAX_ROW_COUNT + _MAX_FOOTER_ROW_COUNT + 1))
+    data_rows = PickledList(islice(remaining_rows, limits.MAX_ROW_COUNT + _MAX_FOOTER_ROW_COUNT + 1))
     footer_rows: list[TableRow] = []
     while data_rows and len(footer_rows) < _MAX_FOOTER_ROW_COUNT and _is_footer(data_rows[-1]):
         footer_rows.insert(0, data_rows.pop())

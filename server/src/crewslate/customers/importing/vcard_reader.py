@@ -5,7 +5,10 @@
 
 import re
 from collections import defaultdict
+from collections.abc import Iterable, Iterator
 from io import StringIO
+from itertools import dropwhile
+from typing import TextIO
 
 from vobject.base import ContentLine, VObjectError, getLogicalLines, textLineToContentLine
 from vobject.icalendar import stringToTextValues
@@ -13,15 +16,15 @@ from vobject.icalendar import stringToTextValues
 from crewslate.customers.importing.addresses import format_address
 from crewslate.customers.importing.limits import (
     MAX_COLUMN_COUNT,
-    MAX_ROW_COUNT,
     MAX_VCARD_VALUE_COUNT,
     check_limit,
     check_row_count,
 )
+from crewslate.customers.importing.pickled_list import PickledList
 from crewslate.customers.importing.sources import SourceRow, SourceValue
 
 # Concatenated files can have a byte order mark before each card.
-CARD_START_PATTERN = re.compile(r"^\ufeff?BEGIN:VCARD\b", re.IGNORECASE | re.MULTILINE)
+CARD_START_PATTERN = re.compile(r"^\ufeff?BEGIN:VCARD\b", re.IGNORECASE)
 
 _USED_PROPERTIES = {"FN", "N", "ORG", "TEL", "EMAIL", "ADR", "LABEL", "NOTE", "CATEGORIES", "X-ABLABEL"}
 _METADATA_PROPERTIES = {"VERSION", "PRODID", "REV", "UID", "X-ABADR", "X-ABUID", "X-ABSHOWAS"}
@@ -30,15 +33,16 @@ _LABEL_BY_TYPE = {"FAX": "Fax", "CELL": "Mobile", "WORK": "Work", "HOME": "Home"
 Card = defaultdict[str, list[ContentLine]]
 
 
-def read_vcards(text: str, country_code: str) -> tuple[list[SourceRow], list[str]]:
+def read_vcards(stream: TextIO, country_code: str) -> tuple[Iterable[SourceRow], list[str]]:
     """Return one row for each card, and the names of the properties that no customer field receives."""
-    card_texts = CARD_START_PATTERN.split(re.sub(r"\r+\n?", "\n", text), maxsplit=MAX_ROW_COUNT + 1)[1:]
-    check_row_count(len(card_texts))
-    # An upper bound, because one of these characters precedes each value.
-    check_limit("file_too_large", "value_count", sum(map(text.count, ":;,")), MAX_VCARD_VALUE_COUNT)
-    rows = []
+    rows: PickledList[SourceRow] = PickledList()
     property_names: set[str] = set()
-    for row_number, card_text in enumerate(card_texts, start=1):
+    value_count = 0
+    for row_number, card_text in enumerate(_split_cards(stream), start=1):
+        check_row_count(row_number)
+        # An upper bound, because one of these characters precedes each value.
+        value_count += sum(map(card_text.count, ":;,"))
+        check_limit("file_too_large", "value_count", value_count, MAX_VCARD_VALUE_COUNT)
         try:
             card = _parse_card(card_text)
             rows.append(_convert_card(row_number, card, country_code))
@@ -49,10 +53,25 @@ def read_vcards(text: str, country_code: str) -> tuple[list[SourceRow], list[str
     return rows, sorted(property_names - _USED_PROPERTIES - _METADATA_PROPERTIES)
 
 
+def _split_cards(stream: TextIO) -> Iterator[str]:
+    """Yield the text after each `BEGIN` line. `stream` must not translate line ends, because CR CR LF is one."""
+    lines = dropwhile(str.isspace, stream)
+    next(lines)
+    card = StringIO()
+    for line in lines:
+        if CARD_START_PATTERN.match(line):
+            yield card.getvalue()
+            card = StringIO()
+        else:
+            card.write(line)
+    yield card.getvalue()
+
+
 def _parse_card(card_text: str) -> Card:
     card: Card = defaultdict(list)
+    normalized_text = re.sub(r"\r+\n?", "\n", card_text.lstrip())
     # Quoted-printable allows spaces after the `=` of a soft line break, and vobject does not.
-    unpadded_text = re.sub(r"= +\n(?! )", "=\n", card_text.lstrip())
+    unpadded_text = re.sub(r"= +\n(?! )", "=\n", normalized_text)
     for property_count, (line_text, line_number) in enumerate(getLogicalLines(StringIO(unpadded_text))):
         check_limit("too_many_columns", "property_count", property_count, MAX_COLUMN_COUNT)
         line = textLineToContentLine(line_text, line_number)
