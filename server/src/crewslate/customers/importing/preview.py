@@ -49,7 +49,7 @@ def preview_file(content: bytes, mapping: list[ColumnField] | None, target: Impo
     try:
         return _preview_text_file(content, mapping, target)
     except UnicodeDecodeError as error:
-        raise ImportFileError("file_unreadable", f"file must be in {error.encoding} throughout") from error
+        raise ImportFileError("file_unreadable", "file must have one text encoding, got several") from error
 
 
 def preview_contacts(contacts: Iterable[PhoneContact], target: ImportTarget) -> ImportPreview:
