@@ -1,6 +1,7 @@
 import csv
 
 import pytest
+from openpyxl.chart import BarChart
 
 from tests.customers.import_support import (
     build_csv,
@@ -136,3 +137,11 @@ async def test_large_file_that_changes_its_encoding_is_rejected(owner_client):
     content = build_csv([["Name", "Id"], *[["Jörg", "x" * 100_000]] * 21]) + build_csv([["Grün"]], "cp1252")
 
     assert (await post_preview(owner_client, content)).json()["code"] == "file_unreadable"
+
+
+async def test_chartsheet_is_ignored(owner_client):
+    workbook = build_workbook(ROWS)
+    workbook.active.print_title_rows = "1:1"  # Refers to its sheet by an index that counts chartsheets.
+    workbook.create_chartsheet("Chart", 0).add_chart(BarChart())
+
+    assert len(await preview_rows(owner_client, save_workbook(workbook))) == 3
