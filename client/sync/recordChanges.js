@@ -11,6 +11,8 @@ import { BUSINESS_RECORD_ID, COLLECTION_NAMES, COLLECTIONS } from "./collections
 /** @typedef {import("./collections").Records} Records */
 /** @typedef {{ collection: string, recordId: string, record: object | null }} RecordChange A null record is a removal. */
 
+export const getRecordKey = ({ collection, recordId }) => `${collection}/${recordId}`;
+
 /**
  * A collection without changes keeps its identity.
  *
@@ -65,28 +67,42 @@ export function listRemovals(records, collection, recordIds) {
  * @param {import("./mutationQueue").Mutation[]} mutations
  */
 export function applyMutations(records, mutations) {
-  return mutations.reduce((result, mutation) => applyRecordChanges(result, predictChanges(result, mutation)), records);
+  let result = records;
+  let edits = [];
+  for (const mutation of mutations) {
+    if (mutation.type === "delete") {
+      // The earlier edits decide which children a deletion removes.
+      result = applyEdits(result, edits);
+      result = applyRecordChanges(result, listRemovals(result, mutation.collection, [mutation.recordId]));
+      edits = [];
+    } else {
+      edits.push(mutation);
+    }
+  }
+  return applyEdits(result, edits);
 }
 
-function predictChanges(records, { type, collection, recordId, payload, optimisticFields }) {
-  if (type === "delete") {
-    return listRemovals(records, collection, [recordId]);
-  }
-  const currentRecord = records[collection].get(recordId);
+/** Applies creates, updates and actions together, so that they share one copy of each shard. */
+function applyEdits(records, edits) {
+  const changes = Object.values(groupBy(edits, getRecordKey)).flatMap((recordEdits) => {
+    const [{ collection, recordId }] = recordEdits;
+    const currentRecord = records[collection].get(recordId);
+    const record = recordEdits.reduce(predictRecord, currentRecord);
+    return record === currentRecord ? [] : { collection, recordId, record };
+  });
+  return applyRecordChanges(records, changes);
+}
+
+function predictRecord(record, { type, collection, payload, optimisticFields }) {
   if (type === "create") {
-    const record = {
-      ...COLLECTIONS[collection].defaults,
-      ...payload,
-      updatedAt: payload.createdAt,
-      ...optimisticFields,
-    };
-    return currentRecord ? [] : [{ collection, recordId, record }];
+    return (
+      record ?? { ...COLLECTIONS[collection].defaults, ...payload, updatedAt: payload.createdAt, ...optimisticFields }
+    );
   }
-  if (!currentRecord) {
-    return [];
+  if (!record) {
+    return undefined;
   }
-  const editedRecord = type === "update" ? applyUpdate(currentRecord, payload) : currentRecord;
-  return [{ collection, recordId, record: { ...editedRecord, ...optimisticFields } }];
+  return { ...(type === "update" ? applyUpdate(record, payload) : record), ...optimisticFields };
 }
 
 // `updatedAt` never decreases: the next edit must be later than every value shown, also one from another device.

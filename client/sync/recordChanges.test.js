@@ -1,7 +1,10 @@
+import { RecordMap } from "@/domain/RecordMap";
 import { buildRecords } from "@/test/factories";
 
 import { createEmptyRecords } from "./collections";
 import { applyMutations, listRemovals } from "./recordChanges";
+
+afterEach(() => jest.restoreAllMocks());
 
 test("removes a customer's jobs and their children, but not the invoices", () => {
   const records = buildRecords({
@@ -42,4 +45,23 @@ test("a pending update keeps a later updatedAt from another device", () => {
   const { customers } = applyMutations(buildRecords({ customers: [customer] }), [mutation]);
 
   expect(customers.get(customer.id).updatedAt).toBe("2027-03-15T09:30:00Z");
+});
+
+test("pending edits of many records copy their collection once", () => {
+  const records = buildRecords({ customers: [{ id: "a" }, { id: "b" }] });
+  const mutations = ["a", "b"].map((recordId) => ({ type: "update", collection: "customers", recordId, payload: {} }));
+  const applyChanges = jest.spyOn(RecordMap.prototype, "applyChanges");
+
+  applyMutations(records, mutations);
+
+  expect(applyChanges).toHaveBeenCalledTimes(1);
+});
+
+test("a pending deletion removes a child that an earlier mutation created", () => {
+  const mutations = [
+    { type: "create", collection: "jobs", recordId: "job", payload: { id: "job", customerId: "customer" } },
+    { type: "delete", collection: "customers", recordId: "customer" },
+  ];
+
+  expect(applyMutations(createEmptyRecords(), mutations).jobs.listRecords()).toEqual([]);
 });
