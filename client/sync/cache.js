@@ -4,10 +4,8 @@ import times from "lodash/times";
 import { EMPTY_SHARD, RecordMap, SHARD_COUNT } from "@/domain/RecordMap";
 
 import { createEmptyRecords } from "./collections";
-import { applyRecordChanges } from "./recordChanges";
-import { buildStorageKey, listStorageKeys, readJsonEntries, removeStorageKeys } from "./storageKeys";
-
-const getChangeKey = ({ collection, recordId }) => `${collection}/${recordId}`;
+import { applyRecordChanges, getRecordKey } from "./recordChanges";
+import { buildStorageKey, listStorageKeys, readJsonEntries } from "./storageKeys";
 
 /** The server-confirmed records and the cursor, in memory and in `storage`. Its writes must not run concurrently. */
 export function createCache({ storage, userId }) {
@@ -49,12 +47,12 @@ export function createCache({ storage, userId }) {
   async function loadCollection(collection) {
     const keys = await listStorageKeys(storage, `${shardsKey}:${collection}`);
     const readableShards = new Map(await readJsonEntries(storage, keys).catch(() => []));
-    for (const key of keys) {
-      storedShards.set(key, readableShards.get(key) ?? null);
-      if (!readableShards.get(key)) {
-        // Without a cursor, the next pull is a full pull, which refills the unreadable shard.
-        cursor = null;
-      }
+    keys.forEach((key) => storedShards.set(key, readableShards.get(key) ?? null));
+    if (keys.some((key) => !readableShards.get(key))) {
+      // Without a cursor, the next pull is a full pull, which refills the unreadable shard.
+      cursor = null;
+      // At once, because iOS has now dropped the key of a missing file. After a failure, `persistChanges` repeats it.
+      await eraseCursor().catch(() => {});
     }
     const shards = times(SHARD_COUNT, (index) => readableShards.get(getShardKey(collection, index)) ?? EMPTY_SHARD);
     records = { ...records, [collection]: new RecordMap(shards) };
@@ -63,7 +61,7 @@ export function createCache({ storage, userId }) {
   /** @param {import("./recordChanges").RecordChange[]} changes */
   function applyChanges(changes, nextCursor = cursor) {
     for (const change of changes) {
-      const key = getChangeKey(change);
+      const key = getRecordKey(change);
       deferredRemovals.delete(key);
       bufferedChanges.set(key, change);
     }
@@ -75,7 +73,7 @@ export function createCache({ storage, userId }) {
     for (const { collection, shard } of listShards()) {
       for (const recordId of Object.keys(shard)) {
         const removal = { collection, recordId, record: null };
-        deferredRemovals.set(getChangeKey(removal), removal);
+        deferredRemovals.set(getRecordKey(removal), removal);
       }
     }
   }
@@ -109,10 +107,12 @@ export function createCache({ storage, userId }) {
     storedCursor = null;
   }
 
+  /** One call, because on a full iPhone a separate removal of the cursor rejects until the shards' files are gone. */
   async function eraseStorage() {
-    await eraseCursor();
+    const shardKeys = await listStorageKeys(storage, shardsKey);
     storedShards.clear();
-    await removeStorageKeys(storage, shardsKey);
+    await storage.multiRemove([cursorKey, ...shardKeys]);
+    storedCursor = null;
   }
 
   return {

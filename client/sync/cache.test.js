@@ -88,6 +88,15 @@ describe("an unreadable shard", () => {
     expect(listCustomerIds(await startDevice(device))).toEqual(["a", "b", "c"]);
   });
 
+  // iOS drops the key of a value whose file is missing once that value has been read.
+  test("still causes a full pull after its key has disappeared", async () => {
+    const device = await startDamagedDevice();
+
+    await device.storage.multiRemove(await listCustomerShardKeys(device));
+
+    expect((await startDevice(device)).cursor).toBeNull();
+  });
+
   test("still causes a full pull after a push has overwritten it", async () => {
     const device = await startDamagedDevice();
     device.server.setHandler("GET /changes", () => UNAVAILABLE_RESPONSE);

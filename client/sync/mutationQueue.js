@@ -60,7 +60,13 @@ export function createMutationQueue({ storage, userId, freeStorage }) {
     lastSequence += 1;
     // As the server and a restarted app will read it: without `undefined` values and `Date` objects.
     const mutation = JSON.parse(JSON.stringify({ ...fields, sequence: lastSequence }));
-    await writeMutation(mutation);
+    try {
+      await writeMutation(mutation);
+    } catch (error) {
+      // iOS keeps a refused value in memory and stores it with the next write, so a restart would send it.
+      await storage.removeItem(getKey(mutation)).catch(() => {});
+      throw error;
+    }
     setMutations([...mutations, mutation]);
     return mutations.at(-1);
   }

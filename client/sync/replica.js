@@ -90,7 +90,10 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
     } else {
       queue.setOutcome(mutation, buildSupersededMutation(mutation, record, queue.getPendingMutations()));
     }
-    await writeStorage();
+    // Each attempt serialises every unstored shard, so full storage is tried again only at the end of the sync.
+    if (!isStorageFull) {
+      await writeStorage();
+    }
     // Predicting applies the whole queue, so the predicted records stay on screen until the queue is empty.
     publishState(getNextMutation() ? records : predictRecords());
   }
@@ -127,6 +130,8 @@ export function createReplica({ storage, userId, serverClock, createId, onChange
   }
 
   async function retryMutation(mutationId) {
+    // A write can evict the stored cache, which would leave the cursor ahead of the collections not yet read.
+    await loadStoredState();
     const rejectedMutation = findRejectedMutation(mutationId);
     if (!rejectedMutation) {
       return;

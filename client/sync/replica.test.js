@@ -17,6 +17,10 @@ async function startDeviceWithEdit() {
   return device;
 }
 
+async function hasStoredShards({ storage }) {
+  return (await storage.getAllKeys()).some((key) => key.includes(":shards:"));
+}
+
 describe("after a crash", () => {
   test.each([0, 1, 2])("that follows %i writes of a push, the edit still shows", async (writeCount) => {
     const device = await startDeviceWithEdit();
@@ -64,7 +68,7 @@ test("a save after a failed read of the queue overwrites no mutation", async () 
 describe("with full storage", () => {
   test("the cache is evicted to store a mutation", async () => {
     const device = await startSyncedDevice({ customers: [customer] });
-    fillStorage(device, async () => (await device.storage.getAllKeys()).some((key) => key.includes(":shards:")));
+    fillStorage(device, () => hasStoredShards(device));
 
     await device.engine.updateRecord("customers", customer.id, { phone: "030 1234" });
 
@@ -94,6 +98,39 @@ describe("with full storage", () => {
     expect(device.server.listRecords("jobs")).toMatchObject([{ title: "Fuse box" }]);
   });
 
+  test("a retry that evicts a partly read cache loses no record", async () => {
+    const device = await startDeviceWithEdit();
+    device.server.setHandler("PATCH /customers/customer-1", () => buildErrorResponse(422, "invalid_input"));
+    await device.engine.syncRecords();
+    const keys = await device.storage.getAllKeys();
+    // The queue and the business load, and the customers do not.
+    const getAllKeys = jest.spyOn(device.storage, "getAllKeys");
+    getAllKeys
+      .mockResolvedValueOnce(keys)
+      .mockResolvedValueOnce(keys)
+      .mockRejectedValueOnce(new Error("storage is locked"));
+    const restartedDevice = await startDevice(device);
+    fillStorage(device, () => hasStoredShards(device));
+
+    await restartedDevice.engine.retryMutation(device.mutations[0].id);
+    await restartedDevice.engine.syncRecords();
+
+    expect(restartedDevice.records.customers.has(customer.id)).toBe(true);
+  });
+
+  test("the cache is not written again for each response", async () => {
+    const device = await startSyncedDevice();
+    for (const name of ["Albers", "Becker", "Conrad", "Dietz"]) {
+      await device.engine.createRecord("customers", { name });
+    }
+    fillStorage(device);
+    const multiSet = jest.spyOn(device.storage, "multiSet");
+
+    await device.engine.syncRecords();
+
+    expect(multiSet).toHaveBeenCalledTimes(2);
+  });
+
   test("the first sync with free space stores everything", async () => {
     const device = await startDeviceWithEdit();
     const freeStorage = fillStorage(device);
@@ -106,6 +143,39 @@ describe("with full storage", () => {
     expect(device.isStorageFull).toBe(false);
     expect(mutations).toEqual([]);
     expect(records.customers.get(customer.id).phone).toBe("030 1234");
+  });
+});
+
+describe("with full storage on iOS", () => {
+  /** iOS applies a write or a removal to its manifest in memory, and then rejects if it cannot store the manifest. */
+  function failManifestWrites({ storage }, isFull) {
+    for (const methodName of ["setItem", "multiSet", "removeItem", "multiRemove"]) {
+      const applyCall = storage[methodName];
+      storage[methodName] = async (...parameters) => {
+        await applyCall(...parameters);
+        if (await isFull()) {
+          throw new Error("Failed to write manifest file.");
+        }
+      };
+    }
+  }
+
+  test("the cache is evicted to store a mutation", async () => {
+    const device = await startSyncedDevice({ customers: [customer] });
+    failManifestWrites(device, () => hasStoredShards(device));
+
+    await device.engine.updateRecord("customers", customer.id, { phone: "030 1234" });
+
+    expect(await startDevice(device)).toMatchObject({ cursor: null, mutations: [{ payload: { phone: "030 1234" } }] });
+  });
+
+  test("a failed save is not in the queue after a restart", async () => {
+    const device = await startSyncedDevice();
+    failManifestWrites(device, () => true);
+
+    await expect(device.engine.createRecord("customers", { name: "Jonas Weber" })).rejects.toThrow("manifest");
+
+    expect((await startDevice(device)).mutations).toEqual([]);
   });
 });
 
