@@ -21,8 +21,8 @@ const ANIMATION_STYLES = {
 };
 
 /**
- * Plays `animation` when it mounts, unless the phone is set to reduce motion. It takes `style`, not `className`.
- * Further props go to React Native's `View`.
+ * Plays `animation` when it mounts, unless the phone was set to reduce motion when the app started.
+ * It takes `style`, not `className`. Further props go to React Native's `View`.
  *
  * @param {{ animation: keyof typeof ANIMATION_STYLES }} props
  */

@@ -95,6 +95,7 @@ function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = 
       collapsable={false}
       // A modal view hides its siblings from screen readers, and so would hide a dialog above it.
       accessibilityViewIsModal={isTopOverlay}
+      accessibilityElementsHidden={!isTopOverlay}
       importantForAccessibility={isTopOverlay ? "auto" : "no-hide-descendants"}
       className="absolute inset-0"
       style={{ pointerEvents: isVisible ? "auto" : "box-only" }}

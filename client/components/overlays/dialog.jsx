@@ -40,7 +40,7 @@ export function DialogHost() {
   return (
     <AlertDialog isOpen onClose={() => settleRequest(false)}>
       <MotionView animation="fadeIn" style={StyleSheet.absoluteFill}>
-        <AlertDialogBackdrop />
+        <AlertDialogBackdrop accessible={false} importantForAccessibility="no" />
       </MotionView>
       <MotionView animation="slideIn" style={CONTENT_BOUNDS}>
         <AlertDialogContent role="alertdialog" aria-label={title}>

@@ -24,12 +24,12 @@ const hideToast = () => useToastStore.setState({ toast: null });
 
 /** Confirms that something has happened. */
 export function showToast(message) {
-  useToastStore.setState({ toast: { message, icon: "checkmark-circle" } });
+  useToastStore.setState({ toast: { message, isError: false } });
 }
 
 /** Explains why something has not happened. */
 export function showErrorToast(message) {
-  useToastStore.setState({ toast: { message, icon: "alert-circle" } });
+  useToastStore.setState({ toast: { message, isError: true } });
 }
 
 /** Runs an action outside a form, shows its outcome, and resolves to whether it succeeded. */
@@ -63,9 +63,9 @@ export function ToastHost() {
   const hasOverlay = useHasOverlay();
 
   useEffect(() => hideToast, []);
-  // An earlier toast would cover the fields of a sheet that opens.
+  // An earlier toast would cover the fields of a sheet that opens. An error stays, because nothing else reports it.
   useEffect(() => {
-    if (hasOverlay) {
+    if (hasOverlay && !useToastStore.getState().toast?.isError) {
       hideToast();
     }
   }, [hasOverlay]);
@@ -83,7 +83,7 @@ export function ToastHost() {
       <View className="absolute inset-x-4 items-center" style={{ bottom, pointerEvents: "none" }}>
         <MotionView key={toast.message} animation="slideIn" style={{ maxWidth: "100%" }}>
           <Toast role="status">
-            <Icon name={toast.icon} color="accent" />
+            <Icon name={toast.isError ? "alert-circle" : "checkmark-circle"} color="accent" />
             <Text weight="medium" color="onInverse" className="shrink">
               {toast.message}
             </Text>

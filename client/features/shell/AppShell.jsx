@@ -7,7 +7,7 @@ import { PortalProvider } from "@gorhom/portal";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useAdapters } from "@/adapters/AdaptersContext";
@@ -56,13 +56,18 @@ export function AppShell({ children }) {
   );
 }
 
-/** Hides `children` from TalkBack while an overlay is open. On iOS, the overlay's `accessibilityViewIsModal` does so. */
+/** Hides `children` from screen readers while an overlay is open. A dialog's modal flag covers only its siblings. */
 function OverlayBackground({ children }) {
-  const isHidden = useHasOverlay() && Platform.OS === "android";
+  const isHidden = useHasOverlay();
 
   return (
-    // If this view were flattened, each change of `isHidden` would reparent the native navigator.
-    <View collapsable={false} className="flex-1" importantForAccessibility={isHidden ? "no-hide-descendants" : "auto"}>
+    <View
+      // If this view were flattened, each change of `isHidden` would reparent the native navigator.
+      collapsable={false}
+      accessibilityElementsHidden={isHidden}
+      importantForAccessibility={isHidden ? "no-hide-descendants" : "auto"}
+      className="flex-1"
+    >
       {children}
     </View>
   );
