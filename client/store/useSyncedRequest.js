@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 
-import { useRuntime } from "@/store/runtime";
-import { useSyncStore } from "@/store/syncStore";
+import { useRuntime } from "./runtime";
+import { useSyncStore } from "./syncStore";
 
 /** Returns a function that calls `sendRequest(apiClient, ...parameters)` once the server has the pending mutations. */
 export function useSyncedRequest() {

@@ -74,7 +74,7 @@ test("replaces a connection a minute after its last message", () => {
   expect(sockets[0].close).toHaveBeenCalled();
 });
 
-test("neither sends the token nor reconnects after closeSocket", async () => {
+test("does not send the token after closeSocket", async () => {
   const { sockets, closeSocket } = openChangeSocket();
   const opening = sockets[0].onopen();
 
@@ -82,5 +82,10 @@ test("neither sends the token nor reconnects after closeSocket", async () => {
   await opening;
 
   expect(sockets[0].send).not.toHaveBeenCalled();
+});
+
+test("does not reconnect after closeSocket", () => {
+  openChangeSocket().closeSocket();
+
   expect(jest.getTimerCount()).toBe(0);
 });

@@ -5,6 +5,8 @@ import { crashAfterWrites, listRejectionCodes, startDevice, startSyncedDevice } 
 import { buildSupersededMutation } from "./rejections";
 
 const customer = buildCustomer({ id: "customer-1", updatedAt: "2099-01-01T00:00:00Z" });
+const LOCAL_PHONE = "030 1111";
+const REMOTE_PHONE = "030 2222";
 
 describe("a rejected create", () => {
   async function startDeviceOverLimit() {
@@ -98,19 +100,24 @@ test("a pending mutation cannot be discarded", async () => {
 describe("a value that lost to a newer edit", () => {
   async function startSupersededDevice() {
     const device = await startSyncedDevice({ customers: [customer] });
-    const newerCustomer = { ...customer, phone: "theirs", notes: "mine", updatedAt: "2099-06-01T00:00:00Z" };
+    const newerCustomer = { ...customer, phone: REMOTE_PHONE, notes: "Has a dog", updatedAt: "2099-06-01T00:00:00Z" };
     device.server.setHandler("PATCH /customers/customer-1", () => ({ data: newerCustomer }));
-    await device.engine.updateRecord("customers", customer.id, { phone: "mine", notes: "mine" });
+    await device.engine.updateRecord("customers", customer.id, { phone: LOCAL_PHONE, notes: "Has a dog" });
     await device.engine.syncRecords();
     return device;
   }
 
-  test("is listed without the values that won, while the record shows the newer edit", async () => {
+  test("is listed without the values that won", async () => {
     const device = await startDevice(await startSupersededDevice());
 
     expect(listRejectionCodes(device)).toEqual(["superseded"]);
-    expect(device.mutations[0].payload).toEqual({ phone: "mine" });
-    expect(device.records.customers.get(customer.id).phone).toBe("theirs");
+    expect(device.mutations[0].payload).toEqual({ phone: LOCAL_PHONE });
+  });
+
+  test("is not shown in the record", async () => {
+    const device = await startDevice(await startSupersededDevice());
+
+    expect(device.records.customers.get(customer.id).phone).toBe(REMOTE_PHONE);
   });
 
   test("is retried with a new idempotency key and a later time", async () => {
@@ -120,7 +127,7 @@ describe("a value that lost to a newer edit", () => {
     await device.engine.retryMutation(supersededId);
 
     expect(device.mutations[0].id).not.toBe(supersededId);
-    expect(device.mutations[0].payload).toEqual({ phone: "mine", updatedAt: "2099-06-01T00:00:00.001Z" });
+    expect(device.mutations[0].payload).toEqual({ phone: LOCAL_PHONE, updatedAt: "2099-06-01T00:00:00.001Z" });
   });
 
   test("replaces a pending edit of the same field when it is retried", async () => {
@@ -129,7 +136,7 @@ describe("a value that lost to a newer edit", () => {
 
     await device.engine.retryMutation(device.mutations[0].id);
 
-    expect(device.records.customers.get(customer.id).phone).toBe("mine");
+    expect(device.records.customers.get(customer.id).phone).toBe(LOCAL_PHONE);
   });
 });
 
@@ -141,9 +148,11 @@ describe("buildSupersededMutation", () => {
   }
 
   test("reports a value that lost by less than a millisecond", () => {
-    const record = { phone: "theirs", updatedAt: "2027-03-01T09:00:00.123004Z" };
+    const record = { phone: REMOTE_PHONE, updatedAt: "2027-03-01T09:00:00.123004Z" };
 
-    expect(buildSupersededMutation(buildUpdate({ phone: "mine" }), record, []).payload).toEqual({ phone: "mine" });
+    expect(buildSupersededMutation(buildUpdate({ phone: LOCAL_PHONE }), record, []).payload).toEqual({
+      phone: LOCAL_PHONE,
+    });
   });
 
   test("ignores a value that the server wrote in normalised form", () => {

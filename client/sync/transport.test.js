@@ -16,6 +16,8 @@ async function runFailingSyncs(device, syncCount) {
   }
 }
 
+const listTimeoutsInSeconds = ({ server }) => server.requests.map(({ timeout }) => timeout / 1000);
+
 function throwTimeout() {
   throw new AxiosError("timeout exceeded", AxiosError.ETIMEDOUT);
 }
@@ -75,14 +77,22 @@ test("counts the 500s of a retried mutation from zero", async () => {
   expect(listRejectionCodes(device)).toEqual([null]);
 });
 
-test("doubles the timeout up to four minutes, and resets it after a success", async () => {
+test("doubles the timeout up to four minutes", async () => {
   const device = await startDeviceWithCreate(throwTimeout);
-  await runFailingSyncs(device, 5);
+
+  await runFailingSyncs(device, 6);
+
+  expect(listTimeoutsInSeconds(device)).toEqual([15, 30, 60, 120, 240, 240]);
+});
+
+test("resets the timeout after a success", async () => {
+  const device = await startDeviceWithCreate(throwTimeout);
+  await runFailingSyncs(device, 1);
   device.server.removeHandler("POST /customers");
 
   await device.engine.syncRecords();
 
-  expect(device.server.requests.map(({ timeout }) => timeout / 1000)).toEqual([15, 30, 60, 120, 240, 240, 15]);
+  expect(listTimeoutsInSeconds(device)).toEqual([15, 30, 15]);
 });
 
 test.each([404, 410])("drops a deletion after status %i", async (status) => {
