@@ -1,11 +1,13 @@
 """Builds the preview of a file or of phone contacts. CPU-bound: call it in a thread."""
 
+import math
 from collections.abc import Iterable
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO, TextIOWrapper
 from typing import cast
 
+from charset_normalizer import from_bytes
 from pydantic import ValidationError
 
 from crewslate.core.fields import MAX_LINE_LENGTH
@@ -14,7 +16,6 @@ from crewslate.customers.importing.cleaning import RowCleaner, clean_text
 from crewslate.customers.importing.columns import describe_columns, map_columns
 from crewslate.customers.importing.csv_reader import read_csv_table
 from crewslate.customers.importing.duplicates import DuplicateIndex, ImportTarget
-from crewslate.customers.importing.encoding import detect_encoding
 from crewslate.customers.importing.limits import MAX_FILE_BYTES, ImportFileError, check_limit
 from crewslate.customers.importing.pickled_list import PickledList
 from crewslate.customers.importing.schemas import ColumnField, ImportPreview, ImportRow, PhoneContact, RowIssue
@@ -45,11 +46,7 @@ def preview_file(content: bytes, mapping: list[ColumnField] | None, target: Impo
         return _preview_table(table, mapping, target).model_copy(
             update={"format": "xlsx", "unused_sheets": unused_sheets}
         )
-
-    try:
-        return _preview_text_file(content, mapping, target)
-    except UnicodeDecodeError as error:
-        raise ImportFileError("file_unreadable", "file must have one text encoding, got several") from error
+    return _preview_text_file(content, mapping, target)
 
 
 def preview_contacts(contacts: Iterable[PhoneContact], target: ImportTarget) -> ImportPreview:
@@ -58,7 +55,7 @@ def preview_contacts(contacts: Iterable[PhoneContact], target: ImportTarget) -> 
 
 
 def _preview_text_file(content: bytes, mapping: list[ColumnField] | None, target: ImportTarget) -> ImportPreview:
-    if encoding := detect_encoding(content):
+    if encoding := _detect_encoding(content):
         stream = TextIOWrapper(BytesIO(content), encoding)
         text_start = stream.read(MAX_LINE_LENGTH).lstrip()
         if CARD_START_PATTERN.match(text_start):
@@ -68,6 +65,15 @@ def _preview_text_file(content: bytes, mapping: list[ColumnField] | None, target
         if "\x00\x00" not in text_start and not text_start.startswith(_OTHER_TEXT_SIGNATURES):
             return _preview_table(read_csv_table(stream), mapping, target)
     raise ImportFileError("file_type_unsupported", f"file must be CSV, XLSX or vCard, got prefix {content[:8]!r}")
+
+
+def _detect_encoding(content: bytes) -> str | None:
+    """Return a codec that skips a byte order mark, or None if `content` is not text."""
+    # The default `threshold` rejects valid text that consists mostly of punctuation, as a sparse table does.
+    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"], threshold=math.inf).best()
+    if match is None:
+        return None
+    return "utf_8_sig" if match.encoding == "utf_8" else match.encoding
 
 
 def _preview_table(table: Table, mapping: list[ColumnField] | None, target: ImportTarget) -> ImportPreview:
