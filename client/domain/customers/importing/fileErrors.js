@@ -2,7 +2,7 @@ const MAX_FILE_BYTES = 20 * 1024 * 1024;
 
 export const FILE_ERROR_MESSAGES = {
   file_empty: "This file has no customers in it.",
-  file_too_large: "This file is over 20 MB. Split it, or export it without photos.",
+  file_too_large: "This file is too large to import at once. Split it, or export it without photos.",
   file_type_unsupported: "This isn't a CSV, Excel (.xlsx) or vCard file. Save it as one of these and try again.",
   file_unreadable: "This file is damaged or locked with a password. Export it again.",
   invalid_mapping: "The file has changed since you chose it. Choose it again.",

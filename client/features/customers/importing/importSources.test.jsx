@@ -34,7 +34,7 @@ describe("choosing a file", () => {
 
     await pressButton("Choose a file");
 
-    expect(screen.getByRole("alert")).toHaveTextContent(/over 20 MB/);
+    expect(screen.getByRole("alert")).toHaveTextContent(/too large to import/);
     expect(server.listRequestBodies(PREVIEW_ROUTE)).toEqual([]);
   });
 
