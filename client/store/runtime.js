@@ -64,10 +64,9 @@ export function createRuntime({ adapters, apiUrl }) {
         // A revoked calendar permission must not prevent the sign-out.
         await deleteDeviceEvents(adapters.deviceCalendar, user.id).catch(() => {});
       }
-      await storage.removeItem(USER_STORAGE_KEY);
     } finally {
       useSyncStore.setState(useSyncStore.getInitialState());
-      await tokenStorage.clearTokens();
+      await Promise.all([storage.removeItem(USER_STORAGE_KEY), tokenStorage.clearTokens()]);
     }
   }
 

@@ -120,6 +120,17 @@ describe("sign-out", () => {
 
     expect(await listUserKeys(adapters)).toEqual([]);
   });
+
+  test("holds after a restart even if the cache could not be erased", async () => {
+    const { adapters, server } = await renderMore();
+    jest.spyOn(adapters.storage, "multiRemove").mockRejectedValue(new Error("storage is unavailable"));
+    await pressButton("Sign out");
+    screen.unmount();
+
+    await renderApp("/", { user: null, adapters, server });
+
+    expect(screen).toHavePathname("/sign-in");
+  });
 });
 
 describe("a forced sign-out", () => {
