@@ -1,9 +1,11 @@
+import { useIsFocused } from "expo-router";
 import { createContext, useContext } from "react";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_PADDING } from "@/config/theme";
 
+import { DoubleTapGuard } from "../DoubleTapGuard";
 import { ToastFooterOffset } from "../overlays/toast";
 
 const FOOTER_PADDING = 12;
@@ -17,8 +19,11 @@ export function useContentBottomPadding() {
   return useContext(ContentBottomPaddingContext);
 }
 
-/** The frame of every screen: safe areas, a fixed `header`, and a `footer` that stays above the keyboard. */
-export function Screen({ header, footer, children }) {
+/**
+ * The frame of every screen: safe areas, a fixed `header`, and a `footer` that stays above the keyboard.
+ * `footerKey` names the footer's action, if a press replaces it with another.
+ */
+export function Screen({ header, footer, footerKey, children }) {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(HasTabBarContext);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
@@ -42,9 +47,15 @@ export function Screen({ header, footer, children }) {
           >
             {footer}
             {hasTabBar && <ToastFooterOffset />}
+            <FooterGuard key={footerKey} />
           </View>
         )}
       </KeyboardAvoidingView>
     </View>
   );
+}
+
+/** The footers of two consecutive screens have the same position. */
+function FooterGuard() {
+  return useIsFocused() && <DoubleTapGuard />;
 }

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MOTION_DURATION_MS, RADII, SCREEN_PADDING } from "@/config/theme";
 
+import { DoubleTapGuard } from "../DoubleTapGuard";
 import { measureFocusedInput } from "../forms/measureFocusedInput";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
@@ -124,6 +125,7 @@ function SheetPanel({ isVisible, title, label = title, isFullHeight, isLocked = 
           borderTopRightRadius: RADII.sheet,
         }}
       />
+      <DoubleTapGuard />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 import { Button } from "../Button";
+import { DoubleTapGuard } from "../DoubleTapGuard";
 import { MotionView } from "../MotionView";
 import { Text } from "../Text";
 import { useIsTopOverlay } from "./useIsTopOverlay";
@@ -64,6 +65,7 @@ export function DialogHost() {
           </View>
         </AlertDialogContent>
       </MotionView>
+      <DoubleTapGuard key={title} />
     </AlertDialog>
   );
 }

@@ -87,7 +87,7 @@ export function OwnerJobDetail({ job }) {
   );
 
   return (
-    <Screen header={header} footer={<Button {...allActions[primaryActionName]} />}>
+    <Screen header={header} footer={<Button {...allActions[primaryActionName]} />} footerKey={primaryActionName}>
       <JobRecordList
         records={records}
         actions={actions}

@@ -6,6 +6,7 @@ import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { openDirections, startCall } from "@/components/deviceActions";
+import { DoubleTapGuard } from "@/components/DoubleTapGuard";
 import { Icon } from "@/components/Icon";
 import { useScaledWindowSize } from "@/components/layout/useScaledWindowSize";
 import { runWithFeedback } from "@/components/overlays/toast";
@@ -72,6 +73,7 @@ export function NextAppointmentCard({ appointment, isArrivalDue }) {
           {shortcuts.map((shortcut) => (
             <ShortcutButton key={shortcut.label} {...shortcut} isCompact={isArrivalDue} />
           ))}
+          {!isArrivalDue && <DoubleTapGuard />}
         </View>
       )}
     </Card>
