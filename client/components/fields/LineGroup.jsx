@@ -50,20 +50,13 @@ export function LineGroup({
     }
   }
 
-  /** A sync can change `lines` while the sheet is open. Returns -1 if the edited line is no longer among them. */
-  function findEditedIndex() {
-    return isEqual(lines[edited.index], edited.line)
-      ? edited.index
-      : lines.findIndex((line) => isEqual(line, edited.line));
-  }
-
   function saveLine(line) {
-    const editedIndex = edited.line ? findEditedIndex() : -1;
+    const editedIndex = edited.line ? findLineIndex(lines, edited) : -1;
     return onChange(editedIndex === -1 ? [...lines, line] : lines.toSpliced(editedIndex, 1, line));
   }
 
   function removeLine() {
-    const editedIndex = findEditedIndex();
+    const editedIndex = findLineIndex(lines, edited);
     const remainingLines = lines.filter((_, index) => index !== editedIndex);
     closeSheet();
     runWithFeedback(() => onChange(remainingLines), `${describeLine(edited.line).name} removed`);
@@ -77,7 +70,7 @@ export function LineGroup({
             key={index}
             {...describeLine(line)}
             currency={currency}
-            onPress={onChange && (() => openSheet({ line, index }))}
+            onPress={onChange && (() => openSheet({ line, index, previousLines: lines }))}
           />
         ))}
         {onChange && <AddRow label={`Add ${noun}`} onPress={addLine} />}
@@ -95,6 +88,14 @@ export function LineGroup({
       </FormSheet>
     </>
   );
+}
+
+/** A sync can change `lines` while the sheet is open, and lines have no id. Returns -1 if `line` has been removed. */
+function findLineIndex(lines, { line, index, previousLines }) {
+  const equalIndex = isEqual(lines[index], line) ? index : lines.findIndex((otherLine) => isEqual(otherLine, line));
+  // An unknown line at the same index is another device's edit of `line`. Keeping both would bill it twice.
+  const isReplaced = index < lines.length && !previousLines.some((otherLine) => isEqual(otherLine, lines[index]));
+  return equalIndex === -1 && isReplaced ? index : equalIndex;
 }
 
 function LineRow({ name, qty, unit, unitPrice, currency, onPress }) {

@@ -51,6 +51,7 @@ describe("a draft", () => {
   test.each([
     ["Save material", ["Buzzer", "Cable"], ["Bell", "Cable"]],
     ["Save material", ["Adapter", "Cable"], ["Adapter", "Cable", "Bell"]],
+    ["Save material", ["Adapter", "Buzzer XL", "Cable"], ["Adapter", "Bell", "Cable"]],
     ["Remove material", ["Buzzer", "Cable"], ["Cable"]],
     ["Remove material", ["Adapter", "Cable"], ["Adapter", "Cable"]],
   ])("keeps the other lines on %s after a sync has left %j", async (buttonName, syncedNames, expectedNames) => {
