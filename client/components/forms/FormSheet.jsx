@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 import { Sheet } from "../overlays/Sheet";
 import { confirmDiscard } from "./discardGuard";
 import { Form } from "./Form";
+import { useFormSheetRegistration } from "./openFormSheets";
 import { SubmitButton } from "./SubmitButton";
 import { useForm } from "./useForm";
 
@@ -37,6 +38,7 @@ function SheetForm({ submitLabel, secondaryAction, onSubmit, onSaved, onUnsavedC
 
   const form = useForm({ ...formOptions, onSubmit: submitAndClose });
   useEffect(() => onUnsavedChange(form.hasUnsavedChanges), [form.hasUnsavedChanges, onUnsavedChange]);
+  useFormSheetRegistration();
 
   return (
     <Form form={form}>

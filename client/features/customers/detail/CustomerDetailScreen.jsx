@@ -4,6 +4,7 @@ import { useMemo, useState } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { Button } from "@/components/Button";
+import { useRetainedRecord } from "@/components/forms/openFormSheets";
 import { Columns } from "@/components/layout/Columns";
 import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/layout/Screen";
@@ -33,7 +34,7 @@ const VIEWS = [
 
 export function CustomerDetailScreen() {
   const { id: customerId } = useLocalSearchParams();
-  const customer = useRecord("customers", customerId);
+  const customer = useRetainedRecord(useRecord("customers", customerId));
   const records = useCustomerRecords(customerId);
   const [view, setView] = useState("history");
   const sections = useHistorySections(records, view);

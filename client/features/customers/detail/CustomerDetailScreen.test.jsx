@@ -94,6 +94,17 @@ test("the sheet of a note says so when another device deletes the note", async (
   expect(screen.getByText(/just deleted on another device/)).toBeOnTheScreen();
 });
 
+test("a typed note stays when another device deletes the customer", async () => {
+  const { server, syncApp } = await renderDetail();
+  await pressButton("Add note");
+  await fillField("Note", "Call back on Friday");
+  server.removeRecord("customers", customer.id);
+
+  await syncApp();
+
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("Call back on Friday");
+});
+
 test("the delete confirmation names the jobs that go too", async () => {
   await renderDetail({ appointments: [buildAppointment({ jobId: job.id })] });
   await pressButton("More actions");

@@ -21,7 +21,8 @@ export function NoteSheet({ customerId, note, ...sheetProps }) {
   const { createRecord, updateRecord } = useRuntime();
   const confirmDeletion = useRecordDeletion("customerNotes");
   const currentNote = useRecord("customerNotes", note?.id);
-  const isDeletedElsewhere = note && !currentNote && sheetProps.isOpen;
+  const customer = useRecord("customers", customerId);
+  const isDeletedElsewhere = !(note ? currentNote : customer) && sheetProps.isOpen;
 
   async function saveNote(values, changedValues) {
     await (note

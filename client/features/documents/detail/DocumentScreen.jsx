@@ -1,12 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
 
+import { useRetainedRecord } from "@/components/forms/openFormSheets";
+
 import { DocumentNotFound } from "../DocumentNotFound";
 import { useDocument } from "../useDocument";
 import { DraftEditor } from "./DraftEditor";
 import { FrozenDocument } from "./FrozenDocument";
 
 export function DocumentScreen() {
-  const document = useDocument(useLocalSearchParams().id);
+  const currentDocument = useDocument(useLocalSearchParams().id);
+  const document = useRetainedRecord(currentDocument, currentDocument?.status === "draft");
 
   if (!document) {
     return <DocumentNotFound />;

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
+import { useRetainedRecord } from "@/components/forms/openFormSheets";
 import { RecordNotFound } from "@/components/records/RecordNotFound";
 import { useRecord } from "@/store/records";
 import { useIsOwner } from "@/store/sessionStore";
@@ -9,7 +10,7 @@ import { StaffJobDetail } from "./StaffJobDetail";
 
 export function JobDetailScreen() {
   const { id: jobId } = useLocalSearchParams();
-  const job = useRecord("jobs", jobId);
+  const job = useRetainedRecord(useRecord("jobs", jobId));
   const isOwner = useIsOwner();
 
   if (isOwner) {

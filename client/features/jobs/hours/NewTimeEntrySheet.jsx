@@ -20,11 +20,13 @@ import { useWorkerOptions } from "@/store/workers";
 import { TimeEntryFields, timeEntrySchema } from "./TimeEntryFields";
 import { useWorkday } from "./useWorkday";
 
-const newTimeEntrySchema = timeEntrySchema.shape({
-  jobId: buildRecordIdSchema("jobs", "Choose a job."),
+// The server accepts hours on a job that was taken from the member while they typed.
+const fixedJobSchema = timeEntrySchema.shape({
+  jobId: string(),
   staffId: string().nullable(),
   defaultHourlyRate: centsSchema,
 });
+const chosenJobSchema = fixedJobSchema.shape({ jobId: buildRecordIdSchema("jobs", "Choose a job.") });
 
 /** Logs hours on `jobId`. With `canChangeJob`, that job is only the initial choice. */
 export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }) {
@@ -52,7 +54,7 @@ export function NewTimeEntrySheet({ jobId, canChangeJob = false, ...sheetProps }
       {...sheetProps}
       title="Log hours"
       initialValues={{ ...workday, hours: formatInputNumber(suggestedHours), note: "", defaultHourlyRate: "" }}
-      schema={newTimeEntrySchema}
+      schema={canChangeJob ? chosenJobSchema : fixedJobSchema}
       submitLabel="Save hours"
       onSubmit={createEntry}
     >

@@ -143,3 +143,16 @@ test("the job detail says when the assignment ends", async () => {
 
   expect(screen.getByText("This job is no longer assigned to you")).toBeOnTheScreen();
 });
+
+test("hours that are being typed when the assignment ends can still be saved", async () => {
+  const { server, syncApp } = await renderAsStaff(`/jobs/${job.id}`);
+  await pressButton("Log hours");
+  await fillField("Hours", "3.5");
+  server.removeRecord("jobs", job.id);
+  server.removeRecord("customers", customer.id);
+  await syncApp();
+
+  await pressButton("Save hours");
+
+  expect(server.listRequestBodies("POST /time-entries")).toMatchObject([{ jobId: job.id, hours: 3.5 }]);
+});
