@@ -8,7 +8,7 @@ import { StackHeader } from "../layout/StackHeader";
 /** The whole screen for a record that no longer exists. */
 export function RecordNotFound({
   title,
-  message = "It may have been removed on another device.",
+  message = "It was removed here or on another device.",
   icon = "trash-outline",
 }) {
   return (

@@ -13,7 +13,10 @@ import { useDateParameter } from "../useDateParameter";
 import { AppointmentForm } from "./AppointmentForm";
 import { getDefaultDurationMin, getDefaultStart, listPlannedStaffIds } from "./appointmentSchema";
 
-/** With the `returnTo` parameter, it goes back to that path with the new appointment's `date`. */
+/**
+ * With the `returnTo` parameter, it goes back to that path with the new appointment's `date`. It returns the `jobId`
+ * parameter only if the appointment has that job, so that the calendar's filter does not hide it.
+ */
 export function NewAppointmentScreen() {
   // Fixed at mount, because coming back from the job form replaces the parameters.
   const [{ jobId, returnTo }] = useState(useLocalSearchParams());
@@ -31,7 +34,8 @@ export function NewAppointmentScreen() {
     await createRecord("appointments", fields, { optimisticFields: { unreadBy: [ownerId, ...fields.staffIds] } });
     showToast("Appointment saved");
     if (returnTo) {
-      router.dismissTo({ pathname: returnTo, params: { date: toCalendarDate(fields.start) } });
+      const params = { date: toCalendarDate(fields.start), ...(fields.jobId === jobId && { jobId }) };
+      router.dismissTo({ pathname: returnTo, params });
     } else {
       closeScreen();
     }

@@ -1,5 +1,5 @@
-import { router, useNavigation } from "expo-router";
-import { useCallback, useMemo, useState } from "react";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { useCallback, useMemo } from "react";
 
 import { useFormatter } from "@/adapters/useFormatter";
 import { AccountButton } from "@/components/account/AccountButton";
@@ -35,8 +35,7 @@ export function CalendarScreen() {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const selectedDate = useDateParameter();
-  const [filterJobId, setFilterJobId] = useState(null);
-  const filterJob = useRecord("jobs", filterJobId);
+  const filterJob = useRecord("jobs", useLocalSearchParams().jobId);
   const index = useFilteredIndex(filterJob);
 
   const dayTitle = formatDate(selectedDate, "longWeekday");
@@ -49,7 +48,7 @@ export function CalendarScreen() {
   const selectDate = useCallback((date) => navigation.setParams({ date }), [navigation]);
 
   function applyFilter(job) {
-    setFilterJobId(job?.id);
+    navigation.setParams({ jobId: job?.id });
     if (job) {
       selectDate(chooseNearestDate(listRecordsWhere(getRecords(), "appointments", "jobId", job.id), selectedDate));
     }

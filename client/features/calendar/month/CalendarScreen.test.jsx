@@ -90,6 +90,20 @@ describe("project filter", () => {
     expect(getSelectedDay()).toHaveAccessibleName(/^Wednesday 7 April/);
   });
 
+  test.each([
+    ["Oven circuit fault", "Oven circuit fault"],
+    ["Stairwell lighting", "All projects"],
+  ])("after a new appointment for %s is %s", async (jobTitle, expectedFilter) => {
+    await renderOvenCalendar();
+    await pressButton("New appointment");
+    await pressButton(/^Job:/);
+    await pressButton(jobTitle);
+
+    await pressButton("Save appointment");
+
+    expect(screen.getByRole("button", { name: `Project filter: ${expectedFilter}` })).toBeOnTheScreen();
+  });
+
   test("hides the other jobs' dots", async () => {
     await renderOvenCalendar();
 
