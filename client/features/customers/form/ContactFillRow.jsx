@@ -8,7 +8,7 @@ import { showToast } from "@/components/overlays/toast";
 import { applyDeviceContact } from "@/domain/customers/deviceContacts";
 import { useBusiness } from "@/store/records";
 
-import { readWithPermission } from "../shared/contactsAccess";
+import { readWithPermission } from "../common/contactsAccess";
 
 export function ContactFillRow() {
   const { contacts } = useAdapters();

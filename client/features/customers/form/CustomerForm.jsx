@@ -6,7 +6,7 @@ import { TextField } from "@/components/forms/TextField";
 import { useForm } from "@/components/forms/useForm";
 import { findDuplicates } from "@/domain/customers/duplicates";
 
-import { useDuplicateIndex } from "../shared/useDuplicateIndex";
+import { useDuplicateIndex } from "../common/useDuplicateIndex";
 import { buildCustomerFields, buildFormValues, customerSchema, pickChangedFields } from "./customerSchema";
 import { FurtherFields } from "./FurtherFields";
 

@@ -10,7 +10,7 @@ import { Text } from "@/components/Text";
 import { describeRowIssue, getRowNoun } from "@/domain/customers/importing/rows";
 import { joinDetails, joinLines } from "@/utils/text";
 
-import { listContactDetails } from "../shared/contactDetails";
+import { listContactDetails } from "../common/contactDetails";
 
 /** @param {{ row: import("@/api/schema").components["schemas"]["ImportRow"] }} props */
 export function PreviewRow({ row: { rowNumber, customer, reason, warnings }, format, isSelected, onToggle }) {

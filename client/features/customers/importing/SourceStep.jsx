@@ -9,7 +9,7 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { Text } from "@/components/Text";
 import { useIsOffline } from "@/store/syncStore";
 
-import { BusyIndicator } from "../shared/BusyIndicator";
+import { BusyIndicator } from "../common/BusyIndicator";
 import { CapacityBanner } from "./CapacityBanner";
 import { StepScreen } from "./StepScreen";
 

@@ -16,7 +16,7 @@ import { openPaywall } from "@/store/plan";
 import { useRuntime } from "@/store/runtime";
 import { useSyncedRequest } from "@/store/useSyncedRequest";
 
-import { readWithPermission } from "../shared/contactsAccess";
+import { readWithPermission } from "../common/contactsAccess";
 
 const INTERRUPTED_MESSAGE = "The connection dropped. Try again: nobody will be added twice.";
 const DISCARD_DIALOG_OPTIONS = {

@@ -7,7 +7,7 @@ import { useSheet } from "@/components/overlays/useSheet";
 import { useCustomerExport } from "@/components/records/useCustomerExport";
 import { useIsOffline } from "@/store/syncStore";
 
-import { BusyIndicator } from "../shared/BusyIndicator";
+import { BusyIndicator } from "../common/BusyIndicator";
 
 export function CustomerListMenu({ hasCustomers }) {
   const { isExporting, shareExport } = useCustomerExport();

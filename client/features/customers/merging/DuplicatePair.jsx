@@ -7,7 +7,7 @@ import { RowDivider } from "@/components/lists/RowGroup";
 import { CustomerRow } from "@/components/records/CustomerRow";
 import { TextButton } from "@/components/TextButton";
 
-import { listContactDetails } from "../shared/contactDetails";
+import { listContactDetails } from "../common/contactDetails";
 
 /** @param {{ customers: import("@/api/schema").components["schemas"]["CustomerResponse"][] }} props */
 export function DuplicatePair({ customers, onDismiss }) {

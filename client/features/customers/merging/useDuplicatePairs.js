@@ -7,7 +7,7 @@ import { useRecordsById } from "@/store/records";
 import { deviceValues, useDeviceValue } from "@/store/storedValues";
 import { memoizeByIdentity } from "@/utils/memoizeByIdentity";
 
-import { useDuplicateIndex } from "../shared/useDuplicateIndex";
+import { useDuplicateIndex } from "../common/useDuplicateIndex";
 
 // A device value, so that the owner's answers outlast a sign-out. It holds only ids.
 const VALUE_NAME = "dismissedDuplicatePairIds";
